@@ -1,0 +1,73 @@
+import { mean } from 'd3-array';
+
+import type { Aspect } from '~/contract/disciplines';
+import { EVIDENCE_FLOOR } from '~/contract/limits';
+import type { Finding } from '~/contract/report';
+
+import { clamp } from '../pose/geometry';
+import { chooseChips } from './chips';
+import type { Evidence } from './evidence';
+import { explain, type Withheld } from './obstacles';
+import { rateReliability } from './reliability';
+import type { FindingRule, Observation } from './rule';
+
+export interface Assessment {
+    finding: Finding;
+    /** `null` when not assessed. */
+    confidence: number | null;
+}
+
+type Heading = Pick<Finding, 'id' | 'aspect' | 'title' | 'focus'>;
+
+export const notAssessed = (heading: Heading, { reason, advice }: Withheld): Assessment => ({
+    confidence: null,
+    finding: {
+        ...heading,
+        text: 'Not assessed.',
+        reliability: 'not_assessed',
+        reliabilityReason: reason,
+        timestamps: [],
+        figures: [],
+        importance: 0,
+        ...(advice && { advice }),
+    },
+});
+
+// Rounded, so that readings which all meet a threshold have a mean that meets it too.
+export const meanConfidence = (observations: readonly Pick<Observation, 'confidence'>[]): number =>
+    Math.round((mean(observations, ({ confidence }) => confidence) ?? 0) * 1e6) / 1e6;
+
+export const assessFinding = (
+    rule: FindingRule,
+    aspect: Aspect,
+    evidence: Evidence,
+): Assessment | null => {
+    if (rule.applies && !rule.applies(evidence)) return null;
+    const heading = { id: `${aspect}.${rule.name}`, aspect, title: rule.title, focus: rule.focus };
+    const tooFew = () =>
+        notAssessed(heading, explain(`Too few ${rule.needs}.`, rule.blockedBy, evidence));
+
+    const chances = rule.chances(evidence);
+    if (chances.length < EVIDENCE_FLOOR.events) return tooFew();
+    const statement = rule.state(chances, evidence);
+    if (!statement) return null;
+    if ('reason' in statement) return notAssessed(heading, statement);
+
+    const { text, examples, importance, figures = [], idea } = statement;
+    const timestamps = chooseChips(examples.length > 0 ? examples : chances, evidence.tracked);
+    if (timestamps.length === 0) return tooFew();
+    const confidence = statement.confidence ?? meanConfidence(chances);
+    const { coverage, cuts } = evidence;
+    return {
+        confidence,
+        finding: {
+            ...heading,
+            text,
+            ...rateReliability({ confidence, coverage, cuts: cuts.length }),
+            timestamps,
+            figures,
+            importance: clamp(importance),
+            ...(idea && { idea }),
+        },
+    };
+};

@@ -1,0 +1,75 @@
+import { greatest, rollups, sum } from 'd3-array';
+
+import { viewSchema, type Report, type View } from '~/contract/report';
+import type { Span } from '~/contract/time';
+
+import type { Row } from '../measures/kind';
+import { joinSpans, lengthOf, TOUCHING_SEC } from '../spans';
+
+/** The views in which the target was followed. */
+const TRACKED: readonly View[] = [
+    'usable',
+    'feet_out',
+    'hands_hidden',
+    'bad_angle',
+    'clinch_ground',
+];
+
+/** Fight time in which the target was not followed. */
+export const LOST: readonly View[] = ['off_frame', 'hidden', 'too_small', 'identity_doubtful'];
+
+const STRIP_STEPS = 120;
+
+export interface TimeAccount {
+    views: Report['views'];
+    viewSec: Report['viewSec'];
+    tracked: Span[];
+    trackedSec: number;
+    /** The analysed time without rests, left-out parts and pictures of no fight. */
+    fightSec: number;
+    coverage: number;
+}
+
+export const sumTime = (rows: Row<View>[]): TimeAccount => {
+    const views = rows.map(({ tSec, endSec, value }) => ({ startSec: tSec, endSec, view: value }));
+    const inViews = (wanted: readonly View[]) => views.filter(({ view }) => wanted.includes(view));
+    // Whole milliseconds, so that a sum of many spans is not a hair under a threshold that it meets.
+    const secondsIn = (wanted: readonly View[]) =>
+        Math.round(sum(inViews(wanted), lengthOf) * 1000) / 1000;
+    const trackedSec = secondsIn(TRACKED);
+    const fightSec = secondsIn([...TRACKED, ...LOST]);
+    return {
+        views,
+        viewSec: Object.fromEntries(
+            viewSchema.options.map((view) => [view, secondsIn([view])]),
+        ) as Report['viewSec'],
+        tracked: joinSpans(inViews(TRACKED)),
+        trackedSec,
+        fightSec,
+        coverage: fightSec > 0 ? trackedSec / fightSec : 0,
+    };
+};
+
+/** Gathers spans too short to see or tap into one of their commonest view. */
+export const drawStrip = (views: Report['views'], stretch: Span): Report['views'] => {
+    const shortestSec = Math.max(1, lengthOf(stretch) / STRIP_STEPS);
+    const strip: Report['views'] = [];
+    let gathered: Report['views'] = [];
+    views.forEach((span, index) => {
+        gathered.push(span);
+        const { startSec } = gathered[0];
+        if (span.endSec - startSec < shortestSec && index < views.length - 1) return;
+        const totals = rollups(
+            gathered,
+            (same) => sum(same, lengthOf),
+            ({ view }) => view,
+        );
+        const view = greatest(totals, ([, seconds]) => seconds)?.[0] ?? span.view;
+        const last = strip.at(-1);
+        if (last?.view === view && startSec - last.endSec <= TOUCHING_SEC)
+            last.endSec = span.endSec;
+        else strip.push({ startSec, endSec: span.endSec, view });
+        gathered = [];
+    });
+    return strip;
+};

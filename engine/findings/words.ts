@@ -1,0 +1,39 @@
+import type { Phase } from '~/contract/report';
+import { formatClock } from '~/contract/time';
+
+/** Rounding never turns "some" into 0% or "most" into 100%. */
+export const percent = (share: number): string => {
+    const rounded = Math.round(share * 100);
+    return `${share > 0 && share < 0.9995 ? Math.min(99, Math.max(1, rounded)) : rounded}%`;
+};
+
+/** "14 s" or "4:10". */
+export const duration = (seconds: number): string =>
+    seconds < 59.5 ? `${Math.round(seconds)} s` : formatClock(Math.round(seconds));
+
+/** "1 jab", "3 jabs". */
+export const counted = (count: number, one: string, many = `${one}s`): string =>
+    `${count} ${count === 1 ? one : many}`;
+
+export const times = (count: number): string =>
+    count === 1 ? 'once' : count === 2 ? 'twice' : `${count} times`;
+
+/** "a, b and c". */
+export const listed = (items: readonly string[]): string =>
+    items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Whether "usually" may be said of n out of N. */
+export const isUsual = (count: number, outOf: number): boolean =>
+    outOf >= 10 && count / outOf >= 0.6;
+
+const THIRD_NAMES = {
+    early: 'the first third',
+    middle: 'the middle third',
+    late: 'the last third',
+};
+
+/** Reads after "in". */
+export const phaseName = ({ label }: Pick<Phase, 'label'>): string =>
+    typeof label === 'number' ? `round ${label}` : THIRD_NAMES[label];
