@@ -1,0 +1,87 @@
+import { greatest, groups } from 'd3-array';
+
+import { meanConfidence } from '../assess-finding';
+import type { Evidence } from '../evidence';
+import { defineFinding, type Observation } from '../rule';
+import { isUsual, times } from '../words';
+import { HIDES_STRIKES, liveStrikes, type StrikeRow } from './strikes';
+
+/** A longer pause ends a combination. */
+const PAUSE_SEC = 1;
+const LEAST_REPEATS = 3;
+
+const GYM_NAMES: Record<string, string> = {
+    'jab, jab': 'the double jab',
+    'jab, jab, jab': 'the triple jab',
+    'jab, cross': 'the one-two (jab, cross)',
+    'jab, cross, hook': 'the one-two-three (jab, cross, hook)',
+};
+
+/** A single strike or a combination. */
+interface Attack extends Observation {
+    strikes: StrikeRow[];
+}
+
+const listAttacks = (evidence: Evidence): Attack[] => {
+    const attacks: StrikeRow[][] = [];
+    let lastSec = -Infinity;
+    for (const strike of liveStrikes(evidence)) {
+        if (strike.tSec - lastSec > PAUSE_SEC) attacks.push([]);
+        attacks[attacks.length - 1].push(strike);
+        lastSec = strike.tSec;
+    }
+    return attacks.map((strikes) => ({
+        tSec: strikes[0].tSec,
+        confidence: meanConfidence(strikes),
+        strikes,
+    }));
+};
+
+const commonest = (combinations: Attack[]): { name: string; thrown: Attack[] } | null => {
+    const typed = combinations.filter(({ strikes }) =>
+        strikes.every(({ value }) => value !== 'other'),
+    );
+    const [sequence, thrown] = greatest(
+        groups(typed, ({ strikes }) => strikes.map(({ value }) => value).join(', ')),
+        ([, same]) => same.length,
+    ) ?? ['', []];
+    return thrown.length >= LEAST_REPEATS
+        ? { name: GYM_NAMES[sequence] ?? sequence, thrown }
+        : null;
+};
+
+const describeMix = (combined: number, total: number): string => {
+    if (isUsual(total - combined, total)) {
+        return `Mostly single shots: no follow-up was seen in ${total - combined} of ${total} attacks.`;
+    }
+    const habit = isUsual(combined, total) ? 'Usually throws in combination: a' : 'A';
+    return `${habit} follow-up strike was seen in ${combined || 'none'} of ${total} attacks.`;
+};
+
+export const combinations = defineFinding({
+    name: 'combinations',
+    title: 'Combinations',
+    focus: 'fighter',
+    needs: 'attacks seen at true speed',
+    blockedBy: HIDES_STRIKES,
+    chances: listAttacks,
+    state: (attacks) => {
+        const combined = attacks.filter(({ strikes }) => strikes.length > 1);
+        const single = attacks.filter(({ strikes }) => strikes.length === 1);
+        const mix = describeMix(combined.length, attacks.length);
+        const usual = commonest(combined);
+        if (usual) {
+            return {
+                text: `The commonest combination is ${usual.name}, seen ${times(usual.thrown.length)}. ${mix}`,
+                examples: usual.thrown,
+                importance: 0.3 + (0.4 * usual.thrown.length) / attacks.length,
+            };
+        }
+        // A missed punch turns a combination into a single shot, so this alone never leads a report.
+        return {
+            text: mix,
+            examples: isUsual(single.length, attacks.length) ? single : combined,
+            importance: 0,
+        };
+    },
+});
