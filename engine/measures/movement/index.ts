@@ -1,0 +1,3 @@
+import type { Measure } from '../scene';
+
+export const MOVEMENT_MEASURES: Measure[] = [];
