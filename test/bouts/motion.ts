@@ -1,0 +1,16 @@
+import type { FinePose, JointName } from '~/engine/pose/skeleton';
+import type { Contact } from '~/engine/tracking/fight';
+
+import type { Vector } from './vector';
+
+export type Who = 'target' | 'opponent';
+
+export type BodyPoint = JointName | keyof FinePose['feet'];
+
+export type Body = Record<BodyPoint, Vector>;
+
+/** Two people moving in three dimensions, from a script or from motion capture. */
+export interface Motion {
+    durationSec: number;
+    at(tSec: number): { target: Body; opponent: Body | null; contact: Contact };
+}
