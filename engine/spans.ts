@@ -1,4 +1,4 @@
-import { bisector, sum } from 'd3-array';
+import { bisector, range, sum } from 'd3-array';
 
 import type { Span } from '~/contract/time';
 
@@ -57,6 +57,13 @@ export const between = <Item extends { tSec: number }>(
     startSec: number,
     endSec: number,
 ): Item[] => items.slice(byTime.left(items, startSec), byTime.left(items, endSec));
+
+/** The indexes of the items that `between` gives. */
+export const indexesBetween = (
+    items: readonly { tSec: number }[],
+    startSec: number,
+    endSec: number,
+): number[] => range(byTime.left(items, startSec), byTime.left(items, endSec));
 
 /** Of items sorted by time, the index of the nearest. */
 export const nearestIndex = (items: readonly { tSec: number }[], tSec: number): number =>

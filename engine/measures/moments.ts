@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
 
 import { toPictureBox, type Point } from '../pose/geometry';
-import { JOINT_NAMES, otherSide, torsoCentre } from '../pose/skeleton';
+import { JOINT_NAMES, torsoCentre } from '../pose/skeleton';
 import type { Moment, PicturePoint } from '../track/moment';
 import type { Fight } from '../tracking/fight';
+import { handAt } from './hands/by-role';
 import type { Scene } from './scene';
 
 const SEEN_SCORE = 0.5;
@@ -32,8 +33,8 @@ const trackedMoments = ({ frames, stances, guards, aspectRatio }: Scene): Moment
             torso: onPicture(torsoCentre(target.joints)),
             stance,
             leadSide,
-            lead: (leadSide && guard?.[leadSide]?.guard) ?? null,
-            rear: (leadSide && guard?.[otherSide(leadSide)]?.guard) ?? null,
+            lead: handAt({ stances, guards }, index, 'lead')?.guard ?? null,
+            rear: handAt({ stances, guards }, index, 'rear')?.guard ?? null,
             lines: guard && { chinY: guard.chinY, downY: guard.downY },
             joints: Object.fromEntries(seen.map((name) => [name, onPicture(target.joints[name])])),
         };

@@ -36,3 +36,10 @@ export const isInRange = (frame: FightFrame, { rules }: Pick<Footage, 'rules'>):
     if (!facing?.sideOn) return null;
     return facing.gap <= (rules.strikes.includes('kick') ? RANGE.kicking : RANGE.punching);
 };
+
+/** Whether most of these frames were in range; `null` when that is unknown for most. */
+export const rangeOver = (footage: Footage, indexes: readonly number[]): boolean | null => {
+    const known = indexes.flatMap((index) => isInRange(footage.frames[index], footage) ?? []);
+    if (known.length * 2 < indexes.length) return null;
+    return known.filter(Boolean).length * 2 >= known.length;
+};

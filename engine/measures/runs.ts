@@ -4,6 +4,9 @@ import type { Span } from '~/contract/time';
 
 import type { FightFrame } from '../tracking/fight';
 
+/** A window this long is one chance to observe a posture. */
+export const LOOK_SEC = 2;
+
 /** Frames of a scene, by index, so that the readings beside them can be looked up. */
 export interface FrameGroup extends Span {
     indexes: number[];

@@ -1,3 +1,15 @@
 import type { Measure } from '../scene';
+import { guardDownSpells, guardTime } from './guard-down';
+import { guardHeight } from './guard-height';
+import { guardStyle } from './guard-style';
+import { otherHand } from './other-hand';
+import { punchReturn } from './punch-return';
 
-export const HANDS_MEASURES: Measure[] = [];
+export const HANDS_MEASURES: Measure[] = [
+    guardHeight,
+    guardStyle,
+    guardTime,
+    guardDownSpells,
+    otherHand,
+    punchReturn,
+];

@@ -1,6 +1,70 @@
-import { otherSide } from '../../pose/skeleton';
-import { nearestIndex } from '../../spans';
-import type { HandReading, Scene, Strike } from '../scene';
+import { median } from 'd3-array';
+import { z } from 'zod';
 
-export const otherHandAt = ({ frames, guards }: Scene, strike: Strike): HandReading | null =>
-    guards[nearestIndex(frames, strike.tSec)]?.[otherSide(strike.side)] ?? null;
+import { roleSchema, sideSchema, type Side } from '~/contract/charts';
+import { strikeTypeSchema } from '~/contract/disciplines';
+
+import { otherSide } from '../../pose/skeleton';
+import { indexesBetween } from '../../spans';
+import { defineKind } from '../kind';
+import type { HandReading, Measure, Scene, Strike } from '../scene';
+import { isCounted, limbOf, typeOf } from '../strikes/strike-type';
+import { DOWN_BELOW } from './height-scale';
+
+const AROUND_EXTENSION_SEC = 0.1;
+/** Where the hand was is read this long before the strike starts. */
+const BEFORE_SEC = { from: 0.7, to: 0.15 };
+/** In torso lengths. A hand that sank less was hovering at the line, not dropped. */
+const DROP = 0.2;
+
+/** `low` is a hand that was down, with no clear view of where it came from. */
+const stateSchema = z.enum(['up', 'dropped', 'already_low', 'low']);
+
+/**
+ * The hand that is not striking, at full extension. With a kick or a knee it is the hand opposite
+ * the leg, since swinging the arm on the kicking side is good technique.
+ */
+export const otherHandKind = defineKind('other_hand', stateSchema, {
+    strike: strikeTypeSchema,
+    role: roleSchema,
+    side: sideSchema,
+});
+
+const readingsBetween = ({ frames, guards }: Scene, side: Side, from: number, to: number) =>
+    indexesBetween(frames, from, to).map((index) => guards[index]?.[side] ?? null);
+
+/** `null` unless the hand was seen on most frames around full extension. */
+export const otherHandAt = (scene: Scene, { tSec, side }: Strike): HandReading | null => {
+    const [from, to] = [tSec - AROUND_EXTENSION_SEC, tSec + AROUND_EXTENSION_SEC];
+    const readings = readingsBetween(scene, otherSide(side), from, to);
+    const seen = readings.filter((reading) => reading !== null).sort((a, b) => a.height - b.height);
+    return seen.length * 2 > readings.length ? seen[seen.length >> 1] : null;
+};
+
+const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeof stateSchema> => {
+    if (hand.guard === 'up') return 'up';
+    const [from, to] = [strike.startSec - BEFORE_SEC.from, strike.startSec - BEFORE_SEC.to];
+    const before = median(
+        readingsBetween(scene, otherSide(strike.side), from, to),
+        (reading) => reading?.height,
+    );
+    if (before === undefined) return 'low';
+    if (before < DOWN_BELOW) return 'already_low';
+    return before - hand.height >= DROP ? 'dropped' : 'low';
+};
+
+export const otherHand: Measure = (scene) =>
+    scene.strikes.flatMap((strike) => {
+        const [limb, hand] = [limbOf(scene, strike), otherHandAt(scene, strike)];
+        if (!limb || !hand?.guard || !isCounted(strike, scene.rules)) return [];
+        return otherHandKind.write({
+            tSec: strike.tSec,
+            value: stateOf(scene, strike, hand),
+            confidence: strike.confidence * hand.confidence,
+            detail: {
+                strike: typeOf(strike, limb),
+                role: limb === 'lead' ? 'rear' : 'lead',
+                side: otherSide(strike.side),
+            },
+        });
+    });
