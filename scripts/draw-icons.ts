@@ -12,7 +12,7 @@ const VARIANTS = { release: { ground: ORANGE, mark: INK }, dev: { ground: INK, m
 
 /** Two torn strips of hand tape make a T, with a play button cut out of the upper one. */
 const mark = (colour: string, scale: number) => `
-    <g fill="${colour}" fill-rule="evenodd" transform="scale(${scale}) skewX(-9)">
+    <g fill="${colour}" fill-rule="evenodd" transform="scale(${scale}) translate(-2.5 0) skewX(-9)">
         <path d="M-31-30H33l-4 4.5 4 4.5-4 4.5 4 4.5-4 4.5 4 4.5H-31l4-4.5-4-4.5 4-4.5-4-4.5 4-4.5z
                  M-6.2-24.5 9-16.5-3.8-8.5z"/>
         <path d="M-11 0H13V33l-4-4-4 4-4-4-4 4-4-4-4 4z"/>

@@ -1,0 +1,65 @@
+import { type InputVideoTrack, type VideoSample, VideoSampleSink } from 'mediabunny';
+
+import type { IndexedFrame } from './container';
+import type { Drawing } from './pixels';
+import { unlessStalled } from './stall';
+
+/** Decoders round times to microseconds. */
+const SAME_FRAME_SEC = 1e-4;
+/** Decoding through a gap this short is cheaper than starting a new decoder. */
+const SHORT_GAP_SEC = 0.5;
+
+/** One decoder that moves forward through the file. */
+const startRun = (sink: VideoSampleSink, keySec: number) => {
+    // From the key frame, not the wanted frame, so that a long way there is not taken for a stall.
+    const samples = sink.samples(keySec);
+    let current: VideoSample | null = null;
+    return {
+        leadsTo: (frame: IndexedFrame): boolean => {
+            const nowSec = current?.timestamp ?? keySec;
+            return nowSec <= frame.atSec + SAME_FRAME_SEC && nowSec >= frame.keySec - SHORT_GAP_SEC;
+        },
+        advanceTo: async (frame: IndexedFrame): Promise<VideoSample> => {
+            while (!current || current.timestamp < frame.atSec - SAME_FRAME_SEC) {
+                current?.close();
+                const next = await unlessStalled(samples.next());
+                if (next.done) throw new Error('The file ends before its index does');
+                current = next.value;
+            }
+            return current;
+        },
+        stop: (): void => {
+            current?.close();
+            void samples.return();
+        },
+    };
+};
+
+/** WebCodecs, kept where it stopped, so that chunks with far-apart key frames cost no more. */
+export const createDecoder = (track: InputVideoTrack) => {
+    const sink = new VideoSampleSink(track);
+    let run: ReturnType<typeof startRun> | null = null;
+
+    const stop = (): void => {
+        run?.stop();
+        run = null;
+    };
+
+    const decode = async (frame: IndexedFrame): Promise<Drawing> => {
+        if (!run?.leadsTo(frame)) stop();
+        run ??= startRun(sink, frame.keySec);
+        try {
+            const sample = await run.advanceTo(frame);
+            return (context, { width, height }) => sample.draw(context, 0, 0, width, height);
+        } catch (error) {
+            stop();
+            throw error;
+        }
+    };
+
+    return {
+        /** Tries twice, because a phone takes decoders away from an app that leaves the front. */
+        frameAt: (frame: IndexedFrame) => decode(frame).catch(() => decode(frame)),
+        stop,
+    };
+};
