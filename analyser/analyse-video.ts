@@ -1,0 +1,70 @@
+import { KEY_FRAME_LIMITS } from '~/contract/limits';
+import { analyseFight, type FightJob } from '~/engine/pipeline/analyse-fight';
+import type { PoseTracker } from '~/engine/pose/tracker';
+
+import { createProgress } from './progress';
+import type { AnalysisJob, AnalysisResult } from './protocol/analyser';
+import { refuse } from './protocol/refusal';
+import { VideoBroke } from './protocol/video-broke';
+import { takeStills } from './take-stills';
+import { inspectVideo } from './video/inspect';
+import type { VideoFile } from './video/video-file';
+import type { Pool } from './workers/pool';
+import type { TaskInput } from './workers/tasks';
+
+/** How far short of the damage the analysis stops. */
+const CLEAR_OF_DAMAGE_SEC = 0.2;
+
+const trackWithPool = (pool: Pool, video: VideoFile, signal: AbortSignal) => {
+    const stageSec: Record<string, number> = {};
+    const run = async <Name extends 'scan' | 'refine'>(name: Name, input: TaskInput<Name>) => {
+        const { result, seconds } = await pool.run({ name, input, video, signal }, input);
+        for (const [stage, spent] of Object.entries(seconds))
+            stageSec[`${name} ${stage}`] = (stageSec[`${name} ${stage}`] ?? 0) + spent;
+        return result;
+    };
+    const tracker: PoseTracker = {
+        lanes: pool.size,
+        scan: (request) => run('scan', request),
+        refine: (plan) => run('refine', plan),
+    };
+    return { tracker, stageSec };
+};
+
+/** Starts again on the part before any damage, which costs little since its chunks were kept. */
+const analyseUndamaged = async (job: FightJob) => {
+    let brokeAtSec: number | null = null;
+    for (
+        let { durationSec } = job;
+        durationSec > 0;
+        durationSec = brokeAtSec - CLEAR_OF_DAMAGE_SEC
+    ) {
+        try {
+            return { ...(await analyseFight({ ...job, durationSec })), brokeAtSec };
+        } catch (error) {
+            if (!(error instanceof VideoBroke)) throw error;
+            brokeAtSec = Math.min(durationSec, error.atSec);
+        }
+    }
+    throw refuse.damaged();
+};
+
+export const analyseVideo = async (
+    video: VideoFile,
+    { setup, track, signal, onProgress }: AnalysisJob,
+    pool: Pool,
+): Promise<AnalysisResult> => {
+    const { durationSec } = await inspectVideo(video, true);
+    const { tracker, stageSec } = trackWithPool(pool, video, signal);
+    const progressOf = createProgress(() => performance.now() / 1000);
+    const { keyFrameTimes, ...analysis } = await analyseUndamaged({
+        durationSec,
+        setup,
+        tracker,
+        track,
+        signal,
+        onWork: (workload) => onProgress(progressOf(workload)),
+    });
+    const keyFrames = await takeStills(video, keyFrameTimes, KEY_FRAME_LIMITS.longSidePx);
+    return { ...analysis, keyFrames, stageSec };
+};

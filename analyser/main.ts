@@ -1,0 +1,15 @@
+import { createAnalyser } from './create-analyser';
+import { servePage } from './page/serve-page';
+import { unpackWorkerKit, type WorkerKit } from './workers/embedded';
+import { openLane } from './workers/lane';
+import { createPool } from './workers/pool';
+
+/** Each worker holds its own models, and a phone has few fast cores. */
+const MOST_WORKERS = 4;
+
+let kit: Promise<WorkerKit> | undefined;
+const pool = createPool(Math.min(navigator.hardwareConcurrency, MOST_WORKERS), async () =>
+    openLane(await (kit ??= unpackWorkerKit())),
+);
+
+servePage(createAnalyser(pool));

@@ -1,0 +1,51 @@
+import { createBirpc } from 'birpc';
+
+import { portChannel } from '../protocol/channel';
+import { lendVideo } from '../video/lend';
+import type { VideoFile } from '../video/video-file';
+import type { WorkerFunctions } from './create-worker';
+import type { WorkerKit } from './embedded';
+import type { StageSeconds } from './stages';
+import type { TaskInput, TaskName, TaskResult } from './tasks';
+
+export interface Task<Name extends TaskName> {
+    name: Name;
+    input: TaskInput<Name>;
+    video: VideoFile;
+    signal?: AbortSignal;
+}
+
+export interface Outcome<Name extends TaskName> {
+    result: TaskResult<Name>;
+    seconds: StageSeconds;
+}
+
+/** One worker, as the page sees it. It takes one task at a time. */
+export interface Lane {
+    run<Name extends TaskName>(task: Task<Name>): Promise<Outcome<Name>>;
+    close(): void;
+}
+
+export const openLane = ({ scriptUrl, runtime, files }: WorkerKit): Lane => {
+    const thread = new Worker(scriptUrl);
+    const worker = createBirpc<WorkerFunctions>({}, portChannel(thread));
+    thread.addEventListener('error', ({ message }) => worker.$close(new Error(message)));
+    const started = worker.start(runtime, files);
+    let videoId: string | null = null;
+    return {
+        run: async <Name extends TaskName>({ name, input, video, signal }: Task<Name>) => {
+            await started;
+            if (videoId !== video.id) {
+                videoId = null;
+                await worker.open(lendVideo(video));
+                videoId = video.id;
+            }
+            const stop = () => void worker.stop.asEvent();
+            const outcome = worker.run(name, input) as Promise<Outcome<Name>>;
+            if (signal?.aborted) stop();
+            signal?.addEventListener('abort', stop);
+            return outcome.finally(() => signal?.removeEventListener('abort', stop));
+        },
+        close: () => thread.terminate(),
+    };
+};

@@ -1,0 +1,6 @@
+import { createBirpc } from 'birpc';
+
+import { portChannel } from '../protocol/channel';
+import { createWorker } from './create-worker';
+
+createBirpc(createWorker(), portChannel(self));

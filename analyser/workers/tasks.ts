@@ -1,0 +1,43 @@
+import type { Discipline } from '~/contract/disciplines';
+import type { FrameSource, PoseModels } from '~/engine/pose/models';
+import { refineChunk } from '~/engine/refine/refine-chunk';
+import { findPeopleToPick, findPickTime, scanChunk, surveyVideo } from '~/engine/tracking';
+
+import type { PickFrame, Survey } from '../protocol/analyser';
+import { refuse } from '../protocol/refusal';
+import { toStill } from '../video/stills';
+
+const PICK_STILL_PX = 1280;
+
+type Video = FrameSource & { durationSec: number };
+
+const pickFrame = async (
+    askedSec: number | null,
+    video: Video,
+    models: PoseModels,
+): Promise<PickFrame> => {
+    const tSec = askedSec ?? (await findPickTime(video.durationSec, video, models));
+    for await (const frame of video.framesAt([tSec])) {
+        const people = await findPeopleToPick(frame, video.aspectRatio, models);
+        return { people, still: await toStill(frame.read(PICK_STILL_PX), frame.tSec) };
+    }
+    throw refuse.damaged();
+};
+
+const survey = (discipline: Discipline, video: Video, models: PoseModels): Promise<Survey> =>
+    surveyVideo(video.durationSec, discipline, video, models);
+
+const tasks = { scan: scanChunk, refine: refineChunk, pickFrame, survey };
+
+export type TaskName = keyof typeof tasks;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
+
+/** All that a worker can do with a video and the models. */
+export const TASKS: {
+    [Name in TaskName]: (
+        input: TaskInput<Name>,
+        video: Video,
+        models: PoseModels,
+    ) => Promise<TaskResult<Name>>;
+} = tasks;

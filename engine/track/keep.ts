@@ -1,0 +1,21 @@
+import { decodePiece, encodePiece } from './codec';
+import { fingerprint } from './fingerprint';
+import type { TrackStore } from './store';
+
+/** A piece is named after all that it was made from, so only an equal request finds it again. */
+export const pieceName = (kind: string, madeFrom: unknown): string =>
+    `${kind}-${fingerprint(madeFrom)}`;
+
+export const readPiece = async <Piece>(track: TrackStore, name: string): Promise<Piece | null> =>
+    decodePiece<Piece>(await track.read(name));
+
+/** Gives the piece as a later run will read it, so that fresh and resumed runs agree exactly. */
+export const keepPiece = async <Piece>(
+    track: TrackStore,
+    name: string,
+    piece: Piece,
+): Promise<Piece> => {
+    const bytes = encodePiece(piece);
+    await track.write(name, bytes);
+    return decodePiece(bytes) as Piece;
+};

@@ -1,0 +1,58 @@
+import {
+    existsSync,
+    mkdirSync,
+    readdirSync,
+    readFileSync,
+    renameSync,
+    writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { PAGE_POLICY } from '~/analyser/page/policy';
+
+import { bundle } from './bundle';
+import { prepareAssets } from './prepare-assets';
+import { ROOT, sha256 } from './sources';
+
+const GENERATED = path.join(ROOT, 'generated');
+
+const embed = (name: string, content: string | Uint8Array) =>
+    `<script type="text/plain" id="${name}">${gzipSync(content).toString('base64')}</script>`;
+
+/** Makes the file again only when its inputs changed. Builds that run at once never see half a file. */
+const generate = (name: string, inputs: string[], make: () => string[]): string => {
+    const file = path.join(GENERATED, name);
+    const stamp = `<!-- ${sha256(inputs.join())} -->`;
+    if (existsSync(file) && readFileSync(file).includes(stamp, -stamp.length)) return file;
+    const draft = `${file}.${process.pid}`;
+    mkdirSync(GENERATED, { recursive: true });
+    writeFileSync(draft, [...make(), stamp].join('\n'));
+    renameSync(draft, file);
+    return file;
+};
+
+/** Bundles the analyser, its runtime and its models into one page, and gives that page's path. */
+export const buildAnalyser = async (): Promise<string> => {
+    const recipe = [
+        ...readdirSync(__dirname).map((name) => path.join(__dirname, name)),
+        path.join(ROOT, 'analyser/models/assets.ts'),
+        path.join(ROOT, 'node_modules/@litertjs/core/package.json'),
+    ].map((file) => readFileSync(file, 'utf8'));
+    const assets = generate('analyser-assets.txt', recipe, () =>
+        Object.entries(prepareAssets()).map(([name, bytes]) => embed(name, bytes)),
+    );
+    const [page, worker] = await Promise.all([
+        bundle('analyser/main.ts'),
+        bundle('analyser/workers/main.ts'),
+    ]);
+    return generate('analyser.html', [...recipe, page, worker], () => [
+        '<!doctype html>',
+        '<html lang="en"><meta charset="utf-8"><title>Tapework analyser</title>',
+        `<meta http-equiv="Content-Security-Policy" content="${PAGE_POLICY}">`,
+        '<body>',
+        readFileSync(assets, 'utf8'),
+        embed('worker', worker),
+        `<script>${page}</script>`,
+    ]);
+};

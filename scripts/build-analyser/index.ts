@@ -1,0 +1,3 @@
+import { buildAnalyser } from './build-analyser';
+
+void buildAnalyser().then((file) => console.log(`Built ${file}`));
