@@ -7,9 +7,11 @@ export const percent = (share: number): string => {
     return `${share > 0 && share < 0.9995 ? Math.min(99, Math.max(1, rounded)) : rounded}%`;
 };
 
-/** "14 s" or "4:10". */
-export const duration = (seconds: number): string =>
-    seconds < 59.5 ? `${Math.round(seconds)} s` : formatClock(Math.round(seconds));
+/** "14 s" or "4:10". Something brief is "0.4 s", never "0 s". */
+export const duration = (seconds: number): string => {
+    if (seconds > 0 && seconds < 0.95) return `${Math.max(0.1, seconds).toFixed(1)} s`;
+    return seconds < 59.5 ? `${Math.round(seconds)} s` : formatClock(Math.round(seconds));
+};
 
 /** "1 jab", "3 jabs". */
 export const counted = (count: number, one: string, many = `${one}s`): string =>

@@ -1,0 +1,35 @@
+import { greatest, sum } from 'd3-array';
+
+import { guardBandSchema, type GuardBand, type Role } from '~/contract/charts';
+
+import { guardHeightKind } from '../../measures/hands/guard-height';
+import { bandOf } from '../../measures/hands/height-scale';
+import type { RowOf } from '../../measures/kind';
+import { clamp } from '../../pose/geometry';
+import type { Evidence } from '../evidence';
+
+export type HeightRow = RowOf<typeof guardHeightKind>;
+
+export const heightsOf = (evidence: Evidence, role: Role): HeightRow[] =>
+    evidence.rows(guardHeightKind).filter(({ detail }) => detail.role === role);
+
+export const seenSecOf = (rows: readonly { detail: { seenSec: number } }[]): number =>
+    sum(rows, ({ detail }) => detail.seenSec);
+
+/** Of the time that the fighter was tracked and standing apart. */
+export const seenShareOf = (rows: HeightRow[], { trackedSec, viewSec }: Evidence): number =>
+    clamp(seenSecOf(rows) / (trackedSec - viewSec.clinch_ground));
+
+export const inBand = (rows: HeightRow[], band: GuardBand): HeightRow[] =>
+    rows.filter(({ value }) => bandOf(value) === band);
+
+/** Where a hand lives: its share of time in each band, and the commonest. */
+export const carryOf = (rows: HeightRow[]) => {
+    const shares = Object.fromEntries(
+        guardBandSchema.options.map((band) => [
+            band,
+            seenSecOf(inBand(rows, band)) / seenSecOf(rows),
+        ]),
+    ) as Record<GuardBand, number>;
+    return { shares, usual: greatest(guardBandSchema.options, (band) => shares[band]) ?? 'chin' };
+};

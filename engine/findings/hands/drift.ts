@@ -1,0 +1,63 @@
+import { greatest } from 'd3-array';
+
+import { roleSchema } from '~/contract/charts';
+
+import { guardHeightKind } from '../../measures/hands/guard-height';
+import { DOWN_BELOW } from '../../measures/hands/height-scale';
+import { defineFinding } from '../rule';
+import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
+import { duration, phaseName } from '../words';
+import { heightsOf, seenSecOf, type HeightRow } from './carry';
+import { HAND_BLOCKERS, handName } from './naming';
+
+/** Both must change by this much: the height in torso lengths, and the share of time down. */
+const DRIFT = { height: 0.15, share: 0.15 };
+
+const downOf = ({ rows }: PhaseLevel<HeightRow>) => rows.filter(({ value }) => value < DOWN_BELOW);
+
+const downShare = (level: PhaseLevel<HeightRow>) =>
+    seenSecOf(downOf(level)) / seenSecOf(level.rows);
+
+const describe = (level: PhaseLevel<HeightRow>) =>
+    `${duration(seenSecOf(downOf(level)))} of ${duration(seenSecOf(level.rows))} in ${phaseName(level.phase)}`;
+
+export const drift = defineFinding({
+    name: 'drift',
+    title: 'Guard as the fight goes on',
+    focus: 'both_hands',
+    chances: (evidence) => evidence.rows(guardHeightKind),
+    needs: 'moments with a hand in view',
+    blockedBy: HAND_BLOCKERS,
+    state: (_, evidence) => {
+        const trends = roleSchema.options.flatMap((role) => {
+            const trend = trendOf(heightsOf(evidence, role), ({ value }) => value, evidence);
+            return trend ? [{ ...trend, role, fall: trend.first.level - trend.last.level }] : [];
+        });
+        if (trends.length === 0) return TOO_SHORT_FOR_A_TREND;
+        const clearest = greatest(
+            trends.filter(
+                ({ first, last, fall, beyondScatter }) =>
+                    beyondScatter &&
+                    Math.abs(fall) >= DRIFT.height &&
+                    Math.sign(fall) * (downShare(last) - downShare(first)) >= DRIFT.share,
+            ),
+            ({ fall }) => Math.abs(fall),
+        );
+        if (!clearest) {
+            const [{ first, last, role }] = trends;
+            const hands = trends.length === 2 ? 'guard height' : `the ${role} hand’s height`;
+            return {
+                text: `No clear change in ${hands} from ${phaseName(first.phase)} to ${phaseName(last.phase)}.`,
+                examples: last.rows,
+                importance: 0,
+            };
+        }
+        const { role, first, last, fall } = clearest;
+        const hand = handName(role, [...first.rows, ...last.rows]);
+        return {
+            text: `The ${hand} is ${fall > 0 ? 'lower' : 'higher'} later on: down for ${describe(last)}, against ${describe(first)}.`,
+            examples: last.rows.filter(({ value }) => value < DOWN_BELOW === fall > 0),
+            importance: fall > 0 ? 0.6 : 0.2,
+        };
+    },
+});

@@ -1,0 +1,80 @@
+import { max, sum } from 'd3-array';
+
+import type { Hands } from '../../measures/hands/by-role';
+import { guardDownKind, guardTimeKind } from '../../measures/hands/guard-down';
+import type { RowOf } from '../../measures/kind';
+import { defineFinding, type Observation } from '../rule';
+import { counted, duration, percent } from '../words';
+import { seenSecOf } from './carry';
+import { HAND_BLOCKERS, handName, punchOver } from './naming';
+
+type Spell = RowOf<typeof guardDownKind>;
+
+/** A hand that is down for this share of the time lives there. */
+const STYLE_SHARE = 0.65;
+/** An opening worth planning for is down this much, and for this long in range. */
+const OPENING = { share: 0.3, inRangeSec: 10 };
+
+const TITLES = {
+    lead: 'Time with the guard down',
+    rear: 'Rear hand down',
+    both: 'Both hands down',
+};
+const WEIGHT = { lead: 0.75, rear: 0.8, both: 0.7 };
+
+const secondsOf = ({ tSec, endSec }: Spell) => endSec - tSec;
+
+/** Long, clear spells in range come first. */
+const toExample = (spell: Spell): Observation => ({
+    tSec: spell.detail.clearestSec,
+    confidence: spell.confidence ** 2 * Math.log1p(secondsOf(spell) + spell.detail.inRangeSec),
+});
+
+export const guardDown = (hands: Hands) =>
+    defineFinding({
+        name: `${hands}-down`,
+        title: TITLES[hands],
+        focus: hands === 'both' ? 'both_hands' : `${hands}_hand`,
+        chances: (evidence) =>
+            evidence.rows(guardTimeKind).filter(({ detail }) => detail.hands === hands),
+        needs: `moments with ${hands === 'both' ? 'both hands' : `the ${hands} hand`} in view`,
+        blockedBy: HAND_BLOCKERS,
+        state: (rows, evidence) => {
+            const spells = evidence.rows(guardDownKind).filter(({ value }) => value === hands);
+            const named = spells.length > 0 ? spells : rows;
+            const hand = hands === 'both' ? 'both hands' : `the ${handName(hands, named)}`;
+            const [seenSec, downSec] = [seenSecOf(rows), sum(rows, ({ value }) => value)];
+            if (spells.length === 0 || seenSec === 0) {
+                if (hands === 'both') return null;
+                return {
+                    text: `Keeps ${hand} up. No drops seen in ${duration(seenSec)}.`,
+                    examples: [],
+                    figures: [{ value: duration(0), label: 'down' }],
+                    importance: 0,
+                };
+            }
+            const share = Math.min(1, downSec / seenSec);
+            const inRangeSec = sum(rows, ({ detail }) => detail.downInRangeSec);
+            const amount = `${duration(downSec)} of the ${duration(seenSec)} in view`;
+            const inRange =
+                inRangeSec >= 1 ? ` At least ${duration(inRangeSec)} of that was in range.` : '';
+            const opening = share >= OPENING.share && inRangeSec >= OPENING.inRangeSec;
+            return {
+                text:
+                    share >= STYLE_SHARE
+                        ? `Carries ${hand} below the chin for ${amount}, which looks like a style, not a lapse.${inRange}`
+                        : `Has ${hand} down for ${amount}, in ${counted(spells.length, 'spell')}.${inRange}`,
+                examples: spells.map(toExample),
+                figures: [
+                    { value: duration(downSec), label: 'down' },
+                    { value: percent(share), label: 'of the time in view' },
+                    { value: duration(max(spells, secondsOf) ?? 0), label: 'longest spell' },
+                ],
+                idea:
+                    opening && hands !== 'both'
+                        ? `Look for the ${punchOver(spells)} over it.`
+                        : undefined,
+                importance: WEIGHT[hands] * Math.min(share, STYLE_SHARE) + (opening ? 0.2 : 0),
+            };
+        },
+    });

@@ -1,0 +1,139 @@
+import { groups } from 'd3-array';
+
+import type { StrikeType } from '~/contract/disciplines';
+import { EVIDENCE_FLOOR } from '~/contract/limits';
+import type { Focus } from '~/contract/report';
+
+import { otherHandKind } from '../../measures/hands/other-hand';
+import type { RowOf } from '../../measures/kind';
+import { strikeKind } from '../../measures/strikes/kinds';
+import { defineFinding, type Statement } from '../rule';
+import { listed } from '../words';
+import { isHabit, isStrongHabit } from './habit';
+import { HAND_BLOCKERS, handName, punchOver } from './naming';
+
+type Thrown = RowOf<typeof otherHandKind>;
+
+interface Occasion {
+    name: string;
+    /** "when jabbing". */
+    when: string;
+    many: string;
+    types: readonly StrikeType[];
+    focus: Focus;
+}
+
+const nameHand = (rows: Thrown[], { types }: Occasion): string => {
+    const { role } = rows[0].detail;
+    if (rows.every(({ detail }) => detail.role === role)) return handName(role, rows);
+    return types.includes('kick') ? 'hand opposite the kick' : 'other hand';
+};
+
+const stateOtherHand = (rows: Thrown[], occasion: Occasion): Statement => {
+    const { name, when, many } = occasion;
+    const outOf = `of the ${rows.length} ${many} where it was visible`;
+    const down = rows.filter(({ value }) => value !== 'up');
+    const dropped = down.filter(({ value }) => value === 'dropped');
+    const alreadyLow = down.filter(({ value }) => value === 'already_low');
+    const figure = (count: number, label: string) => [
+        { value: `${count} of ${rows.length}`, label },
+    ];
+
+    if (!isHabit(down.length, rows.length)) {
+        const up = rows.filter(({ value }) => value === 'up');
+        return {
+            text: `Keeps the ${nameHand(up, occasion)} up ${when}: ${up.length} ${outOf}.`,
+            examples: up,
+            figures: figure(up.length, `${many} with the hand up`),
+            importance: 0.05,
+        };
+    }
+    const drops = isHabit(dropped.length, rows.length) && dropped.length * 2 >= down.length;
+    const examples = drops ? dropped : down;
+    const share = examples.length / rows.length;
+    const hand = nameHand(examples, occasion);
+    const parts = [
+        alreadyLow.length > 0 &&
+            `was already low before ${alreadyLow.length}${drops ? ' more' : ''}`,
+        !drops && dropped.length > 0 && `dropped during ${dropped.length}`,
+    ].filter((part) => part !== false);
+    return {
+        text:
+            `${drops ? `Drops the ${hand}` : `Has the ${hand} down`} ${when}: ${examples.length} ${outOf}.` +
+            (parts.length > 0 ? ` It ${listed(parts)}.` : ''),
+        examples,
+        figures: figure(examples.length, `${many} with the hand ${drops ? 'dropped' : 'down'}`),
+        idea: isStrongHabit(examples.length, rows.length)
+            ? `Meet the ${name} with a ${punchOver(examples)}.`
+            : undefined,
+        importance: (drops ? 0.6 : 0.4) + 0.4 * share,
+    };
+};
+
+const thrownOn = (occasion: Occasion) => ({
+    name: `other-hand-${occasion.name}`,
+    title: `Other hand ${occasion.when}`,
+    focus: occasion.focus,
+    needs: `${occasion.many} with the other hand in view`,
+    blockedBy: HAND_BLOCKERS,
+});
+
+const ofTypes = (rows: Thrown[], { types }: Occasion) =>
+    rows.filter(({ detail }) => types.includes(detail.strike));
+
+const BY_STRIKE: Occasion[] = [
+    { name: 'jab', when: 'when jabbing', many: 'jabs', types: ['jab'], focus: 'rear_hand' },
+    { name: 'cross', when: 'on the cross', many: 'crosses', types: ['cross'], focus: 'lead_hand' },
+    { name: 'hook', when: 'when hooking', many: 'hooks', types: ['hook'], focus: 'both_hands' },
+    {
+        name: 'overhand',
+        when: 'on the overhand',
+        many: 'overhands',
+        types: ['overhand'],
+        focus: 'both_hands',
+    },
+    {
+        name: 'uppercut',
+        when: 'on the uppercut',
+        many: 'uppercuts',
+        types: ['uppercut'],
+        focus: 'both_hands',
+    },
+    { name: 'kick', when: 'when kicking', many: 'kicks', types: ['kick'], focus: 'both_hands' },
+];
+
+/** One finding for each strike that the fighter throws often enough to ask the question. */
+export const otherHandByStrike = BY_STRIKE.map((occasion) =>
+    defineFinding({
+        ...thrownOn(occasion),
+        applies: (evidence) =>
+            evidence.rows(strikeKind).filter(({ value }) => occasion.types.includes(value))
+                .length >= EVIDENCE_FLOOR.events,
+        chances: (evidence) => ofTypes(evidence.rows(otherHandKind), occasion),
+        state: (rows) => stateOtherHand(rows, occasion),
+    }),
+);
+
+const ANY_PUNCH: Occasion = {
+    name: 'punch',
+    when: 'when punching',
+    many: 'punches',
+    types: ['jab', 'cross', 'hook', 'overhand', 'uppercut', 'other'],
+    focus: 'both_hands',
+};
+
+/** All punches together, so that a fighter who throws few of each kind is still assessed. */
+export const otherHandOnPunches = defineFinding({
+    ...thrownOn(ANY_PUNCH),
+    chances: (evidence) => ofTypes(evidence.rows(otherHandKind), ANY_PUNCH),
+    state: (rows) => {
+        const statement = stateOtherHand(rows, ANY_PUNCH);
+        const toldApart = groups(rows, ({ detail }) => detail.strike)
+            .filter(([type, same]) => type !== 'other' && same.length >= EVIDENCE_FLOOR.events)
+            .flatMap(([, same]) => same);
+        const told = new Set<unknown>(toldApart);
+        const untold = statement.examples.filter((example) => !told.has(example));
+        if (told.size > 0 && untold.length < HABIT.count) return null;
+        return { ...statement, importance: statement.importance * 0.8 };
+    },
+});
