@@ -1,0 +1,56 @@
+import type { View } from '~/contract/report';
+import type { Span } from '~/contract/time';
+
+import type { Fight, FightFrame } from '../../tracking/fight';
+import { nearbyMeans } from '../../tracking/nearby';
+import { facingOf } from '../range';
+
+/** A joint is seen when it is more likely right than wrong. */
+const SEEN = 0.5;
+/** Each frame takes the view of most of this time on either side, so that flicker makes no rows. */
+const STEADY_SEC = 0.5;
+
+export interface ViewSpan extends Span {
+    view: View;
+}
+
+/** In the order in which they are named when several hold. */
+const SHORTFALLS: [View, (frame: FightFrame) => boolean][] = [
+    [
+        'feet_out',
+        ({ target: { joints } }) =>
+            Math.min(joints.leftAnkle.score, joints.rightAnkle.score) < SEEN,
+    ],
+    [
+        'hands_hidden',
+        ({ target: { joints } }) =>
+            Math.max(joints.leftWrist.score, joints.rightWrist.score) < SEEN,
+    ],
+    ['bad_angle', (frame) => !facingOf(frame)?.sideOn],
+];
+
+const trackedViews = (frames: readonly FightFrame[]): ViewSpan[] => {
+    const shares = SHORTFALLS.map(([, holds]) =>
+        nearbyMeans(frames, STEADY_SEC, (frame) => Number(holds(frame))),
+    );
+    return frames.map(({ tSec, spanSec, contact }, index) => {
+        const shortfall = SHORTFALLS.find((_, which) => (shares[which][index] ?? 0) > 0.5);
+        const view = contact === 'apart' ? (shortfall?.[0] ?? 'usable') : 'clinch_ground';
+        return { startSec: tSec, endSec: tSec + spanSec, view };
+    });
+};
+
+/** What the camera gave, as spans that cover the fight once. */
+export const listViews = ({ shots, gaps }: Fight): ViewSpan[] => {
+    const pieces = [
+        ...shots.flatMap(({ frames }) => trackedViews(frames)),
+        ...gaps.map(({ cause, ...span }) => ({ ...span, view: cause })),
+    ].sort((a, b) => a.startSec - b.startSec);
+    const views: ViewSpan[] = [];
+    for (const piece of pieces) {
+        const last = views.at(-1);
+        if (last?.view === piece.view) last.endSec = piece.endSec;
+        else views.push({ ...piece, startSec: last?.endSec ?? piece.startSec });
+    }
+    return views;
+};

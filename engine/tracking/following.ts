@@ -1,0 +1,34 @@
+import type { Sighting } from '~/contract/setup';
+
+import type { Place } from './body';
+import type { Contact, Gap } from './fight';
+import type { Step } from './summary';
+
+export type Role = 'target' | 'opponent';
+
+/** Where one of the fighters is on a step. */
+export interface Whereabouts extends Place {
+    /** Their index among the step's people, or `null` when carried over a drop-out. */
+    person: number | null;
+    /** The chance that it is this fighter. */
+    chance: number;
+}
+
+export interface FollowedStep extends Step, Record<Role, Whereabouts | null> {
+    /** A cut, or time that was not scanned, lies between the step before and this one. */
+    afterCut: boolean;
+    contact: Contact;
+    /** Why there is no target. It says nothing when there is one. */
+    cause: Gap['cause'];
+}
+
+/** Who is who through the whole video. */
+export interface Following {
+    aspectRatio: number;
+    steps: FollowedStep[];
+    cuts: number[];
+    /** The target's track id in the chunk of the pick. */
+    targetTrackId: number;
+    /** The target at about a dozen moments across the fight, for the user to confirm. */
+    followed: Sighting[];
+}

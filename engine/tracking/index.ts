@@ -1,0 +1,10 @@
+export { assembleFight } from './assemble/assemble-fight';
+export { followFighters } from './follow-fighters';
+export type { Following } from './following';
+export { findPeopleToPick } from './pick';
+export { planRefinement } from './plan-refinement';
+export { scanChunk } from './scan-chunk';
+export { scanRequests } from './scan-requests';
+export { summariseScan, type ScanSummary } from './summary';
+export { findPickTime, surveyVideo } from './survey';
+export { personAtTap } from './tap';

@@ -1,0 +1,25 @@
+import { greatest, max } from 'd3-array';
+
+import { clamp, distance } from '../pose/geometry';
+import type { Body, Place } from './body';
+
+/** Gym equipment scores up to here, so a detection this strong is a person. */
+export const SURE_PERSON = 0.25;
+
+/** How well two people fit as opponents, 0 to 1: near each other, and of like size. */
+export const pairFit = (a: Place, b: Place): number => {
+    const apart = distance(a.centre, b.centre) / ((a.size + b.size) / 2);
+    return Math.exp(-2 * Math.log(a.size / b.size) ** 2) / (1 + (apart / 4) ** 4);
+};
+
+/** The people in order of how much they look like one of the two fighters, the likeliest pair first. */
+export const rankAsFighters = <Someone extends Body>(people: readonly Someone[]): Someone[] => {
+    const sureness = ({ score }: Body) => clamp(score / SURE_PERSON);
+    const largest = max(people, (body) => body.size * sureness(body)) ?? 1;
+    const merit = (body: Body) =>
+        sureness(body) * clamp(body.size / largest / 0.7) * (0.3 + body.poised);
+    const ranked = [...people].sort((a, b) => merit(b) - merit(a));
+    const pairs = ranked.flatMap((a, index) => ranked.slice(index + 1).map((b) => [a, b]));
+    const best = greatest(pairs, ([a, b]) => merit(a) * merit(b) * pairFit(a, b)) ?? [];
+    return [...new Set([...best, ...ranked])];
+};

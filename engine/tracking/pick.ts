@@ -1,0 +1,64 @@
+import type { FighterPick } from '~/contract/setup';
+
+import { boxArea, boxOverlap, toPictureBox, type Box } from '../pose/geometry';
+import type { DecodedFrame, Picture, PoseModels } from '../pose/models';
+import type { Detection } from '../pose/skeleton';
+import { describeBody, isSound, type Body } from './body';
+import { rankAsFighters } from './likely-fighters';
+import { readLook } from './pixels/look';
+import { findContent, toThumbnail } from './pixels/thumbnail';
+import { PICTURE_PX, THUMBNAIL_PX } from './scan-chunk';
+import { windowAround, worthWatching } from './window';
+
+/** Lower than a sure person: a needless box costs less than a fighter who cannot be tapped. */
+const WORTH_A_BOX = 0.12;
+const SAME_PERSON_OVERLAP = 0.5;
+/** A second look pays when it is at most this share of the picture. */
+const CLOSER = 0.7;
+
+export interface Viewed {
+    picture: Picture;
+    content: Box;
+    /** The likeliest fighters first. */
+    people: (Detection & Body)[];
+}
+
+/** Everyone on a single frame: a look at the whole picture, then a closer one at the likely pair. */
+export const viewFrame = async (
+    frame: DecodedFrame,
+    aspectRatio: number,
+    models: PoseModels,
+    effort: 'quick' | 'thorough',
+): Promise<Viewed> => {
+    const content = findContent(toThumbnail(frame.read(THUMBNAIL_PX)), aspectRatio);
+    const picture = frame.read(PICTURE_PX);
+    const look = async (window: Box, how: typeof effort) =>
+        (await models.findPeople(picture, window, how))
+            .filter((person) => isSound(person) && person.score >= WORTH_A_BOX)
+            .map((person) => ({ ...person, ...describeBody(person) }));
+    const wide = await look(content, effort);
+    const window = windowAround(worthWatching(wide), content);
+    const close = boxArea(window) <= CLOSER * boxArea(content) ? await look(window, 'quick') : [];
+    const unbeaten = (people: typeof wide, rivals: typeof wide) =>
+        people.filter(({ box, score }) =>
+            rivals.every(
+                (rival) => rival.score < score || boxOverlap(rival.box, box) < SAME_PERSON_OVERLAP,
+            ),
+        );
+    const kept = unbeaten(wide, close);
+    return { picture, content, people: rankAsFighters([...kept, ...unbeaten(close, kept)]) };
+};
+
+/** The people that Fighter pick boxes on a frame, the likeliest fighters first. */
+export const findPeopleToPick = async (
+    frame: DecodedFrame,
+    aspectRatio: number,
+    models: PoseModels,
+): Promise<FighterPick[]> => {
+    const { picture, content, people } = await viewFrame(frame, aspectRatio, models, 'thorough');
+    return people.map((person) => ({
+        tSec: frame.tSec,
+        box: toPictureBox(person.box, aspectRatio),
+        look: readLook(picture, content, person),
+    }));
+};
