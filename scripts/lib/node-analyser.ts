@@ -1,10 +1,9 @@
-import path from 'node:path';
-
 import type { Browser } from '@playwright/test';
 
 import type { Analyser } from '~/analyser/protocol/analyser';
 import { createAnalyserHost } from '~/analyser/protocol/host';
 
+import { buildAnalyser } from '../build-analyser/build-analyser';
 import { browserCarrier } from './browser-carrier';
 import { launchChromium } from './chromium';
 
@@ -14,18 +13,15 @@ export interface NodeAnalyser extends Analyser<string> {
 }
 
 interface Options {
+    /** Without it, the page is built from the source as it is now. */
     pagePath?: string;
     /** How many cores the page is told that it has. */
     cores?: number;
 }
 
-const BUILT_PAGE = path.join(__dirname, '../../generated/analyser.html');
-
 /** The app's own analyser page in Chromium. Videos are named by their paths. */
-export const openAnalyser = async ({
-    pagePath = BUILT_PAGE,
-    cores,
-}: Options = {}): Promise<NodeAnalyser> => {
+export const openAnalyser = async ({ pagePath, cores }: Options = {}): Promise<NodeAnalyser> => {
+    const page = pagePath ?? (await buildAnalyser());
     const browser = await launchChromium();
     const context = await browser.newContext();
     if (cores) {
@@ -33,7 +29,7 @@ export const openAnalyser = async ({
             `Object.defineProperty(navigator, 'hardwareConcurrency', { value: ${cores} })`,
         );
     }
-    const host = createAnalyserHost(browserCarrier(context, pagePath));
+    const host = createAnalyserHost(browserCarrier(context, page));
     return {
         ...host,
         browser,
