@@ -17,19 +17,22 @@ export type Stance = z.infer<typeof stanceSchema>;
 export const guardBandSchema = z.enum(['high', 'chin', 'chest', 'low']);
 export type GuardBand = z.infer<typeof guardBandSchema>;
 
+/** `restsOn` holds finding ids: hiding one of those findings hides the drawing too. */
+const drawing = z.object({ restsOn: z.array(z.string()) });
+
 /** The data behind each drawing of a tab. A gap or a `null` was not seen, and is never drawn as 0. */
 export const chartSchema = z.discriminatedUnion('kind', [
-    z.object({
+    drawing.extend({
         kind: z.literal('stance_ribbon'),
         spans: z.array(spanSchema.extend({ stance: stanceSchema })),
     }),
-    z.object({
+    drawing.extend({
         kind: z.literal('feet'),
         leadSide: sideSchema,
         length: z.enum(['short', 'medium', 'long']).nullable(),
         weight: z.enum(['front', 'centred', 'back']).nullable(),
     }),
-    z.object({
+    drawing.extend({
         kind: z.literal('guard_figure'),
         /** Only the hands that were seen enough. */
         hands: z.array(
@@ -43,7 +46,7 @@ export const chartSchema = z.discriminatedUnion('kind', [
             }),
         ),
     }),
-    z.object({
+    drawing.extend({
         kind: z.literal('guard_timeline'),
         /** At most 90 equal steps along the analysed stretch. */
         steps: z.array(
@@ -53,7 +56,7 @@ export const chartSchema = z.discriminatedUnion('kind', [
             }),
         ),
     }),
-    z.object({
+    drawing.extend({
         kind: z.literal('shares'),
         title: z.string(),
         rows: z.array(z.object({ label: z.string(), share, figure: z.string() })),

@@ -2,7 +2,7 @@ import { ASPECT_LABELS, type Aspect } from '~/contract/disciplines';
 import { EVIDENCE_FLOOR } from '~/contract/limits';
 import type { Tab } from '~/contract/report';
 
-import { assessFinding, notAssessed, type Assessment } from './assess-finding';
+import { assessFinding, findingId, notAssessed, type Assessment } from './assess-finding';
 import type { Evidence } from './evidence';
 import { explain, type Withheld } from './obstacles';
 import type { AspectRule } from './rule';
@@ -60,8 +60,14 @@ export const assessAspect = (
     if (assessed.size === 0) {
         return withhold(explain(`Too few ${rule.needs}.`, rule.blockedBy, evidence));
     }
+    const charts = (rule.charts?.(evidence, assessed) ?? [])
+        .filter(({ restsOn }) => restsOn.every((name) => assessed.has(name)))
+        .map((chart) => ({
+            ...chart,
+            restsOn: chart.restsOn.map((name) => findingId(aspect, name)),
+        }));
     return {
-        tab: { state: 'assessed', aspect, charts: rule.charts?.(evidence, assessed) ?? [] },
+        tab: { state: 'assessed', aspect, charts },
         assessments: ranked.sort((a, b) => b.rank - a.rank).map(({ assessment }) => assessment),
     };
 };

@@ -19,6 +19,8 @@ export interface Assessment {
 
 type Heading = Pick<Finding, 'id' | 'aspect' | 'title' | 'focus'>;
 
+export const findingId = (aspect: Aspect, name: string): string => `${aspect}.${name}`;
+
 export const notAssessed = (heading: Heading, { reason, advice }: Withheld): Assessment => ({
     confidence: null,
     finding: {
@@ -43,7 +45,12 @@ export const assessFinding = (
     evidence: Evidence,
 ): Assessment | null => {
     if (rule.applies && !rule.applies(evidence)) return null;
-    const heading = { id: `${aspect}.${rule.name}`, aspect, title: rule.title, focus: rule.focus };
+    const heading = {
+        id: findingId(aspect, rule.name),
+        aspect,
+        title: rule.title,
+        focus: rule.focus,
+    };
     const tooFew = () =>
         notAssessed(heading, explain(`Too few ${rule.needs}.`, rule.blockedBy, evidence));
 

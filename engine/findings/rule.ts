@@ -55,7 +55,7 @@ export interface AspectRule extends Needs<Observation> {
     /** The first `pinned` stay in front; the rest are ordered by importance. */
     findings: readonly FindingRule[];
     pinned?: number;
-    /** `assessed` holds the names of the findings that were; draw nothing that rests on another. */
+    /** `assessed` and `restsOn` hold findings' names. A chart goes when one it rests on is not assessed. */
     charts?(evidence: Evidence, assessed: ReadonlySet<string>): Chart[];
 }
 

@@ -1,11 +1,7 @@
 import type { Phase } from '~/contract/report';
 import { formatClock } from '~/contract/time';
 
-/** Rounding never turns "some" into 0% or "most" into 100%. */
-export const percent = (share: number): string => {
-    const rounded = Math.round(share * 100);
-    return `${share > 0 && share < 0.9995 ? Math.min(99, Math.max(1, rounded)) : rounded}%`;
-};
+export { percent } from '~/contract/percent';
 
 /** "14 s" or "4:10". Something brief is "0.4 s", never "0 s". */
 export const duration = (seconds: number): string => {

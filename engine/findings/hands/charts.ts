@@ -35,8 +35,9 @@ export const handsCharts = (evidence: Evidence, assessed: ReadonlySet<string>): 
         };
         return { startSec, endSec, lead: bandOver('lead'), rear: bandOver('rear') };
     });
+    const restsOn = hands.map(({ role }) => `${role}-height`);
     return [
-        { kind: 'guard_figure', hands },
-        { kind: 'guard_timeline', steps },
+        { kind: 'guard_figure', hands, restsOn },
+        { kind: 'guard_timeline', steps, restsOn },
     ];
 };

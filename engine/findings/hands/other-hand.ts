@@ -133,7 +133,7 @@ export const otherHandOnPunches = defineFinding({
             .flatMap(([, same]) => same);
         const told = new Set<unknown>(toldApart);
         const untold = statement.examples.filter((example) => !told.has(example));
-        if (told.size > 0 && untold.length < HABIT.count) return null;
+        if (told.size > 0 && untold.length < EVIDENCE_FLOOR.events) return null;
         return { ...statement, importance: statement.importance * 0.8 };
     },
 });
