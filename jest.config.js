@@ -1,14 +1,40 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^~/(.*)$': '<rootDir>/$1' };
+const shared = {
+    modulePathIgnorePatterns: ['<rootDir>/(.cache|dist|generated)/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^~/(.*)$': '<rootDir>/$1' },
+};
+
+// These ship as source or as ES modules, so Babel has to see them.
+const UNCOMPILED = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@?expo',
+    '@shopify/flash-list',
+    'gifted-charts-core',
+    'lucide-react-native',
+    'standard-navigation',
+];
+
+const phone = (platform) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/test/phone/native-mocks.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+});
 
 module.exports = {
     testTimeout: 60_000,
     projects: [
         {
+            ...shared,
             displayName: 'node',
             testMatch: ['<rootDir>/**/*.test.ts'],
-            modulePathIgnorePatterns: ['<rootDir>/(.cache|dist|generated)/'],
-            moduleNameMapper,
             transform: { '\\.ts$': '@swc/jest' },
         },
+        phone('ios'),
+        phone('android'),
     ],
 };

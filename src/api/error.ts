@@ -1,0 +1,64 @@
+import { type ErrorCode, errorSchema } from '~/contract/errors';
+
+const NO_REPLY = 'The server did not answer. Check your connection and try again.';
+
+const TIMED_OUT = 408;
+const SIGNED_OUT = 401;
+const TOO_MANY_REQUESTS = 429;
+
+export interface Reply {
+    status: number;
+    body: unknown;
+    retryAfter?: string;
+}
+
+/** A request that did not succeed. The message can be shown to the user. */
+export class ApiError extends Error {
+    override readonly name = 'ApiError';
+    /** `null` when no reply came. */
+    readonly status: number | null;
+    readonly code: ErrorCode | null;
+    private readonly retryAfter: string;
+
+    constructor(reply?: Reply) {
+        const said = errorSchema.safeParse(reply?.body).data;
+        super(
+            said?.message ??
+                (reply ? `The server answered with error ${reply.status}. Try again.` : NO_REPLY),
+        );
+        this.status = reply?.status ?? null;
+        this.code = said?.code ?? null;
+        this.retryAfter = reply?.retryAfter ?? '';
+    }
+
+    get signedOut(): boolean {
+        return this.status === SIGNED_OUT;
+    }
+
+    /** The same request would get the same answer, so it is not retried. */
+    get refused(): boolean {
+        const { status } = this;
+        if (status === null || status < 400 || status >= 500) return false;
+        return ![SIGNED_OUT, TIMED_OUT, TOO_MANY_REQUESTS].includes(status);
+    }
+
+    /** What the request named is not on the server, or no longer. */
+    get gone(): boolean {
+        return this.code === 'not_found' || this.code === 'deleted';
+    }
+
+    /** How long the server asked us to stay away. Retry-After holds seconds or a date. */
+    pauseMs(now: Date): number {
+        const ms = Number(this.retryAfter) * 1000 || Date.parse(this.retryAfter) - now.getTime();
+        return ms > 0 ? ms : 0;
+    }
+}
+
+export const isRefused = (error: unknown): error is ApiError =>
+    error instanceof ApiError && error.refused;
+
+/** For `.catch` on a request whose subject may have been deleted already. */
+export const allowGone = (error: unknown): null => {
+    if (error instanceof ApiError && error.gone) return null;
+    throw error;
+};

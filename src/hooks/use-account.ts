@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { accessOf } from '@/helpers/access';
+
+import { useServices } from './use-services';
+import { useToast } from './use-toast';
+import { useWorkspace } from './use-workspace';
+
+export const useAccount = () => {
+    const { clock } = useServices();
+    const account = useStore(useWorkspace().membership.account);
+    /** A function, because a trial can run out while a screen stays open. */
+    const accessNow = () => accessOf(account.entitlement, clock.now());
+    return { account, accessNow };
+};
+
+export const useRestorePurchases = (onRestored?: () => void) => {
+    const { t } = useTranslation();
+    const { clock } = useServices();
+    const { membership } = useWorkspace();
+    const toast = useToast();
+    return useMutation({
+        mutationFn: membership.restore,
+        onSuccess: (account) => {
+            const restored = account && accessOf(account.entitlement, clock.now()) === 'allowed';
+            toast(t(restored ? 'restore.done' : 'restore.nothing'));
+            if (restored) onRestored?.();
+        },
+    });
+};

@@ -1,0 +1,68 @@
+export const account = {
+    title: 'Account',
+    plan: {
+        trial: 'Free trial',
+        trialEnds: 'Trial ends on {{date}}',
+        named: '{{plan}} plan',
+        renews: 'Renews on {{date}}',
+        ends: 'Cancelled. You keep access until {{date}}.',
+        none: 'No plan',
+        trialOffer: 'Try everything free for {{days}} days.',
+        ended: 'Access ended on {{date}}. Your reports stay open.',
+        grace: 'Payment needs attention',
+        graceDetail: 'Update your payment in your app store to start new analyses.',
+        see: 'See plans',
+        cached: 'Offline: this is what the server last said.',
+    },
+    manage: {
+        label: 'Manage subscription',
+        message:
+            'Change or cancel your plan in the store where you bought it. If you cancel, you keep access to the end of the paid period.',
+        ios: 'Open App Store subscriptions',
+        android: 'Open Google Play subscriptions',
+    },
+    theme: { label: 'Theme', dark: 'Dark', light: 'Light', system: 'System' },
+    storage: {
+        device: 'Storage used',
+        deviceDetail: 'On this device',
+        unknown: 'Unknown',
+        shared: 'Shared videos',
+        of: '{{used}} of {{quota}}',
+    },
+    check: {
+        title: 'Check this phone',
+        lead: 'Runs the analyser on the animated sample, to show that each step works here and how fast.',
+        steps: {
+            video: 'Open the video',
+            frames: 'Decode its frames',
+            models: 'Find the fighters',
+            speed: 'Measure the speed',
+        },
+        passed: 'Passed in {{seconds}} s',
+        speed: '{{rate}} s of video a second',
+        verdict: 'This phone can analyse fights',
+        estimate: 'Three 3-minute rounds should take about {{minutes}} min.',
+        failed: 'The check failed',
+        busy: 'An analysis is running. Check the phone when it is done.',
+        run: 'Run the check',
+        again: 'Run it again',
+    },
+    licences: {
+        title: 'Licences',
+        lead: 'Tapework is built on the work of others. Tap an entry for its terms.',
+    },
+    signOut: {
+        label: 'Sign out',
+        title: 'Sign out?',
+        message: 'Your reports and notes are here when you sign in again.',
+        unsent: 'Some of your work has not reached the server. It stays on this device, and is sent when you sign in here again.',
+    },
+    delete: {
+        label: 'Delete account',
+        title: 'Delete your account?',
+        message:
+            'This account is shared with our sister app and goes for both. Every report, note, link and shared video is removed from our server for good. Files on this device stay. A paid plan must also be cancelled in your app store.',
+        confirm: 'Delete for good',
+        failed: 'Your account was not deleted',
+    },
+} as const;

@@ -1,0 +1,16 @@
+export const signIn = {
+    name: 'Tapework',
+    headline: 'Know their habits before the first bell.',
+    pitch: 'Pick a fight video and tap the fighter. Every point in the report jumps to its moment.',
+    email: 'Email',
+    emailExample: 'name@example.com',
+    emailHint: 'We email you a code. There is no password.',
+    sendCode: 'Send code',
+    expired: 'You were signed out. Sign in again, and anything unsent will go through.',
+    codeTitle: 'Check your email',
+    codeSent: 'We sent a six-digit code to {{email}}. It works for {{minutes}} minutes.',
+    code: 'Code',
+    signIn: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Use the newest one.',
+} as const;

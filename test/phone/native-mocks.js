@@ -1,0 +1,7 @@
+/* global jest */
+require('react-native-unistyles/mocks');
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+);
