@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+
+import closeWithGrace from 'close-with-grace';
+
+import { noStore } from './account/receipts';
+import { buildApi } from './api';
+import { readConfig } from './config';
+import { migrateDatabase } from './db/database';
+import { RATE_LIMITS } from './rate-limits';
+import { openServices, systemClock } from './services';
+
+const SHUTDOWN_MS = 25_000;
+
+const main = async () => {
+    const config = readConfig(process.env);
+    const services = openServices(config, systemClock);
+    const { db, log } = services;
+    await migrateDatabase(db, log);
+
+    const api = await buildApi({ ...services, verifyReceipt: noStore, rateLimits: RATE_LIMITS });
+    // Jobs have a thread of their own, so that making a report never holds up a request.
+    const jobs = new Worker(path.join(__dirname, 'jobs-thread.js'), { workerData: config });
+    const jobsEnded = new Promise((resolve) => jobs.once('exit', resolve));
+    await once(jobs, 'message');
+
+    closeWithGrace({ delay: SHUTDOWN_MS, logger: log }, async ({ err, signal }) => {
+        if (err) log.fatal({ err }, 'stopping');
+        else log.info({ signal }, 'stopping');
+        jobs.postMessage('stop');
+        await Promise.all([api.close(), jobsEnded]);
+        await db.$client.end();
+    });
+    await api.listen({ host: config.host, port: config.port });
+};
+
+main().catch(({ message, code }: NodeJS.ErrnoException) => {
+    console.error(`The Tapework server did not start. ${message || code}`);
+    process.exit(1);
+});

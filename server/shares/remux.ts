@@ -1,0 +1,61 @@
+import path from 'node:path';
+
+import {
+    Conversion,
+    FilePathSource,
+    FilePathTarget,
+    Input,
+    MATROSKA,
+    MP4,
+    Mp4OutputFormat,
+    Output,
+    QTFF,
+    WEBM,
+    WebMOutputFormat,
+} from 'mediabunny';
+
+const BUFFER_BYTES = 2 * 1024 ** 2;
+
+/**
+ * Copies the picture and sound, undecoded, to a new file beside the old one, and gives its name.
+ * Location, dates, device and data tracks stay behind. Rotation is kept, and the first frame is
+ * moved to time zero, which is where the report's times count from.
+ */
+export const remux = async (file: string): Promise<string> => {
+    // No playlist formats: a playlist could name other files of this server.
+    const input = new Input({
+        source: new FilePathSource(file, { maxCacheSize: BUFFER_BYTES }),
+        formats: [MP4, QTFF, WEBM, MATROSKA],
+    });
+    try {
+        const video = await input.getPrimaryVideoTrack();
+        if (!video) throw new Error('The file has no video track');
+        const inWebM = (await input.getFormat()) === WEBM || (await video.getCodec()) === 'vp8';
+        const format =
+            inWebM && (await video.getCodec()) !== 'avc'
+                ? new WebMOutputFormat()
+                : new Mp4OutputFormat({ fastStart: false });
+        const name = `video${format.fileExtension}`;
+        const target = new FilePathTarget(path.join(path.dirname(file), name), {
+            chunkSize: BUFFER_BYTES,
+        });
+        const output = new Output({ format, target });
+        const conversion = await Conversion.init({
+            input,
+            output,
+            tracks: 'primary',
+            trim: { start: Math.max(0, await video.getFirstTimestamp()) },
+            copy: { mode: 'forced' },
+            tags: {},
+            showWarnings: false,
+        });
+        if (!conversion.utilizedTracks.includes(video)) {
+            await output.cancel();
+            throw new Error('The video track cannot be copied');
+        }
+        await conversion.execute();
+        return name;
+    } finally {
+        input.dispose();
+    }
+};
