@@ -1,8 +1,10 @@
 import type { AspectRule } from '../rule';
+import { answersChart, firstAnswer } from './first-answer';
 
 export const pressureAspect: AspectRule = {
-    chances: () => [],
-    needs: 'advances or attacks by the opponent',
-    blockedBy: [],
-    findings: [],
+    chances: firstAnswer.chances,
+    needs: firstAnswer.needs,
+    blockedBy: firstAnswer.blockedBy,
+    findings: [firstAnswer],
+    charts: (evidence) => [answersChart(evidence)],
 };

@@ -1,3 +1,4 @@
 import type { Measure } from '../scene';
+import { pressureAnswers } from './answers';
 
-export const PRESSURE_MEASURES: Measure[] = [];
+export const PRESSURE_MEASURES: Measure[] = [pressureAnswers];

@@ -1,0 +1,37 @@
+import type { Position } from '../../measures/clinch-ground/kinds';
+import { meanConfidence } from '../assess-finding';
+import { defineFinding } from '../rule';
+import { duration, percent } from '../words';
+import { groundWindows, mostlyHeld, secondsIn } from './windows';
+
+/** Tangled bodies are easier to find on the ground than to tell apart there. */
+const POSITION_CLARITY = 0.8;
+const ONE_SIDED = 0.65;
+
+export const groundPosition = defineFinding({
+    name: 'ground_position',
+    title: 'Top or bottom',
+    focus: 'fighter',
+    needs: 'moments on the ground with one fighter clearly on top',
+    blockedBy: [],
+    applies: (evidence) => mostlyHeld(groundWindows(evidence)).length > 0,
+    chances: (evidence) =>
+        mostlyHeld(groundWindows(evidence)).filter(({ value }) => value !== 'unclear'),
+    state: (clear, evidence) => {
+        const inPosition = (position: Position) => clear.filter(({ value }) => value === position);
+        const [top, bottom] = [inPosition('top'), inPosition('bottom')];
+        const [most, where] =
+            secondsIn(top) >= secondsIn(bottom) ? [top, 'On top'] : [bottom, 'Underneath'];
+        const share = secondsIn(most) / secondsIn(clear);
+        const unclearSec = Math.round(secondsIn(groundWindows(evidence)) - secondsIn(clear));
+        const unclear =
+            unclearSec > 0 ? ` For another ${duration(unclearSec)} it could not be told.` : '';
+        return {
+            text: `${where} for ${duration(secondsIn(most))} of the ${duration(secondsIn(clear))} on the ground in which the position was clear.${unclear}`,
+            examples: most,
+            confidence: POSITION_CLARITY * meanConfidence(clear),
+            importance: share >= ONE_SIDED ? 0.65 * share : 0,
+            figures: [{ value: percent(share), label: `${where}, when clear` }],
+        };
+    },
+});

@@ -1,0 +1,58 @@
+import type { RowOf } from '../../measures/kind';
+import { afterStrikingKind } from '../../measures/movement/kinds';
+import type { Evidence } from '../evidence';
+import { defineFinding } from '../rule';
+import { chartChoices, stateChoice, type Choices } from './choices';
+import { hasStrikes, HIDES_TRAVEL } from './needs';
+
+const EXITS: Choices<RowOf<typeof afterStrikingKind>['value']> = {
+    stays: {
+        does: 'stays in front',
+        label: 'Stays in front',
+        importance: 0.55,
+        idea: 'Fire straight back as the attack ends.',
+    },
+    back: {
+        does: 'steps back out',
+        label: 'Steps back',
+        importance: 0.55,
+        idea: 'Step in with the counter, or it will fall short.',
+    },
+    angle: {
+        does: 'leaves at an angle',
+        label: 'Takes an angle',
+        importance: 0.5,
+        idea: 'Counter during the attack, or with a hook across the way out.',
+    },
+    follows: {
+        does: 'keeps coming forward',
+        label: 'Follows in',
+        importance: 0.55,
+        idea: 'Step aside after defending, and let the momentum carry past.',
+    },
+    clinch: {
+        does: 'ends up in a clinch',
+        label: 'Clinches',
+        importance: 0.6,
+        idea: 'Take half a step back and meet the entry with a short shot.',
+    },
+};
+
+export const afterStriking = defineFinding({
+    name: 'after_striking',
+    title: 'After striking',
+    focus: 'fighter',
+    needs: 'attacks with the next second in view',
+    blockedBy: HIDES_TRAVEL,
+    applies: hasStrikes,
+    chances: ({ rows }) => rows(afterStrikingKind),
+    state: (attacks) =>
+        stateChoice(attacks, EXITS, {
+            situation: 'After striking',
+            unit: 'attacks',
+            withIdea: true,
+        }),
+});
+
+export const afterStrikingChart = ({ rows }: Evidence) =>
+    chartChoices(afterStriking, rows(afterStrikingKind), EXITS);

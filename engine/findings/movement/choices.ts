@@ -1,0 +1,85 @@
+import type { ChartOf } from '~/contract/charts';
+
+import { isStrongHabit } from '../hands/habit';
+import type { FindingRule, Observation, Statement } from '../rule';
+import { isUsual, listed } from '../words';
+
+/** One of the things that a fighter may do in a situation. */
+interface Choice {
+    /** As in "backs away". */
+    does: string;
+    label: string;
+    /** How much it matters for a game plan if the fighter always does it. */
+    importance: number;
+    idea?: string;
+}
+
+export type Choices<Value extends string> = Record<Value, Choice>;
+
+type Chosen<Value> = Observation & { value: Value };
+
+/** A habit is done at least half the time, and this many times as often as anything else. */
+const HABIT = { leastCount: 4, leastShare: 0.5, lead: 1.5 };
+
+const tally = <Value extends string>(rows: Chosen<Value>[], choices: Choices<Value>) =>
+    Object.entries<Choice>(choices)
+        .map(([value, choice]) => {
+            const examples = rows.filter((row) => row.value === value);
+            return { ...choice, examples, count: examples.length };
+        })
+        .sort((a, b) => b.count - a.count);
+
+interface Wording {
+    /** Opens the sentence, as in "Under pressure". */
+    situation: string;
+    /** What is counted, as in "times". */
+    unit: string;
+    /** The ideas are about striking, so they are left out where there is none. */
+    withIdea: boolean;
+}
+
+/** Names the fighter's habit among the choices, or says that there is none. */
+export const stateChoice = <Value extends string>(
+    rows: Chosen<Value>[],
+    choices: Choices<Value>,
+    { situation, unit, withIdea }: Wording,
+): Statement => {
+    const [most, ...rest] = tally(rows, choices).filter(({ count }) => count > 0);
+    const share = most.count / rows.length;
+    const outOf = `${most.count} of ${rows.length}`;
+    const others = listed(rest.map(({ does, count }) => `${does} (${count})`));
+    const isHabit =
+        most.count >= HABIT.leastCount &&
+        share >= HABIT.leastShare &&
+        most.count >= HABIT.lead * (rest.at(0)?.count ?? 0);
+    if (!isHabit) {
+        return {
+            text: `${situation}, shows no one habit: ${most.does} (${outOf} ${unit}), but also ${others}.`,
+            examples: most.examples,
+            importance: 0,
+        };
+    }
+    const habit = isUsual(most.count, rows.length) ? `usually ${most.does}` : most.does;
+    return {
+        text: `${situation}, ${habit}: ${outOf} ${unit}.${others && ` Also ${others}.`}`,
+        examples: most.examples,
+        importance: most.importance * share,
+        figures: [{ value: outOf, label: most.label }],
+        idea: withIdea && isStrongHabit(most.count, rows.length) ? most.idea : undefined,
+    };
+};
+
+export const chartChoices = <Value extends string>(
+    { name, title }: FindingRule,
+    rows: Chosen<Value>[],
+    choices: Choices<Value>,
+): ChartOf<'shares'> => ({
+    kind: 'shares',
+    title,
+    restsOn: [name],
+    rows: tally(rows, choices).map(({ label, count }) => ({
+        label,
+        share: count / rows.length,
+        figure: `${count} of ${rows.length}`,
+    })),
+});

@@ -1,0 +1,27 @@
+import { readSteps, travelOver, type Travel } from '../movement/travel';
+import type { Measure } from '../scene';
+import { findBeginnings } from './beginnings';
+import { holdConfidence } from './contact-time';
+import { clinchEntryKind } from './kinds';
+
+const APPROACH_SEC = 1.2;
+/** In torso lengths: how much more of the distance one fighter must have closed. */
+const CLEAR_MARGIN = 0.6;
+
+const whoClosed = (approach: Travel | null) => {
+    const margin = approach ? approach.forward - approach.opponentForward : 0;
+    return Math.abs(margin) < CLEAR_MARGIN ? 'unclear' : margin > 0 ? 'target' : 'opponent';
+};
+
+export const clinchEntries: Measure = (scene) => {
+    const steps = readSteps(scene);
+    return findBeginnings('clinch', scene).map((opening) => {
+        const { tSec } = opening[0];
+        return clinchEntryKind.write({
+            tSec,
+            value: whoClosed(travelOver(steps, { startSec: tSec - APPROACH_SEC, endSec: tSec })),
+            confidence: holdConfidence('clinch', opening),
+            detail: {},
+        });
+    });
+};

@@ -1,0 +1,30 @@
+import type { Measure } from '../scene';
+import { isLegStrike } from '../strikes/strike-type';
+import { findAttacks } from './attacks';
+import { afterStrikingKind } from './kinds';
+import { clinchWithin, firstReaction, movesWithin } from './reactions';
+import { readSteps } from './travel';
+
+const WATCH_SEC = 1.2;
+/** The hips come back with a kicking leg, which is no step away. */
+const LEG_LANDS_SEC = 0.4;
+
+export const afterStriking: Measure = (scene) => {
+    const steps = readSteps(scene);
+    return findAttacks(scene.strikes, scene.rules).flatMap(({ strikes, endSec: tSec }) => {
+        const startSec = tSec + (isLegStrike(strikes[strikes.length - 1]) ? LEG_LANDS_SEC : 0);
+        const span = { startSec, endSec: startSec + WATCH_SEC };
+        const next = firstReaction(steps, span, [
+            ...movesWithin(steps, span),
+            ...clinchWithin(scene, span),
+        ]);
+        if (!next) return [];
+        const thrown = Math.max(...strikes.map(({ confidence }) => confidence));
+        return afterStrikingKind.write({
+            tSec,
+            value: next.value,
+            confidence: Math.min(next.confidence, thrown),
+            detail: {},
+        });
+    });
+};

@@ -1,0 +1,36 @@
+import type { Measure } from '../scene';
+import { moveKind } from './kinds';
+import { findJourneys, readSteps } from './travel';
+
+/** In torso lengths, about 40 cm. Less is shuffling on the spot. */
+export const LEAST_MOVE = 0.8;
+
+/** Seen from the side, a sideways step is a small change of foot level, so it is less sure. */
+export const CLARITY = { forward: 0.85, rightward: 0.7 };
+
+const DIRECTIONS = [
+    { value: 'forward', axis: 'forward', sign: 1 },
+    { value: 'back', axis: 'forward', sign: -1 },
+    { value: 'right', axis: 'rightward', sign: 1 },
+    { value: 'left', axis: 'rightward', sign: -1 },
+] as const;
+
+export const moves: Measure = (scene) => {
+    const steps = readSteps(scene);
+    return DIRECTIONS.flatMap(({ value, axis, sign }) =>
+        findJourneys(steps, axis, sign, LEAST_MOVE)
+            .filter(
+                (move) =>
+                    sign * move[axis] >= Math.max(Math.abs(move.forward), Math.abs(move.rightward)),
+            )
+            .map(({ startSec, endSec, identity }) =>
+                moveKind.write({
+                    tSec: startSec,
+                    endSec,
+                    value,
+                    confidence: identity * CLARITY[axis],
+                    detail: {},
+                }),
+            ),
+    );
+};
