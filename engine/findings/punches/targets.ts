@@ -51,6 +51,7 @@ export const targetsChart = (evidence: Evidence): Chart => {
     return {
         kind: 'shares',
         title: 'Aimed at',
+        restsOn: [targets.name],
         rows: byAim(strikes, evidence).map(({ aim, aimed }) => ({
             label: capitalised(aim),
             share: aimed.length / strikes.length,
