@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, not, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, sum, type SQL } from 'drizzle-orm';
 
 import type { Share, SharedVideoState } from '~/contract/share';
 
@@ -17,10 +17,12 @@ export interface Link {
 export const videoStateOf = ({ video, videoExpiresAt }: ShareRow, now: Date): SharedVideoState =>
     video !== 'none' && now >= videoExpiresAt ? 'expired' : video;
 
+export const linkPath = (token: string): string => `/s/${token}`;
+
 export const toShare = ({ config, clock }: Services, row: ShareRow): Share => ({
     id: row.id,
     analysisId: row.analysisId,
-    url: `${config.publicUrl}/s/${row.token}`,
+    url: config.publicUrl + linkPath(row.token),
     createdAt: row.createdAt.toISOString(),
     videoExpiresAt: row.videoExpiresAt.toISOString(),
     video: videoStateOf(row, clock.now()),
@@ -43,14 +45,22 @@ export const sumVideoBytes = async (db: Queries, userId: string, now: Date): Pro
     return Number(bytes);
 };
 
-export const findLink = async (db: Queries, shareId: string): Promise<Link | undefined> => {
+const findLinkWhere = async (db: Queries, condition?: SQL): Promise<Link | undefined> => {
     const [link] = await db
         .select({ share: shares, analysis: analyses })
         .from(shares)
         .innerJoin(analyses, eq(analyses.id, shares.analysisId))
-        .where(eq(shares.id, shareId));
+        .where(condition);
     return link;
 };
+
+export const findLink = (db: Queries, shareId: string) => findLinkWhere(db, eq(shares.id, shareId));
+
+/** The token comes straight from a URL, so it may hold what PostgreSQL refuses. */
+export const findLiveLink = async (db: Queries, token: string) =>
+    /^[\w-]+$/.test(token)
+        ? findLinkWhere(db, and(eq(shares.token, token), not(shares.revoked)))
+        : undefined;
 
 /** Holds the share's analysis, and reads the share as it is once the wait for that is over. */
 export const holdLink = async (tx: Queries, shareId: string): Promise<Link | undefined> => {

@@ -53,6 +53,7 @@ export const remux = async (file: string): Promise<string> => {
             await output.cancel();
             throw new Error('The video track cannot be copied');
         }
+        for (const track of output.tracks) delete track.metadata.name;
         await conversion.execute();
         return name;
     } finally {

@@ -1,0 +1,27 @@
+import type { KeyFrame } from '~/contract/analysis';
+import type { Report } from '~/contract/report';
+
+import type { Markup } from './markup';
+
+export interface ReportContent<Frame = KeyFrame> {
+    report: Report;
+    opponentName: string;
+    fightDate: string | null;
+    hiddenFindingIds: readonly string[];
+    notes: readonly { tSec: number; text: string }[];
+    keyFrames: readonly Frame[];
+}
+
+/** A KeyFrame, by its address or as a data URL. */
+export interface FrameImage {
+    tSec: number;
+    src: string;
+}
+
+/** What differs between the shared page and the PDF. */
+export interface Medium {
+    chip(tSec: number): Markup;
+    /** The times of a finding that come after its first few. */
+    moreChips(times: readonly number[]): Markup;
+    imageLoading: 'lazy' | 'eager';
+}

@@ -1,0 +1,85 @@
+import { formatClock } from '~/contract/time';
+
+import { BANNER } from '../labels';
+import { PALETTES, type FontWeight } from '../tokens';
+import type { Medium, ReportContent } from './content';
+import { masthead, renderDocument } from './document';
+import { plainChip } from './findings';
+import { section } from './layout';
+import { html, inlineCode } from './markup';
+import { reportSections } from './sections';
+import { colours, REPORT_STYLES, WIDE_STYLES } from './styles';
+
+/** Inter's TrueType files, in base64. */
+export type PrintFonts = Record<FontWeight, string>;
+
+/** Past these, a finding's further times are only counted. */
+const MORE_TIMES = 24;
+/** With four bytes a character, this still fits every file system's limit on a name. */
+const FILE_NAME_CHARACTERS = 50;
+
+const PAPER: Medium = {
+    chip: plainChip,
+    moreChips: (times) =>
+        html`<span class="quiet">
+            Also
+            ${times
+                .slice(0, MORE_TIMES)
+                .sort((a, b) => a - b)
+                .map(formatClock)
+                .join(', ')}
+            ${times.length > MORE_TIMES && `and ${times.length - MORE_TIMES} more`}
+        </span>`,
+    imageLoading: 'eager',
+};
+
+const footer = `font: 500 8px Inter, sans-serif; color: ${PALETTES.light.muted};`;
+
+const PRINT_STYLES = `
+@page {
+    size: A4; margin: 36pt;
+    @bottom-left { content: 'Tapework · ${BANNER}'; ${footer} }
+    @bottom-right { content: counter(page) ' of ' counter(pages); ${footer} }
+}
+:root { ${colours(PALETTES.light)} font-size: 12.5px; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+.opening, .row, .card, .frames, .note { break-inside: avoid; page-break-inside: avoid; }
+/* Inter's raised colon between digits has no Unicode value, so times could not be searched or copied. */
+body { font-feature-settings: 'calt' 0; }
+bdi, [dir] { font-feature-settings: normal; }
+`;
+
+const fontFaces = (fonts: PrintFonts): string =>
+    Object.entries(fonts)
+        .map(
+            ([weight, base64]) =>
+                `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`,
+        )
+        .join('\n');
+
+const documentName = ({
+    opponentName,
+    fightDate,
+}: Pick<ReportContent, 'opponentName' | 'fightDate'>): string => {
+    const plain = opponentName.replace(/[\s\p{Cc}\p{Bidi_Control}/\\:*?"<>|#%]+/gu, ' ');
+    const name = Array.from(plain)
+        .slice(0, FILE_NAME_CHARACTERS)
+        .join('')
+        .replace(/^[ .]+|[ .]+$/g, '');
+    return ['Tapework', name, fightDate].filter(Boolean).join(' - ');
+};
+
+export const printFileName = (content: Parameters<typeof documentName>[0]): string =>
+    `${documentName(content)}.pdf`;
+
+/** The PDF's source: one file with no script, which loads nothing. Browsers save it under its title. */
+export const renderPrintDocument = (content: ReportContent, fonts: PrintFonts): string => {
+    const keyFrames = content.keyFrames.map(({ tSec, jpegBase64 }) => ({
+        tSec,
+        src: `data:image/jpeg;base64,${jpegBase64}`,
+    }));
+    return renderDocument(
+        documentName(content),
+        inlineCode('style', fontFaces(fonts) + REPORT_STYLES + WIDE_STYLES + PRINT_STYLES),
+        [masthead(content), reportSections({ ...content, keyFrames }, PAPER).map(section)],
+    );
+};
