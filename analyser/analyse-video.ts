@@ -1,3 +1,5 @@
+import type { Accelerator } from '@litertjs/core';
+
 import { KEY_FRAME_LIMITS } from '~/contract/limits';
 import { analyseFight, type FightJob } from '~/engine/pipeline/analyse-fight';
 import type { PoseTracker } from '~/engine/pose/tracker';
@@ -9,16 +11,17 @@ import { VideoBroke } from './protocol/video-broke';
 import { takeStills } from './take-stills';
 import { inspectVideo } from './video/inspect';
 import type { VideoFile } from './video/video-file';
+import type { Task } from './workers/lane';
 import type { Pool } from './workers/pool';
-import type { TaskInput } from './workers/tasks';
+import type { TaskInput, TaskName } from './workers/tasks';
 
 /** How far short of the damage the analysis stops. */
 const CLEAR_OF_DAMAGE_SEC = 0.2;
 
-const trackWithPool = (pool: Pool, video: VideoFile, signal: AbortSignal) => {
+const trackWithPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>) => {
     const stageSec: Record<string, number> = {};
     const run = async <Name extends 'scan' | 'refine'>(name: Name, input: TaskInput<Name>) => {
-        const { result, seconds } = await pool.run({ name, input, video, signal }, input);
+        const { result, seconds } = await pool.run({ name, input, ...shared }, input);
         for (const [stage, spent] of Object.entries(seconds))
             stageSec[`${name} ${stage}`] = (stageSec[`${name} ${stage}`] ?? 0) + spent;
         return result;
@@ -53,9 +56,10 @@ export const analyseVideo = async (
     video: VideoFile,
     { setup, track, signal, onProgress }: AnalysisJob,
     pool: Pool,
+    accelerator: Accelerator,
 ): Promise<AnalysisResult> => {
     const { durationSec } = await inspectVideo(video, true);
-    const { tracker, stageSec } = trackWithPool(pool, video, signal);
+    const { tracker, stageSec } = trackWithPool(pool, { video, accelerator, signal });
     const progressOf = createProgress(() => performance.now() / 1000);
     const { keyFrameTimes, ...analysis } = await analyseUndamaged({
         durationSec,

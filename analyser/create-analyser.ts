@@ -1,3 +1,5 @@
+import type { Accelerator } from '@litertjs/core';
+
 import { analyseVideo } from './analyse-video';
 import type { Analyser } from './protocol/analyser';
 import { takeStills } from './take-stills';
@@ -5,12 +7,20 @@ import { inspectVideo } from './video/inspect';
 import type { VideoFile } from './video/video-file';
 import type { Pool } from './workers/pool';
 
-export const createAnalyser = (pool: Pool): Analyser<VideoFile> => ({
-    inspect: (video, options) => inspectVideo(video, options?.anyLength ?? false),
-    pickFrame: async (video, tSec) =>
-        (await pool.run({ name: 'pickFrame', input: tSec ?? null, video })).result,
-    survey: async (video, discipline) =>
-        (await pool.run({ name: 'survey', input: discipline, video })).result,
-    stills: takeStills,
-    analyse: (video, job) => analyseVideo(video, job, pool),
-});
+export const createAnalyser = (
+    pool: Pool,
+    chooseAccelerator: () => Promise<Accelerator>,
+): Analyser<VideoFile> => {
+    // Chosen at the first analysis, so that Fighter pick never waits for the check.
+    let accelerator: Promise<Accelerator> | undefined;
+    return {
+        inspect: (video, options) => inspectVideo(video, options?.anyLength ?? false),
+        pickFrame: async (video, tSec) =>
+            (await pool.run({ name: 'pickFrame', input: tSec ?? null, video })).result,
+        survey: async (video, discipline) =>
+            (await pool.run({ name: 'survey', input: discipline, video })).result,
+        stills: takeStills,
+        analyse: async (video, job) =>
+            analyseVideo(video, job, pool, await (accelerator ??= chooseAccelerator())),
+    };
+};

@@ -1,5 +1,6 @@
 import { createAnalyser } from './create-analyser';
 import { servePage } from './page/serve-page';
+import { chooseAccelerator } from './workers/choose-accelerator';
 import { unpackWorkerKit, type WorkerKit } from './workers/embedded';
 import { openLane } from './workers/lane';
 import { createPool } from './workers/pool';
@@ -8,8 +9,7 @@ import { createPool } from './workers/pool';
 const MOST_WORKERS = 4;
 
 let kit: Promise<WorkerKit> | undefined;
-const pool = createPool(Math.min(navigator.hardwareConcurrency, MOST_WORKERS), async () =>
-    openLane(await (kit ??= unpackWorkerKit())),
-);
+const newLane = async () => openLane(await (kit ??= unpackWorkerKit()));
+const pool = createPool(Math.min(navigator.hardwareConcurrency, MOST_WORKERS), newLane);
 
-servePage(createAnalyser(pool));
+servePage(createAnalyser(pool, () => chooseAccelerator(newLane)));

@@ -2,24 +2,27 @@ import { loadAndCompile, Tensor, type Accelerator } from '@litertjs/core';
 
 import type { Picture } from '~/engine/pose/models';
 
-import type { InputSize } from './assets';
+import type { InputSize, ModelFiles, ModelName } from './assets';
 import { createInput, crop, type Region } from './crop';
 
 /** A compiled model that looks at a region of a picture. */
 export interface Network extends InputSize {
     run(picture: Picture, region: Region): Promise<Float32Array[]>;
-    release(): void;
 }
 
+/** MoveNet takes values from -1 to 1, and BlazePose from 0 to 1. */
+const BLACK: Record<ModelName, number> = { moveNet: -1, blazePose: 0 };
+
 export const loadNetwork = async (
-    file: Blob,
-    black: number,
+    files: ModelFiles,
+    name: ModelName,
     accelerator: Accelerator,
 ): Promise<Network> => {
-    const model = await loadAndCompile(new Uint8Array(await file.arrayBuffer()), { accelerator });
+    const bytes = new Uint8Array(await files[name].arrayBuffer());
+    const model = await loadAndCompile(bytes, { accelerator });
     const [{ shape }] = model.getInputDetails();
     const size = { width: shape[2], height: shape[1] };
-    const input = createInput(size, black);
+    const input = createInput(size, BLACK[name]);
     return {
         ...size,
         run: async (picture, region) => {
@@ -35,6 +38,5 @@ export const loadNetwork = async (
                 tensors.forEach((tensor) => tensor.delete());
             }
         },
-        release: () => model.delete(),
     };
 };

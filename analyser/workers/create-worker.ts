@@ -1,7 +1,11 @@
+import type { Accelerator } from '@litertjs/core';
+
 import type { PoseModels } from '~/engine/pose/models';
 
 import type { ModelFiles } from '../models/assets';
 import { createModels } from '../models/create-models';
+import { gpuPays } from '../models/gpu-check';
+import { loadNetwork } from '../models/network';
 import { startRuntime } from '../models/runtime';
 import { borrowVideo } from '../video/lend';
 import type { OpenVideo } from '../video/open-video';
@@ -10,24 +14,31 @@ import { TASKS, type TaskInput, type TaskName } from './tasks';
 
 /** What the page can ask of a worker. It asks one thing at a time, but for `stop`. */
 export const createWorker = () => {
-    let models: PoseModels;
+    let files: ModelFiles;
+    const models: Partial<Record<Accelerator, PoseModels>> = {};
     let video: OpenVideo | undefined;
     let running: AbortController | undefined;
     return {
-        start: async (runtime: WebAssembly.Module, files: ModelFiles) => {
+        start: async (runtime: WebAssembly.Module, given: ModelFiles) => {
             await startRuntime(runtime);
-            models = createModels(files, 'wasm');
+            files = given;
         },
+        gpuPays: () => gpuPays((name, accelerator) => loadNetwork(files, name, accelerator)),
         open: async (port: MessagePort) => {
             video?.close();
             video = await borrowVideo(port);
         },
-        run: async <Name extends TaskName>(name: Name, input: TaskInput<Name>) => {
+        run: async <Name extends TaskName>(
+            name: Name,
+            input: TaskInput<Name>,
+            accelerator: Accelerator,
+        ) => {
             if (!video) throw new Error('No video is open.');
             running = new AbortController();
             const { seconds, timeModels, timeSource } = createStopwatch();
             const source = { ...video.facts, ...timeSource(video, running.signal) };
-            return { result: await TASKS[name](input, source, timeModels(models)), seconds };
+            const timed = timeModels((models[accelerator] ??= createModels(files, accelerator)));
+            return { result: await TASKS[name](input, source, timed), seconds };
         },
         stop: () => running?.abort(),
     };

@@ -1,7 +1,7 @@
 import { supportsFeature } from '@litertjs/core';
 import { toUint8Array } from 'js-base64';
 
-import { MODEL_FILE_NAMES, type AssetName, type ModelFiles } from '../models/assets';
+import { MODEL_NAMES, type AssetName, type ModelFiles } from '../models/assets';
 
 /** All that a worker is made from. */
 export interface WorkerKit {
@@ -28,7 +28,7 @@ export const unpackWorkerKit = async (): Promise<WorkerKit> => {
         unpack(`litert-${build}-wasm`).then(async (wasm) =>
             WebAssembly.compile(await wasm.arrayBuffer()),
         ),
-        Promise.all(MODEL_FILE_NAMES.map(async (name) => [name, await unpack(name)])),
+        Promise.all(MODEL_NAMES.map(async (name) => [name, await unpack(name)])),
     ]);
     const script = new Blob([loader, '\n;', worker], { type: 'text/javascript' });
     return { scriptUrl: URL.createObjectURL(script), runtime, files: Object.fromEntries(files) };

@@ -1,3 +1,4 @@
+import type { Accelerator } from '@litertjs/core';
 import { createBirpc } from 'birpc';
 
 import { portChannel } from '../protocol/channel';
@@ -12,6 +13,7 @@ export interface Task<Name extends TaskName> {
     name: Name;
     input: TaskInput<Name>;
     video: VideoFile;
+    accelerator?: Accelerator;
     signal?: AbortSignal;
 }
 
@@ -23,6 +25,7 @@ export interface Outcome<Name extends TaskName> {
 /** One worker, as the page sees it. It takes one task at a time. */
 export interface Lane {
     run<Name extends TaskName>(task: Task<Name>): Promise<Outcome<Name>>;
+    gpuPays(): Promise<boolean>;
     close(): void;
 }
 
@@ -33,7 +36,8 @@ export const openLane = ({ scriptUrl, runtime, files }: WorkerKit): Lane => {
     const started = worker.start(runtime, files);
     let videoId: string | null = null;
     return {
-        run: async <Name extends TaskName>({ name, input, video, signal }: Task<Name>) => {
+        run: async <Name extends TaskName>(task: Task<Name>) => {
+            const { name, input, video, accelerator = 'wasm', signal } = task;
             await started;
             if (videoId !== video.id) {
                 videoId = null;
@@ -41,11 +45,12 @@ export const openLane = ({ scriptUrl, runtime, files }: WorkerKit): Lane => {
                 videoId = video.id;
             }
             const stop = () => void worker.stop.asEvent();
-            const outcome = worker.run(name, input) as Promise<Outcome<Name>>;
+            const outcome = worker.run(name, input, accelerator) as Promise<Outcome<Name>>;
             if (signal?.aborted) stop();
             signal?.addEventListener('abort', stop);
             return outcome.finally(() => signal?.removeEventListener('abort', stop));
         },
+        gpuPays: () => started.then(() => worker.gpuPays()),
         close: () => thread.terminate(),
     };
 };

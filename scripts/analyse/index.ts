@@ -6,7 +6,6 @@ import { z } from 'zod';
 import { disciplineSchema } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 
-import { buildAnalyser } from '../build-analyser/build-analyser';
 import { openAnalyser } from '../lib/node-analyser';
 import { analyseFile } from './analyse-file';
 
@@ -47,7 +46,6 @@ const readArguments = () => {
 const main = async () => {
     const { out, ...job } = readArguments();
     await mkdir(path.dirname(out), { recursive: true });
-    await buildAnalyser();
     const analyser = await openAnalyser();
     const analysis = await analyseFile(analyser, job).finally(() => analyser.close());
     await writeFile(out, JSON.stringify(analysis));

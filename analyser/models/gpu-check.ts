@@ -1,0 +1,51 @@
+import type { Accelerator } from '@litertjs/core';
+
+import type { Picture } from '~/engine/pose/models';
+
+import { MODEL_NAMES, type ModelName } from './assets';
+import type { Network } from './network';
+
+/** All workers share the one GPU, while each has a core to itself. */
+const LEAST_SPEED_UP = 2;
+/** Of a value's own size, or of 1 for a small value. */
+const TOLERANCE = 0.02;
+const RUNS = 3;
+
+const SIDE_PX = 64;
+const WHOLE = { centre: { x: 0.5, y: 0.5 }, width: 1, height: 1, turn: 0 };
+
+const drawRipples = (): Picture => ({
+    width: SIDE_PX,
+    height: SIDE_PX,
+    data: new Uint8ClampedArray(4 * SIDE_PX ** 2).map((_, at) => 128 + 127 * Math.sin(at ** 1.1)),
+});
+
+const tryOut = async (network: Network) => {
+    const picture = drawRipples();
+    let outputs: Float32Array[] = [];
+    let bestMs = Infinity;
+    for (let run = 0; run < RUNS; run++) {
+        const startedMs = performance.now();
+        outputs = await network.run(picture, WHOLE);
+        bestMs = Math.min(bestMs, performance.now() - startedMs);
+    }
+    return { outputs, bestMs };
+};
+
+const agree = (expected: Float32Array, found: Float32Array) =>
+    expected.every(
+        (value, at) => Math.abs(found[at] - value) <= TOLERANCE * Math.max(1, Math.abs(value)),
+    );
+
+/** Whether WebGPU gives wasm's answers for both models, and gives them clearly faster. */
+export const gpuPays = async (
+    load: (name: ModelName, accelerator: Accelerator) => Promise<Network>,
+): Promise<boolean> => {
+    for (const name of MODEL_NAMES) {
+        const gpu = await tryOut(await load(name, 'webgpu'));
+        const wasm = await tryOut(await load(name, 'wasm'));
+        const agrees = wasm.outputs.every((output, index) => agree(output, gpu.outputs[index]));
+        if (!agrees || gpu.bestMs * LEAST_SPEED_UP > wasm.bestMs) return false;
+    }
+    return true;
+};
