@@ -32,7 +32,9 @@ module.exports = {
             ...shared,
             displayName: 'node',
             testMatch: ['<rootDir>/**/*.test.ts'],
-            transform: { '\\.ts$': '@swc/jest' },
+            transform: { '\\.[jt]s$': '@swc/jest' },
+            // The server's two dependencies that ship only as ES modules.
+            transformIgnorePatterns: ['/node_modules/(?!(.*/)?(content-disposition|cookie)/)'],
         },
         phone('ios'),
         phone('android'),

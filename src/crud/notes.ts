@@ -80,11 +80,8 @@ export const openNotes = ({ store, clock, newId, onEdit }: CrudOptions) => {
         /** Files the reply to a write: the note as it stands, and a copy if both sides had edited. */
         confirm: (sent: NoteRecord, [standing, ...copies]: Note[]) => {
             merge(copies);
-            if (table.get(sent.id)?.unsent === sent.unsent) {
-                overwrite([standing ?? sent]);
-            } else if (standing && copies.length === 0) {
-                table.update(sent.id, { revision: standing.revision });
-            }
+            const editedSince = table.get(sent.id)?.unsent !== sent.unsent;
+            if (!editedSince) overwrite([standing ?? sent]);
         },
     };
 };
