@@ -39,7 +39,7 @@ export const arrangeReport = (report: Report, hiddenIds: readonly string[]): Arr
         const inTab = report.findings.filter(({ aspect }) => open && aspect === tab.aspect);
         const visible = inTab.filter(({ id }) => !isHidden(id));
         const [lead = null, ...others] = visible.filter(isAssessed);
-        const charts = open ? tab.charts.filter(({ restsOn }) => !restsOn?.some(isHidden)) : [];
+        const charts = open ? tab.charts.filter(({ restsOn }) => !restsOn.some(isHidden)) : [];
         return {
             tab,
             label: ASPECT_LABELS[tab.aspect],

@@ -1,6 +1,7 @@
 import type { GuardBand, Role, Side, Stance } from '~/contract/charts';
 import type { StrikeType } from '~/contract/disciplines';
 import type { Phase, Reliability, Tab, View } from '~/contract/report';
+import { formatClock, type Span } from '~/contract/time';
 
 export const BANNER = 'Punches thrown, not landed. Guidance only.';
 
@@ -74,3 +75,6 @@ const THIRD_LABELS = { early: 'Early', middle: 'Middle', late: 'Late' };
 
 export const phaseLabel = ({ label }: Pick<Phase, 'label'>): string =>
     typeof label === 'number' ? `Round ${label}` : THIRD_LABELS[label];
+
+export const formatSpan = ({ startSec, endSec }: Span): string =>
+    `${formatClock(startSec)}–${formatClock(endSec)}`;

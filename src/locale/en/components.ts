@@ -7,6 +7,14 @@ export const components = {
     retry: 'Try again',
     stepDown: '{{label}}: less',
     stepUp: '{{label}}: more',
+    playAt: 'Play {{time}}',
+    leaveOut: {
+        title: 'Leave this part out',
+        detail: 'For a replay, a break or anything else that is not the fight. Nothing between these two frames is counted. You can undo it.',
+        from: 'From',
+        to: 'To',
+        submit: 'Leave out {{span}}',
+    },
     rounds: {
         label: 'Rounds',
         detail: 'Count by round and skip the rests.',

@@ -1,0 +1,27 @@
+import type { Analysis } from '@/crud/records';
+import type { Correction, Setup } from '~/contract/setup';
+
+import { useRevise } from './use-revise';
+import { useVideo } from './use-video';
+
+export interface Corrections {
+    setup: Setup;
+    revise(change: Partial<Setup>): void;
+    add(correction: Correction): void;
+    undo(correction: Correction): void;
+}
+
+/** `null` where a report cannot be corrected: on another device, or with its video gone. */
+export const useCorrections = (analysis: Analysis): Corrections | null => {
+    const revise = useRevise(analysis);
+    const { revisable } = useVideo(analysis);
+    const { setup } = analysis;
+    if (!setup || !revisable) return null;
+    return {
+        setup,
+        revise,
+        add: (correction) => revise({ corrections: [...setup.corrections, correction] }),
+        undo: (correction) =>
+            revise({ corrections: setup.corrections.filter((other) => other !== correction) }),
+    };
+};

@@ -1,0 +1,163 @@
+import { VideoView } from 'expo-video';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Column, Page } from '@/components/layout/frame';
+import { FILL, Stage } from '@/components/stage/stage';
+import { hasOriginalVideo } from '@/crud/analyses';
+import type { Analysis } from '@/crud/records';
+import { useNotes } from '@/hooks/use-notes';
+import { useReport } from '@/hooks/use-report';
+import type { useVideo } from '@/hooks/use-video';
+
+import { RATES } from '../helpers/playback';
+import { useExamples } from '../hooks/use-examples';
+import { useKeys } from '../hooks/use-keys';
+import { useNoteDraft } from '../hooks/use-note-draft';
+import { usePlayback, type Cue } from '../hooks/use-playback';
+import { Controls } from './controls';
+import { Countdown } from './countdown';
+import { ExampleCard } from './example-card';
+import { MissingVideo } from './missing-video';
+import { NoteList } from './note-list';
+import { NoteSheet } from './note-sheet';
+import { Overlay } from './overlay';
+import { PlayerHeader } from './player-header';
+import { PlayerLayout } from './player-layout';
+import { SKIP_SEC } from './timeline';
+
+export interface PlayerProps extends Cue {
+    analysis: Analysis;
+    findingId?: string;
+}
+
+type PlayerViewProps = PlayerProps & { video: ReturnType<typeof useVideo> };
+
+export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewProps) => {
+    const { player, playback } = usePlayback(video.uri, video.facts, cue);
+    const failed = useStore(playback.state, (state) => state.failed);
+    const { notes } = useNotes(analysis);
+    const writing = useNoteDraft(analysis);
+    const [wantsMarks, setWantsMarks] = useState(true);
+
+    const findings = (useReport(analysis).data?.report.findings ?? []).filter(
+        ({ id }) => !analysis.hiddenFindingIds.includes(id),
+    );
+    const finding = findings.find(({ id }) => id === findingId);
+    const examples = useExamples(finding, cue.tSec ?? 0, playback);
+    const playable = video.uri !== null && !failed;
+    const marked = wantsMarks && video.revisable;
+
+    const addNote = () => writing.begin({ tSec: playback.pause(), text: '' });
+    const onToggleMarks = () => setWantsMarks(!wantsMarks);
+    const keys = {
+        ' ': playback.toggle,
+        k: playback.toggle,
+        arrowleft: () => playback.skip(-SKIP_SEC),
+        arrowright: () => playback.skip(SKIP_SEC),
+        j: () => playback.skip(-2 * SKIP_SEC),
+        l: () => playback.skip(2 * SKIP_SEC),
+        home: () => playback.seek(0),
+        end: () => playback.freezeAt(video.facts.durationSec),
+        ',': () => playback.step(-1),
+        '.': () => playback.step(1),
+        '[': () => examples?.move(-1),
+        ']': () => examples?.move(1),
+        o: onToggleMarks,
+        n: addNote,
+        ...Object.fromEntries(RATES.map((rate, at) => [at + 1, () => playback.setRate(rate)])),
+    };
+    useKeys(playable ? keys : {});
+
+    const list = (
+        <NoteList
+            notes={notes}
+            onSeek={playback.seek}
+            onEdit={({ id, tSec, text }) => {
+                playback.pause();
+                writing.begin({ noteId: id, tSec, text });
+            }}
+        >
+            {!playable && (
+                <MissingVideo analysis={analysis} trouble={video.uri ? 'unplayable' : 'missing'} />
+            )}
+            {playable && examples && (
+                <ExampleCard examples={examples} marked={marked} onFreeze={playback.freezeAt} />
+            )}
+            {playable && !hasOriginalVideo(analysis) && (
+                <MissingVideo analysis={analysis} trouble="different" />
+            )}
+        </NoteList>
+    );
+    const stage = (
+        <Stage
+            picture={video.facts}
+            style={FILL}
+            overlay={(size) => (
+                <>
+                    {marked && (
+                        <Overlay
+                            analysis={analysis}
+                            playback={playback}
+                            focus={finding?.focus ?? 'fighter'}
+                            size={size}
+                        />
+                    )}
+                    {examples && <Countdown playback={playback} toSec={examples.tSec} />}
+                </>
+            )}
+        >
+            <VideoView
+                player={player}
+                nativeControls={false}
+                contentFit="contain"
+                playsInline
+                style={FILL}
+            />
+        </Stage>
+    );
+    const markers = {
+        notes: notes.map(({ tSec }) => tSec),
+        findings: findings.flatMap(({ timestamps }) => timestamps),
+        examples: finding?.timestamps ?? [],
+    };
+
+    return (
+        <>
+            {playable ? (
+                <PlayerLayout
+                    picture={video.facts}
+                    header={
+                        <PlayerHeader
+                            analysis={analysis}
+                            tools={{ playback, marked, onToggleMarks }}
+                        />
+                    }
+                    stage={stage}
+                    controls={
+                        <Controls
+                            playback={playback}
+                            durationSec={video.facts.durationSec}
+                            markers={markers}
+                            onAddNote={addNote}
+                        />
+                    }
+                    list={list}
+                />
+            ) : (
+                <Page header={<PlayerHeader analysis={analysis} />}>
+                    <Column style={{ flex: 1 }}>{list}</Column>
+                </Page>
+            )}
+            {writing.draft && (
+                <NoteSheet
+                    key={writing.turn}
+                    analysis={analysis}
+                    draft={writing.draft}
+                    onType={writing.keep}
+                    onDone={writing.forget}
+                />
+            )}
+        </>
+    );
+};

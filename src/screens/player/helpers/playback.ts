@@ -1,0 +1,114 @@
+import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
+import { createStore } from 'zustand';
+
+import type { VideoFacts } from '~/analyser/protocol/analyser';
+import { fromPlayerSec, toPlayerSec } from '~/analyser/protocol/player-time';
+import { CHIP_PLAYBACK } from '~/contract/limits';
+import { chipStartSec } from '~/contract/time';
+import { clamp } from '~/engine/pose/geometry';
+
+export const RATES = [CHIP_PLAYBACK.rate, 0.5, 1] as const;
+
+const TICK_SEC = 1 / 30;
+/** A time that was rounded to just under a frame's start still names that frame. */
+const FRAME_SLACK = 0.1;
+
+/** Drives a player in the report's own time. Its ticking state is a store, apart from React's. */
+export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
+    const state = createStore(() => ({ tSec: 0, playing: false, rate: 1, failed: false }));
+    const lastFrameSec = facts.durationSec - 1 / facts.framesPerSec;
+    // A player loses what it is told before its video has loaded, so until then only `state` changes.
+    let loaded = false;
+
+    const seek = (toSec: number) => {
+        const tSec = clamp(toSec, 0, lastFrameSec);
+        state.setState({ tSec });
+        if (loaded) player.currentTime = toPlayerSec(tSec, facts);
+    };
+
+    const play = () => {
+        if (state.getState().tSec >= lastFrameSec) seek(0);
+        state.setState({ playing: true });
+        if (loaded) player.play();
+    };
+
+    /** Returns the time of the frame that it stopped on. */
+    const pause = (): number => {
+        if (loaded && state.getState().playing) {
+            player.pause();
+            state.setState({ tSec: fromPlayerSec(player.currentTime, facts) });
+        }
+        state.setState({ playing: false });
+        return state.getState().tSec;
+    };
+
+    const setRate = (rate: number) => {
+        const { playing } = state.getState();
+        state.setState({ rate });
+        if (!loaded) return;
+        player.muted = rate < 1;
+        player.playbackRate = rate;
+        // On iOS, setting a rate starts a paused video.
+        if (!playing) player.pause();
+    };
+
+    const onStatus = (status: VideoPlayerStatus) => {
+        if (status === 'error') state.setState({ failed: true, playing: false });
+        if (status !== 'readyToPlay' || loaded) return;
+        loaded = true;
+        const { tSec, rate, playing } = state.getState();
+        seek(tSec);
+        setRate(rate);
+        if (playing) play();
+    };
+
+    return {
+        state,
+        seek,
+        pause,
+        setRate,
+        toggle: () => void (state.getState().playing ? pause() : play()),
+        skip: (seconds: number) => seek(state.getState().tSec + seconds),
+        step: (frames: number) => {
+            const frame = Math.floor(pause() * facts.framesPerSec + FRAME_SLACK);
+            seek((frame + frames) / facts.framesPerSec);
+        },
+        freezeAt: (tSec: number) => {
+            pause();
+            seek(tSec);
+        },
+        playChip: (tSec: number) => {
+            seek(chipStartSec(tSec));
+            state.setState({ playing: true });
+            setRate(CHIP_PLAYBACK.rate);
+            play();
+        },
+        /** Starts following the player, and returns the function that stops. */
+        attach: () => {
+            const listeners = [
+                player.addListener('statusChange', ({ status }) => onStatus(status)),
+                player.addListener('playingChange', ({ isPlaying }) => {
+                    // Phones also report a wait for data as "not playing".
+                    if (loaded && (isPlaying || player.status !== 'loading')) {
+                        state.setState({ playing: isPlaying });
+                    }
+                }),
+                player.addListener('playToEnd', () =>
+                    state.setState({ playing: false, tSec: lastFrameSec }),
+                ),
+                player.addListener('timeUpdate', ({ currentTime }) => {
+                    if (!loaded || !state.getState().playing) return;
+                    state.setState({ tSec: fromPlayerSec(currentTime, facts) });
+                }),
+            ];
+            player.timeUpdateEventInterval = TICK_SEC;
+            onStatus(player.status);
+            return () => {
+                player.timeUpdateEventInterval = 0;
+                listeners.forEach((listener) => listener.remove());
+            };
+        },
+    };
+};
+
+export type Playback = ReturnType<typeof createPlayback>;

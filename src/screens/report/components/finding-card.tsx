@@ -1,0 +1,76 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { Card } from '@/components/layout/card';
+import { Figures } from '@/components/layout/figures';
+import { Row, Stack } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
+import { ReliabilityBadge } from '@/components/report/reliability-badge';
+import { useHiddenFindings } from '@/hooks/use-hidden-findings';
+import { useToast } from '@/hooks/use-toast';
+import type { Finding } from '~/contract/report';
+import { keyFrameOf } from '~/report/arrange';
+
+import { useOpenReport } from '../hooks/use-open-report';
+import { FindingChips } from './finding-chips';
+import { Idea } from './idea';
+import { KeyFrame } from './key-frame';
+
+interface FindingCardProps {
+    finding: Finding;
+    /** The tab's answer, which is larger and has its KeyFrame. */
+    leads?: boolean;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    support: {
+        paddingTop: theme.space(3),
+        borderTopWidth: 1,
+        borderTopColor: theme.colors.raised,
+    },
+    hide: { marginRight: -theme.space(2.5), marginVertical: -theme.space(1) },
+}));
+
+export const FindingCard = ({ finding, leads }: FindingCardProps) => {
+    const { t } = useTranslation('report');
+    const { analysis, keyFrames } = useOpenReport();
+    const { hide } = useHiddenFindings(analysis);
+    const toast = useToast();
+    const still = leads && keyFrameOf(finding, keyFrames);
+    return (
+        <Card role="article" aria-label={finding.title}>
+            <Text
+                role="heading"
+                variant={leads ? 'label' : 'subheading'}
+                tone={leads ? 'accentText' : 'text'}
+            >
+                {finding.title}
+            </Text>
+            {finding.figures.length > 0 && <Figures figures={finding.figures} large={leads} />}
+            <Text>{finding.text}</Text>
+            {!!finding.idea && <Idea idea={finding.idea} tone="muted" />}
+            {still && <KeyFrame finding={finding} still={still} />}
+            <FindingChips finding={finding} />
+            <Row gap={2} style={styles.support}>
+                <Stack gap={0.5} grow>
+                    <ReliabilityBadge reliability={finding.reliability} />
+                    <Text variant="caption" tone="muted">
+                        {finding.reliabilityReason}
+                    </Text>
+                </Stack>
+                <IconButton
+                    kind="bare"
+                    icon={EyeOff}
+                    label={t('hide', { title: finding.title })}
+                    style={styles.hide}
+                    onPress={() => {
+                        hide(finding.id);
+                        toast(t('hiddenToast'));
+                    }}
+                />
+            </Row>
+        </Card>
+    );
+};

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Button } from '@/components/buttons/button';
+import { TimeChip } from '@/components/report/time-chip';
+import type { Finding } from '~/contract/report';
+import { FIRST_CHIPS } from '~/report/arrange';
+
+import { useOpenPlayer } from '../hooks/use-open-report';
+
+const styles = StyleSheet.create((theme) => ({
+    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space(1.5) },
+}));
+
+/** The clearest examples first. All of them together are easier to find in order of time. */
+export const FindingChips = ({ finding }: { finding: Finding }) => {
+    const { t } = useTranslation('report');
+    const { playChip } = useOpenPlayer();
+    const [all, setAll] = useState(false);
+    const { timestamps } = finding;
+    const shown = all ? [...timestamps].sort((a, b) => a - b) : timestamps.slice(0, FIRST_CHIPS);
+    return (
+        <View style={styles.chips}>
+            {shown.map((tSec) => (
+                <TimeChip key={tSec} tSec={tSec} onPress={() => playChip(finding, tSec)} />
+            ))}
+            {timestamps.length > FIRST_CHIPS && (
+                <Button
+                    kind="quiet"
+                    size="small"
+                    label={t(all ? 'showFewer' : 'showAll')}
+                    aria-expanded={all}
+                    onPress={() => setAll(!all)}
+                />
+            )}
+        </View>
+    );
+};

@@ -1,0 +1,75 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from '@/components/primitives/text';
+import { Touchable } from '@/components/primitives/touchable';
+import { DrawingView } from '@/components/report/drawing-view';
+import { FILL } from '@/components/stage/stage';
+import { jpegUri } from '@/components/stage/still-view';
+import { drawTarget } from '@/helpers/draw-moment';
+import type { Still } from '~/analyser/protocol/analyser';
+import type { PictureBox, Sighting } from '~/contract/setup';
+import { formatClock } from '~/contract/time';
+import { clamp } from '~/engine/pose/geometry';
+
+interface FollowedThumbProps {
+    sighting: Sighting;
+    still?: Still;
+    onPress(): void;
+}
+
+const TILE = { width: 76, height: 104 };
+/** The share of the tile that the fighter may fill. */
+const FILLED = 0.8;
+
+/** Where the whole picture lies, so that the tile is covered and shows the fighter in its middle. */
+const placePicture = ([left, top, right, bottom]: PictureBox, aspectRatio: number) => {
+    const fitting = Math.min(
+        TILE.height / (bottom - top),
+        TILE.width / (right - left) / aspectRatio,
+    );
+    const height = Math.max(fitting * FILLED, TILE.height, TILE.width / aspectRatio);
+    const width = height * aspectRatio;
+    return {
+        width,
+        height,
+        left: clamp((TILE.width - (left + right) * width) / 2, TILE.width - width, 0),
+        top: clamp((TILE.height - (top + bottom) * height) / 2, TILE.height - height, 0),
+    };
+};
+
+const styles = StyleSheet.create((theme) => ({
+    thumb: { gap: theme.space(1) },
+    tile: {
+        ...TILE,
+        overflow: 'hidden',
+        borderRadius: theme.radius.tile,
+        backgroundColor: theme.colors.raised,
+    },
+    layer: { position: 'absolute', inset: 0 },
+}));
+
+export const FollowedThumb = ({ sighting, still, onPress }: FollowedThumbProps) => {
+    const { t } = useTranslation('report');
+    const time = formatClock(sighting.tSec);
+    const place = still && placePicture(sighting.box, still.width / still.height);
+    return (
+        <Touchable aria-label={t('followed.at', { time })} onPress={onPress} style={styles.thumb}>
+            <View style={styles.tile}>
+                {place && (
+                    <View style={place}>
+                        <Image alt="" source={jpegUri(still)} style={FILL} />
+                        <View style={styles.layer}>
+                            <DrawingView drawing={drawTarget(sighting.box, place)} />
+                        </View>
+                    </View>
+                )}
+            </View>
+            <Text variant="caption" tone="muted" center tabular>
+                {time}
+            </Text>
+        </Touchable>
+    );
+};

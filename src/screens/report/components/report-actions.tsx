@@ -1,0 +1,31 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import ShareSheet from '@/screens/share';
+
+import { useExportPdf } from '../hooks/use-export-pdf';
+import { useOpenReport } from '../hooks/use-open-report';
+
+export const ReportActions = () => {
+    const { t } = useTranslation('report');
+    const { analysis } = useOpenReport();
+    const pdf = useExportPdf();
+    const [sharing, setSharing] = useState(false);
+    return (
+        <>
+            <Button
+                kind="secondary"
+                size="small"
+                icon={FileDown}
+                label={t('exportPdf')}
+                busy={pdf.isPending}
+                onPress={() => pdf.mutate()}
+            />
+            <Button size="small" icon={Share} label={t('share')} onPress={() => setSharing(true)} />
+            <ShareSheet analysis={analysis} open={sharing} onClose={() => setSharing(false)} />
+        </>
+    );
+};

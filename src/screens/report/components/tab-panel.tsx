@@ -1,0 +1,81 @@
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import { SwitchRow } from '@/components/forms/switch-row';
+import { ListRow, RowGroup } from '@/components/layout/list-row';
+import { Stack } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
+import { useHiddenFindings } from '@/hooks/use-hidden-findings';
+import type { TabContent } from '~/report/arrange';
+import { TAB_STATE_LABELS } from '~/report/labels';
+
+import { useOpenReport } from '../hooks/use-open-report';
+import { FindingCard } from './finding-card';
+import { NotAssessed } from './not-assessed';
+import { PaceChart } from './pace-chart';
+import { PictureCard } from './picture-card';
+import { StrikeTable } from './strike-table';
+
+export const TabPanel = ({ content }: { content: TabContent }) => {
+    const { tab, label, lead, pictures, table, others, withheld, hidden } = content;
+    const { t } = useTranslation('report');
+    const { analysis, corrections } = useOpenReport();
+    const { restore } = useHiddenFindings(analysis);
+    return (
+        <Stack role="tabpanel" aria-label={label} gap={3}>
+            {tab.state === 'not_assessed' && <NotAssessed gaps={[tab]} />}
+            {tab.state === 'not_applicable' && (
+                <Stack gap={1}>
+                    <Text variant="subheading">{TAB_STATE_LABELS.not_applicable}</Text>
+                    <Text tone="muted">{tab.reason}</Text>
+                </Stack>
+            )}
+            {lead && <FindingCard key={lead.id} finding={lead} leads />}
+            {table && <PaceChart columns={table.columns} />}
+            {table && <StrikeTable table={table} />}
+            {pictures.map((picture) => (
+                <PictureCard key={picture.title} picture={picture} />
+            ))}
+            {others.map((finding) => (
+                <FindingCard key={finding.id} finding={finding} />
+            ))}
+            {withheld.length > 0 && (
+                <NotAssessed
+                    gaps={withheld.map((claim) => ({ ...claim, reason: claim.reliabilityReason }))}
+                />
+            )}
+            {hidden.length > 0 && (
+                <RowGroup>
+                    {hidden.map(({ id, title }) => (
+                        <ListRow
+                            key={id}
+                            label={title}
+                            detail={t('hidden')}
+                            trailing={
+                                <Button
+                                    kind="secondary"
+                                    size="small"
+                                    label={t('bringBack')}
+                                    aria-label={t('bringBackNamed', { title })}
+                                    onPress={() => restore(id)}
+                                />
+                            }
+                        />
+                    ))}
+                </RowGroup>
+            )}
+            {tab.aspect === 'stance' && corrections && (
+                <RowGroup>
+                    <SwitchRow
+                        icon={FlipHorizontal2}
+                        label={t('mirrored')}
+                        detail={t('mirroredDetail')}
+                        value={corrections.setup.mirrored}
+                        onChange={(mirrored) => corrections.revise({ mirrored })}
+                    />
+                </RowGroup>
+            )}
+        </Stack>
+    );
+};
