@@ -1,5 +1,7 @@
 import type { Href } from 'expo-router';
 
+import type { Analysis } from '@/crud/records';
+
 interface Moment {
     tSec?: number;
     findingId?: string;
@@ -12,7 +14,10 @@ const ofAnalysis = (screen: string) => (id: string) => `/analysis/${id}/${screen
 export const paths = {
     library: '/',
     newAnalysis: '/new',
+    editDraft: (id: string) => `/new?draft=${id}`,
     paywall: '/paywall',
+    /** Goes on to Fighter pick once there is access. */
+    paywallFor: (draftId: string) => `/paywall?draft=${draftId}`,
     phoneCheck: '/phone-check',
     licences: '/licences',
     fighterPick: ofAnalysis('pick'),
@@ -23,3 +28,16 @@ export const paths = {
         params: { id, t: tSec, finding: findingId, slow: slow ? 1 : undefined },
     }),
 } as const;
+
+/** An analysis that is on its way to the server already has a preview to read. */
+const SCREEN_BY_STATUS: Record<Analysis['status'], (id: string) => string> = {
+    draft: paths.fighterPick,
+    analysing: paths.progress,
+    failed: paths.progress,
+    cancelled: paths.progress,
+    uploading: paths.report,
+    generating: paths.report,
+    ready: paths.report,
+};
+
+export const screenFor = ({ id, status }: Analysis): string => SCREEN_BY_STATUS[status](id);

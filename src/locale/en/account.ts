@@ -18,13 +18,12 @@ export const account = {
         label: 'Manage subscription',
         message:
             'Change or cancel your plan in the store where you bought it. If you cancel, you keep access to the end of the paid period.',
-        ios: 'Open App Store subscriptions',
-        android: 'Open Google Play subscriptions',
+        ios: 'App Store',
+        android: 'Google Play',
     },
     theme: { label: 'Theme', dark: 'Dark', light: 'Light', system: 'System' },
     storage: {
         device: 'Storage used',
-        deviceDetail: 'On this device',
         unknown: 'Unknown',
         shared: 'Shared videos',
         of: '{{used}} of {{quota}}',

@@ -19,19 +19,18 @@ export const fighterPick = {
         message:
             'A finding needs the fighter in view for {{needed}} seconds, and this is only {{seconds}}. You can go on, but every aspect will read “not assessed”.',
     },
-    outside: 'This frame is not in the part to analyse. Tap the fighter on a frame that is.',
     outlook: {
         title: 'What this video can show',
         checking: 'Sampling the video',
         failed: 'The video could not be sampled. The report will say what was seen.',
-        likely: 'Likely to be assessed',
-        unlikely: 'Unlikely: {{aspects}}',
+        likely: 'Likely to be assessed.',
+        unlikely: 'Unlikely to be assessed.',
     },
     stretch: {
         label: 'Only a part',
         detail: 'Skip walk-outs and other bouts.',
-        start: 'From',
-        end: 'To',
+        startSec: 'From',
+        endSec: 'To',
     },
     start: 'Start',
 } as const;

@@ -14,6 +14,7 @@ export const library = {
     searchExample: 'Opponent or discipline',
     noMatch: { title: 'No match', message: 'Try another name or discipline.' },
     pickFighter: 'Pick the fighter',
+    shared: 'Shared',
     options: 'Options for {{name}}',
     delete: {
         action: 'Delete analysis',

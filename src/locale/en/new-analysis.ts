@@ -1,13 +1,14 @@
 export const newAnalysis = {
     title: 'New analysis',
     video: {
+        label: 'Video',
         choose: 'Choose a video',
         limits: '{{seconds}} seconds to {{hours}} hours, up to {{size}}. It stays on this device.',
         sample: 'Try the animated sample',
         sampleName: 'Sample fighter',
         opening: 'Opening the video',
         unnamed: 'Fight video',
-        change: 'Change',
+        change: 'Choose another video',
         needed: 'Choose a video first.',
         refused: 'This video cannot be used',
     },

@@ -2,7 +2,7 @@ export const paywall = {
     title: 'Scout every opponent',
     lead: {
         new: 'Try everything free for {{days}} days.',
-        allowed: 'Every plan has the same features.',
+        allowed: 'Choose the plan that fits your camp.',
         ended: 'Your access has ended. Your reports and notes stay yours; a new analysis needs a plan.',
         grace: 'Your payment needs attention. Update it in your app store to start new analyses. Your reports stay open.',
     },
@@ -28,10 +28,10 @@ export const paywall = {
     subscribe: 'Subscribe',
     subscribed: 'Your plan is active',
     loading: 'Asking the store for prices',
-    storeFailed: 'The store could not be reached',
+    storeFailed: 'The plans could not be loaded',
     retry: 'Try again',
     unchanged: 'Your access has not changed',
     unavailable: 'Purchases are unavailable in this version.',
     renewal:
-        'A plan renews by itself at the price shown, through your app store account, until you cancel. Cancel any time and keep access to the end of the paid period.',
+        'All plans have the same features. A plan renews at the price shown, through your app store account, until you cancel. Cancel any time and keep access to the end of the paid period.',
 } as const;

@@ -1,0 +1,49 @@
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/feedback/notice';
+import { Text } from '@/components/primitives/text';
+
+import type { Frame } from '../use-frame';
+import { PEOPLE_NEEDED } from './stage';
+
+interface PromptProps {
+    frame: Frame;
+    name: string;
+    picked: boolean;
+}
+
+/** Says what to do with the frame on show. */
+export const Prompt = ({ frame: { people, error, retry }, name, picked }: PromptProps) => {
+    const { t } = useTranslation('fighterPick');
+    if (error) {
+        return (
+            <Notice
+                kind="danger"
+                title={t('frameFailed')}
+                message={error.message}
+                action={{ label: t('retry'), onPress: retry }}
+            />
+        );
+    }
+    if (people && people.length < PEOPLE_NEEDED) {
+        return (
+            <Notice
+                kind="warning"
+                icon={UserSearch}
+                title={t(people.length === 0 ? 'tooFew.nobody' : 'tooFew.alone')}
+                message={t('tooFew.message')}
+            />
+        );
+    }
+    return (
+        <Text
+            aria-live="polite"
+            variant="subheading"
+            tone={picked ? 'accentText' : people ? 'text' : 'muted'}
+            center
+        >
+            {people ? t(picked ? 'chosen' : 'ask', { name }) : t('finding')}
+        </Text>
+    );
+};
