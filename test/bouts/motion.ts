@@ -10,7 +10,7 @@ export type BodyPoint = JointName | keyof FinePose['feet'];
 export type Body = Record<BodyPoint, Vector>;
 
 /** Two people moving in three dimensions, from a script or from motion capture. */
-export interface Motion {
+export interface Motion<Opponent = Body | null> {
     durationSec: number;
-    at(tSec: number): { target: Body; opponent: Body | null; contact: Contact };
+    at(tSec: number): { target: Body; opponent: Opponent; contact: Contact };
 }

@@ -15,7 +15,7 @@ import { along, cross, dot, subtract, unit, UP, type Axes, type Vector } from '.
 const BEAT_SEC = { target: 0, opponent: 3.3 };
 
 /** Acts a script out. */
-export const perform = (script: BoutScript): Motion => {
+export const perform = (script: BoutScript): Motion<Body> => {
     const placeOf = walkThrough(script);
     const grapples = listGrapples(script);
 

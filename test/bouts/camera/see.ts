@@ -42,7 +42,7 @@ interface Conditions {
     legsSwapped: boolean;
 }
 
-const opposite = (name: BodyPoint) =>
+export const opposite = (name: BodyPoint) =>
     name.replace(/left|right/, (side) => (side === 'left' ? 'right' : 'left')) as BodyPoint;
 
 /** `null` when the trunk is outside the picture. */

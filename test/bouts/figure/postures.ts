@@ -23,16 +23,18 @@ const TURN_DEGREES = { bladed: [58, 65], angled: [28, 36], square_on: [8, 12] };
 const WEIGHT = { front: [0.15, 0.22], centred: [-0.03, 0.08], back: [-0.18, -0.04] };
 
 const WRISTS: Record<Posture['lead'], { lead: Vector; rear: Vector }> = {
-    high: { lead: [0.24, 0.18, -0.12], rear: [0.15, 0.18, 0.15] },
-    chin: { lead: [0.37, 0.04, -0.06], rear: [0.19, 0.03, 0.14] },
+    high: { lead: [0.3, 0.17, -0.12], rear: [0.21, 0.17, 0.15] },
+    chin: { lead: [0.37, 0.03, -0.06], rear: [0.2, 0.01, 0.14] },
     chest: { lead: [0.37, -0.2, -0.06], rear: [0.2, -0.2, 0.18] },
     low: { lead: [0.32, -0.4, -0.06], rear: [0.15, -0.4, 0.22] },
     long: { lead: [0.63, 0.08, -0.06], rear: [0.41, 0.08, 0.12] },
-    tucked: { lead: [-0.02, -0.3, -0.2], rear: [0.02, -0.3, 0.2] },
+    tucked: { lead: [0, -0.2, -0.2], rear: [-0.04, -0.2, 0.2] },
 };
 
-const elbowPoints = ([, height]: Vector, sign: number): Vector =>
-    height < -0.1 ? [-1, -0.6, sign * 0.3] : [0, -1, sign * 0.25];
+const elbowPoints = (carry: Posture['lead'], sign: number): Vector => {
+    if (carry === 'tucked') return [0, -1, sign * 2];
+    return carry === 'chest' || carry === 'low' ? [-1, -0.6, sign * 0.3] : [0, -1, sign * 0.25];
+};
 
 export interface HeldPosture extends Posture {
     at: number;
@@ -73,12 +75,12 @@ const poseOf = (posture: HeldPosture): Pose => {
         hipsFace: turned(hipTurn),
         chestFaces: turned(chestTurn),
         leftWrist: lead,
-        leftElbowPoints: elbowPoints(lead, -1),
+        leftElbowPoints: elbowPoints(posture.lead, -1),
         leftAnkle: [length / 2, 0.08, -width / 2],
         leftKneePoints: [1, 0, square ? -0.2 : 0.2],
         leftToesPoint: [1, -0.3, square ? -0.2 : 0.3],
         rightWrist: rear,
-        rightElbowPoints: elbowPoints(rear, 1),
+        rightElbowPoints: elbowPoints(posture.rear, 1),
         rightAnkle: [-length / 2, 0.09, width / 2],
         rightKneePoints: [0.8, 0, square ? 0.2 : 0.6],
         rightToesPoint: [0.8, -0.35, square ? 0.2 : 0.6],

@@ -28,12 +28,12 @@ const FOOT_HEIGHT = { head: 1.55, body: 1.15, legs: 0.55 };
 /** Here z runs outwards from the striking side, so that one shape serves both limbs. */
 const outward = (lead: boolean, [x, y, z]: Vector): Vector => [x, y, lead ? -z : z];
 
-const arm = (lead: boolean, wrist: Vector, elbow: Vector): Partial<Pose> =>
+export const arm = (lead: boolean, wrist: Vector, elbow: Vector): Partial<Pose> =>
     lead
         ? { leftWrist: outward(lead, wrist), leftElbowPoints: outward(lead, elbow) }
         : { rightWrist: wrist, rightElbowPoints: elbow };
 
-const leg = (lead: boolean, ankle: Vector, knee: Vector, toes: Vector): Partial<Pose> =>
+export const leg = (lead: boolean, ankle: Vector, knee: Vector, toes: Vector): Partial<Pose> =>
     lead
         ? {
               leftAnkle: outward(lead, ankle),
