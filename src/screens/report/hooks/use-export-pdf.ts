@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotes } from '@/hooks/use-notes';
 import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
-import { printFileName, renderPrintDocument } from '~/report/html/print';
+import { printTitle, renderPrintDocument } from '~/report/html/print';
 
 import { useOpenReport } from './use-open-report';
 
@@ -20,7 +20,7 @@ export const useExportPdf = () => {
             const { opponentName, fightDate, hiddenFindingIds } = analysis;
             const content = { opponentName, fightDate, hiddenFindingIds, report, keyFrames, notes };
             const html = renderPrintDocument(content, await loadPdfFonts());
-            await sharing.sharePdf(html, printFileName(content));
+            await sharing.sharePdf(html, printTitle(content));
         },
         onError: () => toast(t('pdfFailed')),
     });
