@@ -4,6 +4,7 @@ import { gatherEvidence } from '~/engine/findings/evidence';
 import { measureFight } from '~/engine/measures';
 
 import { film, type Filming } from './film';
+import { openReport } from './report-on';
 import type { BoutScript } from './script';
 
 /** From a script to its report, with no pixels. */
@@ -17,12 +18,10 @@ export const scout = (
 ) => {
     const bout = { discipline, rounds, stretch: { startSec: 0, endSec: script.durationSec } };
     const { measurements, moments } = measureFight(film(script, filming), discipline);
-    const report = buildReport(measurements, bout);
     return {
         measurements,
         moments,
-        report,
+        ...openReport(buildReport(measurements, bout)),
         rows: gatherEvidence(measurements, bout).rows,
-        finding: (id: string) => report.findings.find((finding) => finding.id === id),
     };
 };

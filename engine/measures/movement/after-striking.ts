@@ -1,3 +1,4 @@
+import type { RowOf } from '../kind';
 import type { Measure } from '../scene';
 import { isLegStrike } from '../strikes/strike-type';
 import { findAttacks } from './attacks';
@@ -9,15 +10,20 @@ const WATCH_SEC = 1.2;
 /** The hips come back with a kicking leg, which is no step away. */
 const LEG_LANDS_SEC = 0.4;
 
+type Exit = RowOf<typeof afterStrikingKind>['value'];
+
 export const afterStriking: Measure = (scene) => {
     const steps = readSteps(scene);
     return findAttacks(scene.strikes, scene.rules).flatMap(({ strikes, endSec: tSec }) => {
         const startSec = tSec + (isLegStrike(strikes[strikes.length - 1]) ? LEG_LANDS_SEC : 0);
         const span = { startSec, endSec: startSec + WATCH_SEC };
-        const next = firstReaction(steps, span, [
-            ...movesWithin(steps, span),
-            ...clinchWithin(scene, span),
-        ]);
+        // A clinch is reached by moving, so it outranks the move that led there.
+        const clinch = clinchWithin(scene, span);
+        const next = firstReaction<Exit>(
+            steps,
+            span,
+            clinch.length > 0 ? clinch : movesWithin(steps, span),
+        );
         if (!next) return [];
         const thrown = Math.max(...strikes.map(({ confidence }) => confidence));
         return afterStrikingKind.write({

@@ -1,11 +1,12 @@
 import type { Measure } from '../scene';
 import { retreatKind } from './kinds';
-import { CLARITY } from './moves';
+import { CLARITY, LEAST_MOVE } from './moves';
 import { findJourneys, readSteps, travelOver } from './travel';
 
 /** In torso lengths: two steps or more. */
 const LEAST_RETREAT = 1.5;
-const STRAIGHT_UNDER_RADIANS = (20 * Math.PI) / 180;
+/** Sideways travel for each length back: 20°. */
+const STRAIGHT_UNDER = 0.36;
 /** Stepping off the line at the end of a retreat also makes it no straight one. */
 const TAIL_SEC = 0.4;
 
@@ -13,9 +14,9 @@ export const retreats: Measure = (scene) => {
     const steps = readSteps(scene);
     return findJourneys(steps, 'forward', -1, LEAST_RETREAT).map((retreat) => {
         const { startSec, endSec, identity } = retreat;
-        const { rightward, gap } =
+        const { rightward, forward } =
             travelOver(steps, { startSec, endSec: endSec + TAIL_SEC }) ?? retreat;
-        const straight = Math.abs(rightward) / gap < STRAIGHT_UNDER_RADIANS;
+        const straight = Math.abs(rightward) < Math.max(LEAST_MOVE, -forward * STRAIGHT_UNDER);
         return retreatKind.write({
             tSec: startSec,
             endSec,
