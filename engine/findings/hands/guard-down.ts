@@ -1,11 +1,11 @@
-import { max, sum } from 'd3-array';
+import { max } from 'd3-array';
 
 import type { Hands } from '../../measures/hands/by-role';
-import { guardDownKind, guardTimeKind } from '../../measures/hands/guard-down';
+import { guardDownKind } from '../../measures/hands/guard-down';
 import type { RowOf } from '../../measures/kind';
 import { defineFinding, type Observation } from '../rule';
 import { counted, duration, percent } from '../words';
-import { seenSecOf } from './carry';
+import { downTimeOf } from './down-time';
 import { HAND_BLOCKERS, handName, punchOver } from './naming';
 
 type Spell = RowOf<typeof guardDownKind>;
@@ -35,16 +35,15 @@ export const guardDown = (hands: Hands) =>
         name: `${hands}-down`,
         title: TITLES[hands],
         focus: hands === 'both' ? 'both_hands' : `${hands}_hand`,
-        chances: (evidence) =>
-            evidence.rows(guardTimeKind).filter(({ detail }) => detail.hands === hands),
+        chances: (evidence) => downTimeOf(evidence, hands).rows,
         needs: `moments with ${hands === 'both' ? 'both hands' : `the ${hands} hand`} in view`,
         blockedBy: HAND_BLOCKERS,
         state: (rows, evidence) => {
             const spells = evidence.rows(guardDownKind).filter(({ value }) => value === hands);
             const named = spells.length > 0 ? spells : rows;
             const hand = hands === 'both' ? 'both hands' : `the ${handName(hands, named)}`;
-            const [seenSec, downSec] = [seenSecOf(rows), sum(rows, ({ value }) => value)];
-            if (spells.length === 0 || seenSec === 0) {
+            const { seenSec, downSec, inRangeSec, share } = downTimeOf(evidence, hands);
+            if (spells.length === 0) {
                 if (hands === 'both') return null;
                 return {
                     text: `Keeps ${hand} up. No drops seen in ${duration(seenSec)}.`,
@@ -53,8 +52,6 @@ export const guardDown = (hands: Hands) =>
                     importance: 0,
                 };
             }
-            const share = Math.min(1, downSec / seenSec);
-            const inRangeSec = sum(rows, ({ detail }) => detail.downInRangeSec);
             const amount = `${duration(downSec)} of the ${duration(seenSec)} in view`;
             const inRange =
                 inRangeSec >= 1 ? ` At least ${duration(inRangeSec)} of that was in range.` : '';

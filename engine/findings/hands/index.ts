@@ -11,6 +11,7 @@ import { guardStyle } from './guard-style';
 import { HAND_BLOCKERS } from './naming';
 import { otherHandByStrike, otherHandOnPunches } from './other-hand';
 import { lowReturn, slowReturn } from './punch-return';
+import { retreatGuard } from './retreat-guard';
 
 export const handsAspect: AspectRule = {
     ruledOut: ({ rules }) =>
@@ -38,6 +39,7 @@ export const handsAspect: AspectRule = {
         guardStyle,
         lowReturn,
         slowReturn,
+        retreatGuard,
         drift,
     ],
     charts: handsCharts,

@@ -4,6 +4,7 @@ import { guardHeight } from './guard-height';
 import { guardStyle } from './guard-style';
 import { otherHand } from './other-hand';
 import { punchReturn } from './punch-return';
+import { retreatGuard } from './retreat-guard';
 
 export const HANDS_MEASURES: Measure[] = [
     guardHeight,
@@ -12,4 +13,5 @@ export const HANDS_MEASURES: Measure[] = [
     guardDownSpells,
     otherHand,
     punchReturn,
+    retreatGuard,
 ];

@@ -10,6 +10,7 @@ import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
 import { isCounted, limbOf, typeOf } from '../strikes/strike-type';
 import { DOWN_BELOW } from './height-scale';
+import { typicalReading } from './typical-reading';
 
 const AROUND_EXTENSION_SEC = 0.1;
 /** Where the hand was is read this long before the strike starts. */
@@ -36,9 +37,7 @@ const readingsBetween = ({ frames, guards }: Scene, side: Side, from: number, to
 /** `null` unless the hand was seen on most frames around full extension. */
 export const otherHandAt = (scene: Scene, { tSec, side }: Strike): HandReading | null => {
     const [from, to] = [tSec - AROUND_EXTENSION_SEC, tSec + AROUND_EXTENSION_SEC];
-    const readings = readingsBetween(scene, otherSide(side), from, to);
-    const seen = readings.filter((reading) => reading !== null).sort((a, b) => a.height - b.height);
-    return seen.length * 2 > readings.length ? seen[seen.length >> 1] : null;
+    return typicalReading(readingsBetween(scene, otherSide(side), from, to));
 };
 
 const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeof stateSchema> => {

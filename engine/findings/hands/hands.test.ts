@@ -1,0 +1,129 @@
+import { scout } from '~/test/bouts/scout';
+import { advance, repeat, retreat } from '~/test/bouts/script';
+
+const bout = (target, options = {}, durationSec = 36) =>
+    scout({ durationSec, target }, { framesPerSec: 15, ...options });
+
+const ten = (make) => repeat({ from: 3, every: 3, count: 10 }, make);
+
+const jabsWithSixDrops = ten((at, index) => ({
+    at,
+    strike: 'jab',
+    otherHand: index < 6 ? 'dropped' : undefined,
+}));
+
+test('a tight guard is assessed, as a measured zero', () => {
+    const { finding } = bout([]);
+    expect(finding('hands.lead-down')).toMatchObject({
+        text: 'Keeps the left (lead) hand up. No drops seen in 36 s.',
+        reliability: 'high',
+    });
+    expect(finding('hands.both-down')).toBeUndefined();
+});
+
+test('guard-down time is counted, and the longest spell is the first chip', () => {
+    const { figures, timestamps, text } = bout([
+        { at: 5, lead: 'low' },
+        { at: 8, lead: 'chin' },
+        { at: 20, lead: 'low' },
+        { at: 26, lead: 'chin' },
+    ]).finding('hands.lead-down');
+    expect(text).toMatch(
+        /^Has the left \(lead\) hand down for 9 s of the 36 s in view, in 2 spells/,
+    );
+    expect(figures[2]).toEqual({ value: '6 s', label: 'longest spell' });
+    expect(timestamps.map((tSec) => (tSec > 20 && tSec < 26 ? 'long' : 'short'))).toEqual([
+        'long',
+        'short',
+    ]);
+});
+
+test('a hand always carried low is a style, and is not said to drop', () => {
+    const { finding } = bout([{ at: 0, rear: 'low' }, ...ten((at) => ({ at, strike: 'jab' }))]);
+    expect(finding('hands.rear-down').text).toContain('a style, not a lapse');
+    expect(finding('hands.other-hand-jab').text).toBe(
+        'Has the right (rear) hand down when jabbing: 10 of the 10 jabs where it was visible. It was already low before 10.',
+    );
+});
+
+test('a hand dropped on 6 of 10 jabs is reported so, with those jabs as chips', () => {
+    const { text, timestamps, idea } = bout(jabsWithSixDrops).finding('hands.other-hand-jab');
+    expect(text).toBe(
+        'Drops the right (rear) hand when jabbing: 6 of the 10 jabs where it was visible.',
+    );
+    expect(timestamps.map(Math.round).sort((a, b) => a - b)).toEqual([3, 6, 9, 12, 15, 18]);
+    expect(idea).toBe('Meet the jab with a left hook.');
+});
+
+test('a southpaw’s rear hand is the left', () => {
+    const { finding } = bout([{ at: 0, stance: 'southpaw' }, ...jabsWithSixDrops], {
+        yawDegrees: 180,
+    });
+    expect(finding('hands.other-hand-jab').text).toMatch(/^Drops the left \(rear\) hand/);
+});
+
+test('hidden is never down', () => {
+    const { report, moments } = bout([{ at: 0, rear: 'low' }, ...jabsWithSixDrops], {
+        hidden: [{ joints: ['rightWrist'] }],
+    });
+    expect(moments.filter(({ rear }) => rear !== null)).toEqual([]);
+    const assessed = report.findings.filter(
+        ({ aspect, reliability }) => aspect === 'hands' && reliability !== 'not_assessed',
+    );
+    expect(assessed.map(({ id }) => id)).toContain('hands.lead-down');
+    expect(assessed.filter(({ text }) => /rear|both/.test(text))).toEqual([]);
+});
+
+test('the arm that swings with a kick is no fault, but the other one is', () => {
+    const kicks = (otherHand) =>
+        bout(
+            ten((at) => ({ at, strike: 'kick', otherHand })),
+            { discipline: 'kickboxing' },
+        );
+    const sound = kicks(undefined);
+    expect(sound.finding('hands.other-hand-kick').text).toMatch(/^Keeps the left \(lead\) hand up/);
+    expect(sound.finding('hands.rear-down').text).toContain('No drops seen');
+    expect(kicks('dropped').finding('hands.other-hand-kick').text).toMatch(/^Drops the left/);
+});
+
+test.each([
+    [{ lead: 'high', rear: 'high' }, 'High', 'High guard'],
+    [{ lead: 'chin' }, 'Chin', 'Conventional'],
+    [{ lead: 'long' }, 'Chin', 'Long guard'],
+    [{ lead: 'low' }, 'Low', 'Low lead'],
+    [{ lead: 'chest', rear: 'chest' }, 'Chest', 'Hands low'],
+])('%o reads as %s and %s', (posture, height, style) => {
+    const { finding } = bout([{ at: 0, ...posture }], { framesPerSec: 5 });
+    expect(finding('hands.lead-height').figures[0].value).toBe(height);
+    expect(finding('hands.style').figures[0].value).toBe(style);
+});
+
+test.each([
+    ['low', /^Brings the left \(lead\) hand back low: 10 of the 10/, /./],
+    ['slow', /without a dip/, /^Brings the left \(lead\) hand back slowly: 10 of the 10/],
+    [undefined, /without a dip after 10 of the 10/, /promptly after 10 of the 10/],
+])('a jab that comes back %s', (comesBack, height, speed) => {
+    const { finding } = bout(ten((at) => ({ at, strike: 'jab', comesBack })));
+    expect(finding('hands.low-return').text).toMatch(height);
+    expect(finding('hands.slow-return').text).toMatch(speed);
+});
+
+test('a hand that falls only on the way back is a habit of retreating', () => {
+    const { finding } = bout(
+        repeat({ from: 2, every: 5, count: 6 }, (at) => [
+            retreat(at, 0.7),
+            { at, lead: 'low' },
+            { at: at + 1.1, lead: 'chin' },
+            advance(at + 2.5, 0.7),
+        ]),
+    );
+    expect(finding('hands.retreating').text).toMatch(
+        /^Has the left \(lead\) hand down when backing away: 6 of the 6/,
+    );
+});
+
+test('drift is claimed only when the change exceeds the scatter', () => {
+    const drift = (target) => bout(target, { framesPerSec: 5 }, 90).finding('hands.drift').text;
+    expect(drift([{ at: 58, lead: 'chest' }])).toMatch(/^The left \(lead\) hand is lower later on/);
+    expect(drift([{ at: 80, lead: 'low' }])).toMatch(/^No clear change/);
+});

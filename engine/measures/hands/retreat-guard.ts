@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { roleSchema, sideSchema } from '~/contract/charts';
+
+import { indexesBetween } from '../../spans';
+import { defineKind } from '../kind';
+import { CLARITY, LEAST_MOVE } from '../movement/moves';
+import { findJourneys, readSteps } from '../movement/travel';
+import type { Measure } from '../scene';
+import { handAt } from './by-role';
+import { typicalReading } from './typical-reading';
+
+/** Where a hand was during one move backwards, at the frame that shows it. */
+export const retreatGuardKind = defineKind('retreat_guard', z.enum(['up', 'down']), {
+    role: roleSchema,
+    side: sideSchema,
+});
+
+export const retreatGuard: Measure = (scene) =>
+    findJourneys(readSteps(scene), 'forward', -1, LEAST_MOVE).flatMap(({ startSec, endSec }) =>
+        roleSchema.options.flatMap((role) => {
+            const hand = typicalReading(
+                indexesBetween(scene.frames, startSec, endSec).map((index) =>
+                    handAt(scene, index, role),
+                ),
+            );
+            if (!hand?.guard) return [];
+            return retreatGuardKind.write({
+                tSec: scene.frames[hand.index].tSec,
+                value: hand.guard,
+                confidence: hand.confidence * CLARITY.forward,
+                detail: { role, side: hand.side },
+            });
+        }),
+    );
