@@ -1,7 +1,6 @@
 import { type InputVideoTrack, type VideoSample, VideoSampleSink } from 'mediabunny';
 
 import type { IndexedFrame } from './container';
-import type { Drawing } from './pixels';
 import { unlessStalled } from './stall';
 
 /** Decoders round times to microseconds. */
@@ -45,12 +44,11 @@ export const createDecoder = (track: InputVideoTrack) => {
         run = null;
     };
 
-    const decode = async (frame: IndexedFrame): Promise<Drawing> => {
+    const decode = async (frame: IndexedFrame): Promise<VideoSample> => {
         if (!run?.leadsTo(frame)) stop();
         run ??= startRun(sink, frame.keySec);
         try {
-            const sample = await run.advanceTo(frame);
-            return (context, { width, height }) => sample.draw(context, 0, 0, width, height);
+            return await run.advanceTo(frame);
         } catch (error) {
             stop();
             throw error;

@@ -17,6 +17,32 @@ const until = (element: HTMLVideoElement, event: 'onloadedmetadata' | 'onseeked'
         }),
     );
 
+const SAME_FRAME_SEC = 0.004;
+/** A page that is out of sight is told of no frames, so the wait for one has an end. */
+const PRESENT_MS = 400;
+
+/** `seeked` can come before its frame does, and drawing then would give the previous one. */
+const seek = async (element: HTMLVideoElement, playerSec: number) => {
+    let request = 0;
+    const presented = new Promise<void>((resolve) => {
+        const watch = () => {
+            request = element.requestVideoFrameCallback((_now, { mediaTime }) =>
+                Math.abs(mediaTime - playerSec) < SAME_FRAME_SEC ? resolve() : watch(),
+            );
+        };
+        watch();
+    });
+    // Chromium ends an MP4 with a late first frame too early, and learns better with each seek.
+    let believedEndSec: number;
+    do {
+        believedEndSec = element.duration;
+        element.currentTime = playerSec;
+        await until(element, 'onseeked');
+    } while (believedEndSec < playerSec && element.duration > believedEndSec);
+    await Promise.race([presented, new Promise((resolve) => setTimeout(resolve, PRESENT_MS))]);
+    element.cancelVideoFrameCallback(request);
+};
+
 /** Needs the page: workers have no elements. */
 export const createElementFrames = (url: string | null): ElementFrames => {
     const oneAtATime = pLimit(1);
@@ -47,8 +73,7 @@ export const createElementFrames = (url: string | null): ElementFrames => {
     const grab = async (playerSec: number, size: Size) => {
         try {
             const loaded = element ?? (await load());
-            loaded.currentTime = playerSec;
-            await until(loaded, 'onseeked');
+            await seek(loaded, playerSec);
             const context = createCanvas(size);
             context.drawImage(loaded, 0, 0, size.width, size.height);
             return context.canvas.transferToImageBitmap();

@@ -8,7 +8,8 @@ import { chooseDecoder } from './choose-decoder';
 import { type IndexedFrame, openContainer } from './container';
 import { createDecoder } from './decoder';
 import { createElementFrames, type ElementFrames } from './element';
-import { createPixelReader, type Drawing, fitLongSide, isBlack } from './pixels';
+import { createCanvasReader, fitLongSide, isBlack, type ReadPixels } from './pixels';
+import { createSampleReader } from './sample-reader';
 import type { VideoFile } from './video-file';
 
 /** Run one `framesAt` loop on it at a time. The loop throws `VideoBroke` where a file is damaged. */
@@ -28,21 +29,24 @@ export const openBytes = async (
 ): Promise<OpenVideo> => {
     const { track, facts, locate, close } = await openContainer(bytes);
     const decoder = createDecoder(track);
-    const readPixels = createPixelReader(facts);
+    const readSample = createSampleReader(facts);
+    const readCanvas = createCanvasReader(facts);
     let bitmap: ImageBitmap | null = null;
 
-    const fromElement = async ({ atSec }: IndexedFrame): Promise<Drawing> => {
+    const fromElement = async ({ atSec }: IndexedFrame): Promise<ReadPixels> => {
         const playerSec = toPlayerSec(fromPlayerSec(atSec, facts), facts);
         const grabbed = await element.frameAt(playerSec, fitLongSide(facts, FALLBACK_LONG_SIDE_PX));
         bitmap?.close();
         bitmap = grabbed;
-        return (context, { width, height }) => context.drawImage(grabbed, 0, 0, width, height);
+        return readCanvas((context, { width, height }) =>
+            context.drawImage(grabbed, 0, 0, width, height),
+        );
     };
 
     const decode = chooseDecoder({
-        fast: decoder.frameAt,
+        fast: (frame) => decoder.frameAt(frame).then(readSample),
         fallback: fromElement,
-        isBlack: (drawing) => isBlack(readPixels(drawing, GLANCE_PX)),
+        isBlack: (read) => isBlack(read(GLANCE_PX)),
     });
 
     const codec = (await track.getCodec()) ?? String(await track.getInternalCodecId());
@@ -57,10 +61,10 @@ export const openBytes = async (
                 if (frame.atSec <= lastSec) continue;
                 lastSec = frame.atSec;
                 const tSec = fromPlayerSec(frame.atSec, facts);
-                const drawing = await decode(frame).catch((error: unknown) => {
+                const read = await decode(frame).catch((error: unknown) => {
                     throw error instanceof Refusal ? error : new VideoBroke(tSec);
                 });
-                yield { tSec, read: (longSidePx) => readPixels(drawing, longSidePx) };
+                yield { tSec, read };
             }
         },
         close: () => {

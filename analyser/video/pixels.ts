@@ -1,12 +1,14 @@
-import type { Picture } from '~/engine/pose/models';
+import type { DecodedFrame, Picture } from '~/engine/pose/models';
 
 export interface Size {
     width: number;
     height: number;
 }
 
+export type ReadPixels = DecodedFrame['read'];
+
 /** Draws a frame upright over the whole of a canvas. */
-export type Drawing = (context: OffscreenCanvasRenderingContext2D, size: Size) => void;
+type Drawing = (context: OffscreenCanvasRenderingContext2D, size: Size) => void;
 
 export const fitLongSide = ({ width, height }: Size, longSidePx: number): Size => {
     const scale = Math.min(1, longSidePx / Math.max(width, height));
@@ -25,15 +27,16 @@ export const createCanvas = ({ width, height }: Size): OffscreenCanvasRenderingC
 };
 
 /** Keeps one canvas for each size that is asked for. */
-export const createPixelReader = (displayed: Size) => {
+export const createCanvasReader = (displayed: Size) => {
     const canvases = new Map<number, OffscreenCanvasRenderingContext2D>();
-    return (draw: Drawing, longSidePx: number): Picture => {
-        const size = fitLongSide(displayed, longSidePx);
-        const context = canvases.get(longSidePx) ?? createCanvas(size);
-        canvases.set(longSidePx, context);
-        draw(context, size);
-        return { ...size, data: context.getImageData(0, 0, size.width, size.height).data };
-    };
+    return (draw: Drawing): ReadPixels =>
+        (longSidePx) => {
+            const size = fitLongSide(displayed, longSidePx);
+            const context = canvases.get(longSidePx) ?? createCanvas(size);
+            canvases.set(longSidePx, context);
+            draw(context, size);
+            return { ...size, data: context.getImageData(0, 0, size.width, size.height).data };
+        };
 };
 
 const BLACK_LEVEL = 4;

@@ -1,0 +1,45 @@
+import { Directory, File } from 'expo-file-system';
+
+import { refuse } from '~/analyser/protocol/refusal';
+
+import type { AnalysisFiles, Files } from '../types';
+import { analysesFolder, discard, isDiskFull, made, videosFolder } from './folders';
+
+const filesOf = (analysisId: string): AnalysisFiles => {
+    const folder = new Directory(analysesFolder(), analysisId);
+
+    // Moving over a file deletes it first. A finished copy waits under this name meanwhile.
+    const finished = (name: string) => new File(folder, `${name}_finished`);
+
+    const find = (name: string) =>
+        [new File(folder, name), finished(name)].find((file) => file.exists);
+
+    const write = async (name: string, content: string | Uint8Array, encoding?: 'base64') => {
+        try {
+            const draft = new File(made(folder), `${name}_draft`);
+            draft.write(content, { encoding: encoding ?? 'utf8' });
+            draft.moveSync(finished(name), { overwrite: true });
+            draft.moveSync(new File(folder, name), { overwrite: true });
+        } catch (error) {
+            throw isDiskFull() ? refuse.noRoom() : error;
+        }
+    };
+
+    return {
+        track: { read: async (name) => find(name)?.bytes() ?? null, write },
+        readText: async (name) => find(name)?.text() ?? null,
+        writeText: write,
+        readImage: async (name) => find(name)?.base64() ?? null,
+        writeImage: (name, jpegBase64) => write(name, jpegBase64, 'base64'),
+        imageUri: async (name) => find(name)?.uri ?? null,
+        remove: async (name) => [finished(name), new File(folder, name)].forEach(discard),
+        removeAll: async () => discard(folder),
+    };
+};
+
+const sizeOf = (folder: Directory) => (folder.exists ? (folder.size ?? 0) : 0);
+
+export const files: Files = {
+    of: filesOf,
+    usedBytes: async () => sizeOf(videosFolder()) + sizeOf(analysesFolder()),
+};
