@@ -1,7 +1,9 @@
 import type { Accelerator } from '@litertjs/core';
 
 import { KEY_FRAME_LIMITS } from '~/contract/limits';
+import type { Span } from '~/contract/time';
 import { analyseFight, type FightJob } from '~/engine/pipeline/analyse-fight';
+import type { PartToMeasure } from '~/engine/pipeline/measure-part';
 import type { PoseTracker } from '~/engine/pose/tracker';
 
 import { createProgress } from './progress';
@@ -18,20 +20,23 @@ import type { TaskInput, TaskName } from './workers/tasks';
 /** How far short of the damage the analysis stops. */
 const CLEAR_OF_DAMAGE_SEC = 0.2;
 
-const trackWithPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>) => {
+/** The build sets this to a hash of the workers' code. */
+declare const ENGINE_EDITION: string;
+
+const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>) => {
     const stageSec: Record<string, number> = {};
-    const run = async <Name extends 'scan' | 'refine'>(name: Name, input: TaskInput<Name>) => {
-        const { result, seconds } = await pool.run({ name, input, ...shared }, input);
+    const run = async <Name extends TaskName>(name: Name, input: TaskInput<Name>, span?: Span) => {
+        const { result, seconds } = await pool.run({ name, input, ...shared }, span);
         for (const [stage, spent] of Object.entries(seconds))
             stageSec[`${name} ${stage}`] = (stageSec[`${name} ${stage}`] ?? 0) + spent;
         return result;
     };
     const tracker: PoseTracker = {
         lanes: pool.size,
-        scan: (request) => run('scan', request),
-        refine: (plan) => run('refine', plan),
+        scan: (request) => run('scan', request, request),
+        refine: (plan) => run('refine', plan, plan),
     };
-    return { tracker, stageSec };
+    return { tracker, measureElsewhere: (part: PartToMeasure) => run('measure', part), stageSec };
 };
 
 /** Starts again on the part before any damage, which costs little since its chunks were kept. */
@@ -59,12 +64,13 @@ export const analyseVideo = async (
     accelerator: Accelerator,
 ): Promise<AnalysisResult> => {
     const { durationSec } = await inspectVideo(video, true);
-    const { tracker, stageSec } = trackWithPool(pool, { video, accelerator, signal });
+    const { stageSec, ...workers } = workInPool(pool, { video, accelerator, signal });
     const progressOf = createProgress(() => performance.now() / 1000);
     const { keyFrameTimes, ...analysis } = await analyseUndamaged({
         durationSec,
         setup,
-        tracker,
+        ...workers,
+        edition: ENGINE_EDITION,
         track,
         signal,
         onWork: (workload) => onProgress(progressOf(workload)),

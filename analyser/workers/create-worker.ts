@@ -12,12 +12,11 @@ import type { OpenVideo } from '../video/open-video';
 import { createStopwatch } from './stages';
 import { TASKS, type TaskInput, type TaskName } from './tasks';
 
-/** What the page can ask of a worker. It asks one thing at a time, but for `stop`. */
+/** What the page can ask of a worker. It asks one thing at a time. */
 export const createWorker = () => {
     let files: ModelFiles;
     const models: Partial<Record<Accelerator, PoseModels>> = {};
     let video: OpenVideo | undefined;
-    let running: AbortController | undefined;
     return {
         start: async (runtime: WebAssembly.Module, given: ModelFiles) => {
             await startRuntime(runtime);
@@ -34,13 +33,12 @@ export const createWorker = () => {
             accelerator: Accelerator,
         ) => {
             if (!video) throw new Error('No video is open.');
-            running = new AbortController();
-            const { seconds, timeModels, timeSource } = createStopwatch();
-            const source = { ...video.facts, ...timeSource(video, running.signal) };
+            const { seconds, start, timeModels, timeSource } = createStopwatch();
+            const source = { ...video.facts, ...timeSource(video) };
             const timed = timeModels((models[accelerator] ??= createModels(files, accelerator)));
-            return { result: await TASKS[name](input, source, timed), seconds };
+            const stop = start('all');
+            return { result: await TASKS[name](input, source, timed).finally(stop), seconds };
         },
-        stop: () => running?.abort(),
     };
 };
 

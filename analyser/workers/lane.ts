@@ -26,6 +26,7 @@ export interface Outcome<Name extends TaskName> {
 export interface Lane {
     run<Name extends TaskName>(task: Task<Name>): Promise<Outcome<Name>>;
     gpuPays(): Promise<boolean>;
+    /** Ends the worker at once, which fails its task. */
     close(): void;
 }
 
@@ -37,20 +38,19 @@ export const openLane = ({ scriptUrl, runtime, files }: WorkerKit): Lane => {
     let videoId: string | null = null;
     return {
         run: async <Name extends TaskName>(task: Task<Name>) => {
-            const { name, input, video, accelerator = 'wasm', signal } = task;
+            const { name, input, video, accelerator = 'wasm' } = task;
             await started;
             if (videoId !== video.id) {
                 videoId = null;
                 await worker.open(lendVideo(video));
                 videoId = video.id;
             }
-            const stop = () => void worker.stop.asEvent();
-            const outcome = worker.run(name, input, accelerator) as Promise<Outcome<Name>>;
-            if (signal?.aborted) stop();
-            signal?.addEventListener('abort', stop);
-            return outcome.finally(() => signal?.removeEventListener('abort', stop));
+            return worker.run(name, input, accelerator) as Promise<Outcome<Name>>;
         },
         gpuPays: () => started.then(() => worker.gpuPays()),
-        close: () => thread.terminate(),
+        close: () => {
+            thread.terminate();
+            worker.$close(new Error('The analysis was stopped.'));
+        },
     };
 };

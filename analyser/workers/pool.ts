@@ -45,6 +45,8 @@ export const createPool = (size: number, openLane: () => Promise<Lane>): Pool =>
             limit(async () => {
                 const lane = await take(span?.startSec ?? 0);
                 try {
+                    if (task.signal?.aborted) lane.close();
+                    task.signal?.addEventListener('abort', lane.close);
                     const outcome = await lane.run(task);
                     giveBack(lane, span?.endSec ?? 0);
                     return outcome;
@@ -52,6 +54,8 @@ export const createPool = (size: number, openLane: () => Promise<Lane>): Pool =>
                     // Its decoder or its models may be broken, so the next task gets a new worker.
                     lane.close();
                     throw error;
+                } finally {
+                    task.signal?.removeEventListener('abort', lane.close);
                 }
             }),
     };

@@ -1,7 +1,9 @@
 import type { FrameSource, PoseModels } from '~/engine/pose/models';
 
 /** Seconds that workers spent, by stage. Decoding runs beside them, so only the wait for it counts. */
-export type StageSeconds = Partial<Record<'decode' | 'pixels' | 'moveNet' | 'blazePose', number>>;
+export type StageSeconds = Partial<
+    Record<'all' | 'decode' | 'pixels' | 'moveNet' | 'blazePose', number>
+>;
 
 export const createStopwatch = () => {
     const seconds: StageSeconds = {};
@@ -21,13 +23,12 @@ export const createStopwatch = () => {
             return models.refine(...look).finally(stop);
         },
     });
-    const timeSource = (source: FrameSource, signal: AbortSignal): FrameSource => ({
+    const timeSource = (source: FrameSource): FrameSource => ({
         aspectRatio: source.aspectRatio,
         async *framesAt(times) {
             let stopWaiting = start('decode');
             for await (const frame of source.framesAt(times)) {
                 stopWaiting();
-                if (signal.aborted) throw new Error('The analysis was stopped.');
                 const read = (longSidePx: number) => {
                     const stop = start('pixels');
                     const picture = frame.read(longSidePx);
@@ -39,5 +40,5 @@ export const createStopwatch = () => {
             }
         },
     });
-    return { seconds, timeModels, timeSource };
+    return { seconds, start, timeModels, timeSource };
 };

@@ -1,4 +1,5 @@
 import type { Discipline } from '~/contract/disciplines';
+import { measurePart, type PartToMeasure } from '~/engine/pipeline/measure-part';
 import type { FrameSource, PoseModels } from '~/engine/pose/models';
 import { refineChunk } from '~/engine/refine/refine-chunk';
 import { findPeopleToPick, findPickTime, scanChunk, surveyVideo } from '~/engine/tracking';
@@ -27,7 +28,9 @@ const pickFrame = async (
 const survey = (discipline: Discipline, video: Video, models: PoseModels): Promise<Survey> =>
     surveyVideo(video.durationSec, discipline, video, models);
 
-const tasks = { scan: scanChunk, refine: refineChunk, pickFrame, survey };
+const measure = async (part: PartToMeasure) => measurePart(part);
+
+const tasks = { scan: scanChunk, refine: refineChunk, measure, pickFrame, survey };
 
 export type TaskName = keyof typeof tasks;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];

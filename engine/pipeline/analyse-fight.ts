@@ -4,23 +4,15 @@ import type { Setup, Sighting } from '~/contract/setup';
 
 import { buildReport } from '../findings';
 import { chooseKeyFrameTimes } from '../findings/key-frames';
-import { measureFight } from '../measures';
 import type { PoseTracker } from '../pose/tracker';
-import { overlapSec } from '../spans';
-import { keepPiece, pieceName, readPiece } from '../track/keep';
-import { keepMoments } from '../track/kept-moments';
 import type { TrackStore } from '../track/store';
-import {
-    assembleFight,
-    followFighters,
-    planRefinement,
-    scanRequests,
-    summariseScan,
-} from '../tracking';
+import { followFighters, scanRequests } from '../tracking';
 import type { Fight } from '../tracking/fight';
-import type { ScanRequest } from '../tracking/scan';
 import { mapInLanes } from './in-lanes';
-import { joinParts, PART_SEC, splitIntoParts, withoutMargins } from './parts';
+import { basisOf, keptParts, type PartBasis } from './kept-parts';
+import { measurePart, type MeasuredPart, type PartToMeasure } from './measure-part';
+import { joinParts, PART_SEC, splitIntoParts } from './parts';
+import { createPasses } from './passes';
 import { createWorkMeter, type Workload } from './workload';
 
 export interface FightJob {
@@ -30,7 +22,11 @@ export interface FightJob {
     track: TrackStore;
     signal?: { aborted: boolean };
     onWork?(workload: Workload): void;
-    /** Gets each part, with its margins, before it is measured. */
+    /** Names this build of the engine. With it, a part that nothing changed is not measured again. */
+    edition?: string;
+    /** Runs `measurePart` on another thread. */
+    measureElsewhere?(part: PartToMeasure): Promise<MeasuredPart>;
+    /** Gets each part that is measured on this thread, with its margins. */
     onFight?(fight: Fight): void;
     partSec?: number;
 }
@@ -43,51 +39,47 @@ export interface FightAnalysis {
     targetTrackId: number;
 }
 
+/** Every step starts by reading the track and ends by writing it, so this is where a run stops. */
+const stoppable = ({ track, signal }: FightJob): TrackStore => {
+    const open = () => {
+        if (signal?.aborted) throw new Error('The analysis was stopped.');
+        return track;
+    };
+    return {
+        read: async (name) => open().read(name),
+        write: async (name, bytes) => open().write(name, bytes),
+    };
+};
+
+/** From a video's poses to its report. Resuming and correcting are this same call. */
 export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
-    const { setup, tracker, track, partSec = PART_SEC } = job;
+    const { setup, tracker, partSec = PART_SEC, onWork = () => {} } = job;
+    const track = stoppable(job);
     const requests = scanRequests(job, setup);
-    const meter = createWorkMeter(requests, (workload) => job.onWork?.(workload));
-    const get = async <Chunk>(name: string, make: () => Promise<Chunk>) => {
-        if (job.signal?.aborted) throw new Error('The analysis was stopped.');
-        const kept = await readPiece<Chunk>(track, name);
-        const chunk = kept ?? (await keepPiece(track, name, await make()));
-        return { chunk, how: kept ? 'kept' : 'made' } as const;
-    };
-    const scan = (request: ScanRequest) =>
-        get(pieceName('scan', request), () => tracker.scan(request));
-    const summaries = await mapInLanes(requests, tracker.lanes, async (request) => {
-        const { chunk, how } = await scan(request);
-        meter.scanned(request, chunk, how);
-        return summariseScan(chunk);
-    });
-    const following = followFighters(summaries, setup);
-    const refine = async (request: ScanRequest) => {
-        const scanned = (await scan(request)).chunk;
-        const plan = planRefinement(scanned, following);
-        return {
-            scanned,
-            plan,
-            ...(await get(pieceName('detail', plan), () => tracker.refine(plan))),
-        };
-    };
-    await mapInLanes(requests, tracker.lanes, async (request) => {
-        const { plan, how } = await refine(request);
-        meter.refined(request, plan, how);
-    });
+    const passes = createPasses(tracker, track, createWorkMeter(requests, onWork));
+    const following = followFighters(await passes.scan(requests), setup);
+
+    const kept = keptParts(track, job.edition);
     const parts = await mapInLanes(splitIntoParts(setup.stretch, partSec), 1, async (part) => {
-        const near = requests.filter((request) => overlapSec(request, part.withMargins) > 0);
-        const chunks = await mapInLanes(near, tracker.lanes, refine);
-        const [scans, details] = [
-            chunks.map(({ scanned }) => scanned),
-            chunks.map(({ chunk }) => chunk),
-        ];
-        const fight = assembleFight(part.withMargins, scans, details, following, setup);
-        job.onFight?.(fight);
-        const { measurements, moments } = measureFight(fight, setup.discipline);
-        await keepMoments(track, part, moments);
-        return { ...part, measurements: withoutMargins(measurements, part) };
+        const basis = basisOf(part, requests, following, setup);
+        return { basis, known: await kept.read(basis) };
     });
-    const measurements = joinParts(parts);
+    const needed = parts.flatMap(({ basis, known }) => (known ? [] : basis.requests));
+    await passes.refine([...new Set(needed)], following);
+
+    const measure = async (basis: PartBasis) => {
+        const input = { ...basis, chunks: await mapInLanes(basis.requests, 1, passes.readPacked) };
+        return kept.write(
+            basis,
+            await (job.measureElsewhere?.(input) ?? measurePart(input, job.onFight)),
+        );
+    };
+    const measurements = joinParts(
+        await mapInLanes(parts, tracker.lanes, async ({ basis, known }) => ({
+            ...basis.part,
+            measurements: known ?? (await measure(basis)),
+        })),
+    );
     const report = buildReport(measurements, setup);
     const { followed, targetTrackId } = following;
     return {

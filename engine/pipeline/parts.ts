@@ -13,6 +13,8 @@ const MARGIN_SEC = 12;
 
 /** A long video is measured in parts, so that memory does not grow with its length. */
 export interface Part extends Span {
+    /** Its place on a grid that is fixed to the video's clock. */
+    index: number;
     withMargins: Span;
 }
 
@@ -24,6 +26,7 @@ export const splitIntoParts = (stretch: Span, partSec: number): Part[] => {
     const firstSec = Math.floor(stretch.startSec / partSec) * partSec;
     return range(firstSec, stretch.endSec, partSec).map((startSec) => ({
         ...inStretch(startSec, startSec + partSec),
+        index: startSec / partSec,
         withMargins: inStretch(startSec - MARGIN_SEC, startSec + partSec + MARGIN_SEC),
     }));
 };

@@ -1,4 +1,4 @@
-import { mean, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 import { boxArea } from '../pose/geometry';
 import type { RefinePlan } from '../refine/detail';
@@ -36,23 +36,32 @@ const guessPlan = ({ startSec, endSec, frames }: ScanChunk): RefinePlan => ({
 
 export const createWorkMeter = (requests: ScanRequest[], report: (workload: Workload) => void) => {
     const done = { made: 0, kept: 0 };
-    const unscanned = new Set(requests);
-    const unrefined = new Map<ScanRequest, number>();
-    const add = (work: number, how: keyof typeof done) => {
-        done[how] += work;
-        const usual = mean(unrefined.values()) ?? 0;
-        const left = sum(unscanned, (span) => lengthOf(span) + usual) + sum(unrefined.values());
-        report({ ...done, left });
+    const totalSec = sum(requests, lengthOf);
+    const refineWork = new Map<ScanRequest, number>();
+    let [scannedSec, refineLeft] = [0, 0];
+    const add = (work: number, made: boolean) => {
+        done[made ? 'made' : 'kept'] += work;
+        // What is not yet scanned is taken to be as busy as what is.
+        const left = totalSec - scannedSec + (refineLeft * totalSec) / scannedSec;
+        report({ ...done, left: Math.max(0, left) });
     };
     return {
-        scanned: (request: ScanRequest, scan: ScanChunk, how: keyof typeof done) => {
-            unscanned.delete(request);
-            unrefined.set(request, workOf(guessPlan(scan)));
-            add(lengthOf(request), how);
+        scanned: (request: ScanRequest, scan: ScanChunk, made: boolean) => {
+            const work = workOf(guessPlan(scan));
+            refineWork.set(request, work);
+            refineLeft += work;
+            scannedSec += lengthOf(request);
+            add(lengthOf(request), made);
         },
-        refined: (request: ScanRequest, plan: RefinePlan, how: keyof typeof done) => {
-            unrefined.delete(request);
-            add(workOf(plan), how);
+        willRefine: (needed: ScanRequest[]) => {
+            refineLeft = sum(needed, (request) => refineWork.get(request));
+        },
+        refined: (request: ScanRequest, made: boolean) => {
+            const work = refineWork.get(request) ?? 0;
+            refineLeft -= work;
+            add(work, made);
         },
     };
 };
+
+export type WorkMeter = ReturnType<typeof createWorkMeter>;

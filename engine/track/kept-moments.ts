@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import type { Span } from '~/contract/time';
 
 import { between } from '../spans';
@@ -10,13 +12,12 @@ export const MOMENT_PAGE_SEC = 12;
 
 export const momentPageAt = (tSec: number): number => Math.floor(tSec / MOMENT_PAGE_SEC);
 
-/** Replaces every page that the span touches. */
-export const keepMoments = async (track: TrackStore, span: Span, moments: Moment[]) => {
-    for (let page = momentPageAt(span.startSec); page * MOMENT_PAGE_SEC < span.endSec; page++) {
-        const onPage = between(moments, page * MOMENT_PAGE_SEC, (page + 1) * MOMENT_PAGE_SEC);
-        await track.write(`moments-${page}`, encodePiece(onPage));
-    }
-};
+/** Every page that the span touches, with its name in the track. */
+export const encodeMomentPages = (span: Span, moments: Moment[]): [string, Uint8Array][] =>
+    range(momentPageAt(span.startSec), span.endSec / MOMENT_PAGE_SEC).map((page) => [
+        `moments-${page}`,
+        encodePiece(between(moments, page * MOMENT_PAGE_SEC, (page + 1) * MOMENT_PAGE_SEC)),
+    ]);
 
 export const readMomentPage = async (track: TrackStore, page: number): Promise<Moment[]> =>
     decodePiece<Moment[]>(await track.read(`moments-${page}`)) ?? [];

@@ -42,11 +42,9 @@ export const buildAnalyser = async (): Promise<string> => {
     const assets = generate('analyser-assets.txt', recipe, () =>
         Object.entries(prepareAssets()).map(([name, bytes]) => embed(name, bytes)),
     );
-    const [page, worker] = await Promise.all([
-        bundle('analyser/main.ts'),
-        bundle('analyser/workers/main.ts'),
-    ]);
-    return generate('analyser.html', [...recipe, page, worker], () => [
+    const worker = await bundle('analyser/workers/main.ts');
+    const page = await bundle('analyser/main.ts', { ENGINE_EDITION: `'${sha256(worker)}'` });
+    return generate('analyser.html', [...recipe, page], () => [
         '<!doctype html>',
         '<html lang="en"><meta charset="utf-8"><title>Tapework analyser</title>',
         `<meta http-equiv="Content-Security-Policy" content="${PAGE_POLICY}">`,

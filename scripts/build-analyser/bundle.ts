@@ -6,11 +6,12 @@ import { ROOT } from './sources';
 const TARGETS = ['chrome94', 'safari16.4'];
 
 /** One classic script for a page or a worker, from an entry named from the repository's root. */
-export const bundle = async (entry: string): Promise<string> => {
+export const bundle = async (entry: string, define?: Record<string, string>): Promise<string> => {
     const { outputFiles } = await build({
         absWorkingDir: ROOT,
         entryPoints: [entry],
         bundle: true,
+        define,
         format: 'iife',
         target: TARGETS,
         minifyWhitespace: true,
