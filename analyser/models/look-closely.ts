@@ -15,8 +15,8 @@ import type { Network } from './network';
 import { sigmoid } from './sigmoid';
 
 /** BlazePose's landmark for each of our joints, in their order. */
-const LANDMARKS = [0, 2, 5, 7, 8, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
-const FEET = { leftHeel: 29, rightHeel: 30, leftToe: 31, rightToe: 32 };
+export const LANDMARKS = [0, 2, 5, 7, 8, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
+export const FEET = { leftHeel: 29, rightHeel: 30, leftToe: 31, rightToe: 32 };
 const VALUES_PER_LANDMARK = 5;
 const HEAT = { cells: 64, channels: 39, radius: 3, leastPeak: 0.5 };
 

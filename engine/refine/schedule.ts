@@ -21,7 +21,7 @@ export interface Visit {
 }
 
 const mayStrike = ({ target, opponent, contact }: PlanStep): boolean => {
-    if (!target || contact !== 'apart') return false;
+    if (!target || contact === 'ground') return false;
     if (!opponent) return true;
     const torso = Math.max(torsoLength(target.joints), torsoLength(opponent.joints));
     const gap = distance(torsoCentre(target.joints), torsoCentre(opponent.joints));

@@ -1,0 +1,22 @@
+import { gpuPays } from './gpu-check';
+
+const WASM = { ms: 50, values: [0.5, 120] };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it.each([
+    ['agrees and is faster', { ms: 10, values: [0.501, 120.2] }, true],
+    ['is hardly faster', { ms: 40, values: WASM.values }, false],
+    ['disagrees', { ms: 10, values: [0.7, 120] }, false],
+    ['gives no numbers', { ms: 10, values: [NaN, NaN] }, false],
+])('judges a GPU that %s', async (_, gpu, pays) => {
+    const load = async (_name, accelerator) => ({
+        run: async () => {
+            const { ms, values } = accelerator === 'webgpu' ? gpu : WASM;
+            jest.advanceTimersByTime(ms);
+            return [Float32Array.from(values)];
+        },
+    });
+    expect(await gpuPays(load)).toBe(pays);
+});

@@ -1,0 +1,13 @@
+import { createProgress } from './progress';
+
+it('takes its pace from new work only, and never falls back', () => {
+    let nowSec = 0;
+    const progressOf = createProgress(() => nowSec);
+    nowSec = 3;
+    expect(progressOf({ made: 0, kept: 50, left: 50 }).secondsLeft).toBeNull();
+    nowSec = 23;
+    const { done, secondsLeft } = progressOf({ made: 10, kept: 50, left: 40 });
+    expect(secondsLeft).toBe(80);
+    expect(done).toBeCloseTo(0.6, 1);
+    expect(progressOf({ made: 11, kept: 50, left: 90 }).done).toBe(done);
+});
