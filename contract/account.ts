@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 export const SIGN_IN_CODE = { digits: 6, minutes: 10, tries: 5 } as const;
 
-/** Spaces, and the invisible marks that come along when text is pasted. */
-const STRAY = /[\s\p{Cf}]/gu;
+/** Invisible marks from pasting, and the spaces that keyboards put beside a dot or an @. */
+const STRAY = /\p{Cf}|\s?([.@])\s?/gu;
 /** Arabic, Persian and Thai keypads. In each, zero's code is a multiple of 16. */
 const LOCAL_DIGIT = /[٠-٩۰-۹๐-๙]/g;
 
@@ -11,7 +11,7 @@ const EMAIL_ADVICE = 'Enter an email address, such as name@example.com.';
 
 export const emailSchema = z
     .string()
-    .overwrite((email) => email.normalize('NFKC').replace(STRAY, '').toLowerCase())
+    .overwrite((email) => email.normalize('NFKC').replace(STRAY, '$1').trim().toLowerCase())
     .pipe(z.email(EMAIL_ADVICE).max(254, EMAIL_ADVICE));
 
 export const codeSchema = z

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -16,7 +17,9 @@ import { requestLimit } from './http/request-limit';
 import { sendError } from './http/send-error';
 import { noteRoutes } from './notes/routes';
 import type { ApiServices } from './services';
+import { linkPath } from './shares/records';
 import { shareRoutes } from './shares/routes';
+import { contentPolicy, sendMissingPage, serveSharedView } from './shares/shared-view';
 import { MINUTE_MS } from './time';
 
 /** The HTTP side of the server, ready to listen. */
@@ -28,10 +31,13 @@ export const buildApi = async (services: ApiServices): Promise<FastifyInstance> 
         trustProxy: config.trustedProxies,
         requestTimeout: 5 * MINUTE_MS,
         frameworkErrors: sendError,
+        routerOptions: { ignoreTrailingSlash: true, maxParamLength: 2000 },
     });
     app.setValidatorCompiler(validatorCompiler);
     app.setErrorHandler(sendError);
-    app.setNotFoundHandler(() => Promise.reject(notFound()));
+    app.setNotFoundHandler(({ url }, reply) =>
+        url.startsWith(linkPath('')) ? sendMissingPage(reply) : reply.send(notFound()),
+    );
     app.addContentTypeParser(
         'application/octet-stream',
         { parseAs: 'buffer' },
@@ -39,7 +45,7 @@ export const buildApi = async (services: ApiServices): Promise<FastifyInstance> 
     );
 
     await app.register(helmet, {
-        contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+        contentSecurityPolicy: { useDefaults: false, directives: contentPolicy() },
     });
     await app.register(cors, {
         origin: config.corsOrigins,
@@ -47,12 +53,17 @@ export const buildApi = async (services: ApiServices): Promise<FastifyInstance> 
         exposedHeaders: ['retry-after'],
         maxAge: 7200,
     });
+    await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
     app.decorateRequest('session', null);
     app.addHook('onRequest', async (request, reply) => {
         reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });
         request.session = await findSession(db, request.headers.authorization);
     });
     await app.register(rateLimit, requestLimit(services));
+    // A connection that was busy when closing began would otherwise be kept alive, and waited for.
+    app.addHook('onResponse', async () => {
+        if (!app.server.listening) app.server.closeIdleConnections();
+    });
 
     app.get('/health', { logLevel: 'warn', config: { rateLimit: false } }, async () => {
         await db.execute(sql`select 1`).catch(() => {
@@ -68,5 +79,6 @@ export const buildApi = async (services: ApiServices): Promise<FastifyInstance> 
         ...noteRoutes(services),
         ...shareRoutes(services),
     });
+    await serveSharedView(app, services);
     return app;
 };

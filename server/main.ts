@@ -12,6 +12,8 @@ import { RATE_LIMITS } from './rate-limits';
 import { openServices, systemClock } from './services';
 
 const SHUTDOWN_MS = 25_000;
+/** A paused video holds its connection for ever. Its browser will ask again. */
+const DRAIN_MS = 15_000;
 
 const main = async () => {
     const config = readConfig(process.env);
@@ -29,6 +31,7 @@ const main = async () => {
         if (err) log.fatal({ err }, 'stopping');
         else log.info({ signal }, 'stopping');
         jobs.postMessage('stop');
+        setTimeout(() => api.server.closeAllConnections(), DRAIN_MS);
         await Promise.all([api.close(), jobsEnded]);
         await db.$client.end();
     });

@@ -13,7 +13,13 @@ import { forJobRunner, type Log } from '../log';
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 export const openDatabase = (connectionString: string, log: Log) => {
-    const pool = new Pool({ connectionString, connectionTimeoutMillis: 20_000 });
+    const pool = new Pool({
+        connectionString,
+        connectionTimeoutMillis: 20_000,
+        // When a whole machine vanishes, PostgreSQL lets go of its locks within a minute.
+        options:
+            '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
+    });
     // Unheard, a dropped connection would end the process. The pool makes a new one when needed.
     const warn = (err: Error) => log.warn({ err }, 'lost a database connection');
     pool.on('error', warn).on('connect', (client) => client.on('error', warn));
