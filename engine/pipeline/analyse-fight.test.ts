@@ -50,7 +50,8 @@ describe('analyseFight', () => {
     });
 
     it('reports the strikes, and keeps five moments a second or more', async () => {
-        expect(first.measurements.filter(({ kind }) => kind === 'strike')).toHaveLength(7);
+        const crosses = first.measurements.filter(({ value }) => value === 'cross');
+        expect([...new Set(crosses.map(({ tSec }) => Math.round(tSec)))]).toEqual(range(2, 33, 5));
         expect(first.keyFrameTimes.length).toBeGreaterThan(0);
         expect((await momentsOf(firstTrack)).length).toBeGreaterThanOrEqual(5 * DURATION_SEC);
     });
@@ -104,10 +105,8 @@ describe('analyseFight', () => {
         const measuredBy = async (job) => {
             const starts = [];
             const onFight = ({ startSec }) => starts.push(startSec);
-            return {
-                starts,
-                ...(await analyse({ ...inParts, track: copyOf(track), onFight, ...job })),
-            };
+            const analysis = await analyse({ ...inParts, track: copyOf(track), onFight, ...job });
+            return { ...analysis, starts: starts.sort() };
         };
         let parted;
         beforeAll(async () => (parted = await measuredBy({ track })));
