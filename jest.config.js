@@ -31,6 +31,8 @@ module.exports = {
         {
             ...shared,
             displayName: 'node',
+            // In Jest's sandbox each use of a global is a slow look-up, and the engine is all sums.
+            sandboxInjectedGlobals: ['Math'],
             testMatch: ['<rootDir>/**/*.test.ts'],
             transform: { '\\.[jt]s$': '@swc/jest' },
             // The server's two dependencies that ship only as ES modules.

@@ -17,7 +17,7 @@ export const startSite = async () => {
     const web = fastify({ forceCloseConnections: true })
         .register(serveStatic, { root: WEB_BUILD })
         .setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
-    const { port } = new URL(await web.listen({ host: '127.0.0.1' }));
+    const { port } = new URL(await web.listen({ host: '127.0.0.1', port: 0 }));
 
     return {
         backend,
