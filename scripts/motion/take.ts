@@ -73,6 +73,28 @@ const facingCue = (body: Body): Vector => {
     );
 };
 
+/** Plays poses back at any time. */
+export const makeTake = (
+    name: string,
+    framesPerSec: number,
+    bodies: Body[],
+    facings: Vector[],
+): Take => {
+    const around = <Item>(items: Item[], tSec: number): [Item, Item, number] => {
+        const at = clamp(tSec * framesPerSec, 0, items.length - 1);
+        return [items[Math.floor(at)], items[Math.ceil(at)], at % 1];
+    };
+    return {
+        name,
+        durationSec: (bodies.length - 1) / framesPerSec,
+        at: (tSec) => {
+            const [from, to, share] = around(bodies, tSec);
+            return mapBody(from, (place, point) => mix(place, to[point], share));
+        },
+        facingAt: (tSec) => unit(mix(...around(facings, tSec))),
+    };
+};
+
 /** Reads an ACCAD or a CMU take. */
 export const readTake = (path: string): Take => {
     const name = basename(path, '.bvh');
@@ -96,18 +118,5 @@ export const readTake = (path: string): Take => {
     const bodies = frames.map(({ Head, HeadEnd }, index) =>
         withFace(limbs[index], scale(mix(Head, HeadEnd, 0.3), metres), facings[index]),
     );
-
-    const around = <Item>(items: Item[], tSec: number): [Item, Item, number] => {
-        const at = clamp(tSec * framesPerSec, 0, items.length - 1);
-        return [items[Math.floor(at)], items[Math.ceil(at)], at % 1];
-    };
-    return {
-        name,
-        durationSec: (frames.length - 1) / framesPerSec,
-        at: (tSec) => {
-            const [from, to, share] = around(bodies, tSec);
-            return mapBody(from, (place, point) => mix(place, to[point], share));
-        },
-        facingAt: (tSec) => unit(mix(...around(facings, tSec))),
-    };
+    return makeTake(name, framesPerSec, bodies, facings);
 };
