@@ -46,7 +46,7 @@ const aside = (label: string, text?: string) =>
 export const habitCard = (finding: Finding, place: number, medium: Medium): Markup =>
     html`<article class="card ${place === 0 && 'top'}">
         <header>
-            <h3>${place + 1} · ${ASPECT_LABELS[finding.aspect]}</h3>
+            <h3>Habit ${place + 1} · ${ASPECT_LABELS[finding.aspect]}</h3>
             ${badge(finding.reliability)}
         </header>
         <p class="claim">${finding.text}</p>

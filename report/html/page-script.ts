@@ -3,11 +3,11 @@ import { CHIP_PLAYBACK } from '~/contract/limits';
 /** Runs in the reader's browser. Without it the report still reads, and the video still plays. */
 export const PAGE_SCRIPT = `
 const all = (selector) => [...document.querySelectorAll(selector)];
-const [video] = all('video');
+const [video, speed] = all('video, .speed');
 
 if (video) {
     const showFailure = () => {
-        all('.player')[0].hidden = true;
+        video.hidden = speed.hidden = true;
         all('.unplayable')[0].hidden = false;
         for (const chip of all('[data-start]')) chip.disabled = true;
     };
@@ -25,20 +25,20 @@ if (video) {
         video.play().catch(() => {});
     };
     addEventListener('click', ({ target, clientX }) => {
-        const control = target.closest('[data-start], [data-rate], [data-from]');
+        const control = target.closest('[data-start], [data-from]');
         if (!control) return;
-        const { start, rate, from, to } = control.dataset;
-        if (rate) video.playbackRate = Number(rate);
+        const { start, from, to } = control.dataset;
         if (start) play(Number(start), ${CHIP_PLAYBACK.rate});
         if (from) {
             const { left, width } = control.getBoundingClientRect();
             play(Number(from) + ((clientX - left) / width) * (to - from), 1);
         }
     });
+    speed.addEventListener('click', () => {
+        video.playbackRate = video.playbackRate < 1 ? video.playbackRate * 2 : ${CHIP_PLAYBACK.rate};
+    });
     video.addEventListener('ratechange', () => {
-        for (const button of all('[data-rate]')) {
-            button.setAttribute('aria-pressed', Number(button.dataset.rate) === video.playbackRate);
-        }
+        speed.lastElementChild.textContent = video.playbackRate + '×';
     });
 }
 

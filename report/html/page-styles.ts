@@ -8,23 +8,24 @@ ${REPORT_STYLES}
 body { max-width: ${rem(SIZE.column)}; margin: 0 auto; padding: 0 1rem; }
 main { min-width: 0; padding-bottom: 3rem; }
 .masthead { padding: 1.25rem 0 1rem; }
+.masthead h1 { ${font('title')} }
 .frame { aspect-ratio: auto 16 / 9; }
+h2 { ${font('figure')} }
 .scrolls { overflow-x: auto; }
 
 /* The video and the tabs stay in sight, so that a chip plays where the reader can see it. */
 .pinned { position: sticky; top: 0; z-index: 1; margin: 0 -1rem; background: var(--page); }
-.player { position: relative; }
 video { display: block; width: 100%; height: auto; max-height: 36vh; background: var(--stage); }
-.rates { position: absolute; top: 0; left: 50%; display: flex; transform: translateX(-50%); }
-.rates button {
-    font-family: inherit; ${font('caption')} font-weight: 600; width: 3.5rem; color: var(--onStage);
-    border: solid transparent; border-width: 8px 2px; background: var(--scrim) padding-box; border-radius: 16px / 22px;
+.controls { display: flex; align-items: flex-start; border-bottom: 1px solid var(--raised); }
+.speed {
+    font-family: inherit; ${font('caption')} flex: none; width: 4rem; margin: 0.5rem 1rem 0 0.5rem;
+    border: 0; border-radius: ${rem(RADIUS.tile)}; background: var(--raised); color: var(--muted);
 }
-.rates [aria-pressed='true'] { color: var(--onAccent); background-color: var(--accent); }
+.speed b { display: block; color: var(--text); }
 .notice { ${font('small')} padding: 0.875rem 1rem; border-radius: ${rem(RADIUS.tile)}; border: 1px solid var(--line); color: var(--muted); }
 .notice b { ${font('bodyStrong')} display: block; color: var(--text); }
 
-nav { display: flex; gap: 0.25rem; padding: 0.5rem 1rem; overflow-x: auto; scrollbar-width: none; border-bottom: 1px solid var(--raised); }
+nav { display: flex; flex: 1; padding: 0.5rem 1rem; overflow-x: auto; scrollbar-width: none; }
 nav a, summary { ${font('label')} color: var(--muted); }
 nav a, summary, button.chip {
     display: flex; flex: none; align-items: center; gap: 0.375rem; padding: 0 0.875rem;
@@ -52,9 +53,12 @@ details[open] summary { width: max-content; margin-bottom: 0.5rem; }
     main { grid-area: 1 / 2 / 3; }
     main.gone { grid-column: 1 / 3; }
     .masthead { padding-top: 2rem; }
+    .masthead h1 { ${font('display')} }
     .pinned { top: 1rem; align-self: start; margin: 0; }
     video { max-height: 60vh; border-radius: ${rem(RADIUS.tile)}; }
-    nav { padding: 0.75rem 0; border: 0; }
+    .controls { margin-top: 0.25rem; border: 0; }
+    .speed { margin-right: 0; }
+    nav { padding: 0.5rem 0; }
 }
 @media (min-width: ${SIZE.laptop}px) and (min-height: 500px) { nav { flex-wrap: wrap; } }
 @media (min-width: 1340px) { ${WIDE_STYLES} }

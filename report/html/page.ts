@@ -23,8 +23,6 @@ export interface SharedVideo {
 /** Where the server keeps Inter. */
 export const FONT_PATH = '/fonts/inter/';
 
-const RATES = [0.25, 0.5, 1];
-
 const NOTICES = {
     none: ['No video', 'This report was shared without its video.'],
     uploading: ['Video still uploading', 'The report is ready to read. Reload later to watch.'],
@@ -56,20 +54,15 @@ const videoNotice = ({ state, daysLeft }: SharedVideo): Markup =>
         : notice(state);
 
 const player = ({ src, width, height }: SharedVideo): Markup =>
-    html`<div class="player">
-        <video
-            src="${src}"
-            width="${width}"
-            height="${height}"
-            preload="metadata"
-            controls
-            playsinline
-            muted
-        ></video>
-        <div class="rates" role="group" aria-label="Speed">
-            ${RATES.map((rate) => html`<button data-rate="${rate}" aria-pressed="${String(rate === 1)}">${rate}×</button>`)}
-        </div>
-    </div>`;
+    html`<video
+        src="${src}"
+        width="${width}"
+        height="${height}"
+        preload="metadata"
+        controls
+        playsinline
+        muted
+    ></video>`;
 
 const playingChip = (tSec: number): Markup =>
     html`<button class="chip" data-start="${chipStartSec(tSec).toFixed(3)}">
@@ -105,9 +98,12 @@ export const renderSharedPage = (
         html`${masthead(content, videoNotice(video))}
             <aside class="pinned">
                 ${plays && player(video)}
-                <nav aria-label="Report">
-                    ${sections.map(({ id, title }) => html`<a href="#${id}">${title}</a>`)}
-                </nav>
+                <div class="controls">
+                    <nav aria-label="Report">
+                        ${sections.map(({ id, title }) => html`<a href="#${id}">${title}</a>`)}
+                    </nav>
+                    ${plays && html`<button class="speed">Speed <b>1×</b></button>`}
+                </div>
             </aside>
             <main>${sections.map(section)}</main>
             ${inlineCode('script', PAGE_SCRIPT)}`,

@@ -1,7 +1,7 @@
 import { formatClock } from '~/contract/time';
 
 import { BANNER } from '../labels';
-import { PALETTES, type FontWeight } from '../tokens';
+import { PALETTES } from '../tokens';
 import type { Medium, ReportContent } from './content';
 import { masthead, renderDocument } from './document';
 import { plainChip } from './findings';
@@ -11,12 +11,10 @@ import { reportSections } from './sections';
 import { colours, REPORT_STYLES, WIDE_STYLES } from './styles';
 
 /** Inter's TrueType files, in base64. */
-export type PrintFonts = Record<FontWeight, string>;
+type PrintFonts = readonly { weight: number; base64: string }[];
 
 /** Past these, a finding's further times are only counted. */
 const MORE_TIMES = 24;
-/** With four bytes a character, this still fits every file system's limit on a name. */
-const FILE_NAME_CHARACTERS = 50;
 
 const PAPER: Medium = {
     chip: plainChip,
@@ -49,27 +47,15 @@ bdi, [dir] { font-feature-settings: normal; }
 `;
 
 const fontFaces = (fonts: PrintFonts): string =>
-    Object.entries(fonts)
+    fonts
         .map(
-            ([weight, base64]) =>
+            ({ weight, base64 }) =>
                 `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`,
         )
         .join('\n');
 
-const documentName = ({
-    opponentName,
-    fightDate,
-}: Pick<ReportContent, 'opponentName' | 'fightDate'>): string => {
-    const plain = opponentName.replace(/[\s\p{Cc}\p{Bidi_Control}/\\:*?"<>|#%]+/gu, ' ');
-    const name = Array.from(plain)
-        .slice(0, FILE_NAME_CHARACTERS)
-        .join('')
-        .replace(/^[ .]+|[ .]+$/g, '');
-    return ['Tapework', name, fightDate].filter(Boolean).join(' - ');
-};
-
-export const printFileName = (content: Parameters<typeof documentName>[0]): string =>
-    `${documentName(content)}.pdf`;
+export const printTitle = ({ opponentName, fightDate }: ReportContent): string =>
+    ['Tapework', opponentName, fightDate].filter(Boolean).join(' - ');
 
 /** The PDF's source: one file with no script, which loads nothing. Browsers save it under its title. */
 export const renderPrintDocument = (content: ReportContent, fonts: PrintFonts): string => {
@@ -78,7 +64,7 @@ export const renderPrintDocument = (content: ReportContent, fonts: PrintFonts): 
         src: `data:image/jpeg;base64,${jpegBase64}`,
     }));
     return renderDocument(
-        documentName(content),
+        printTitle(content),
         inlineCode('style', fontFaces(fonts) + REPORT_STYLES + WIDE_STYLES + PRINT_STYLES),
         [masthead(content), reportSections({ ...content, keyFrames }, PAPER).map(section)],
     );
