@@ -8,5 +8,5 @@ export const formatDate = (iso: string): string => dayjs(iso).format('D MMM YYYY
 
 export const formatBytes = (bytes: number): string => {
     const [amount, unit] = bytes >= 1000 * MB ? [bytes / GB, 'GB'] : [bytes / MB, 'MB'];
-    return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${unit}`;
+    return `${Number(amount.toFixed(amount < 10 ? 1 : 0))}\u00a0${unit}`;
 };

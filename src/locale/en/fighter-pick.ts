@@ -28,7 +28,7 @@ export const fighterPick = {
     },
     stretch: {
         label: 'Only a part',
-        detail: 'Skip walk-outs and other bouts.',
+        detail: 'Set a start and an end.',
         startSec: 'From',
         endSec: 'To',
     },

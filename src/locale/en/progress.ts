@@ -4,11 +4,11 @@ export const progress = {
     finishing: 'Almost there',
     steps: {
         analysing: 'Watching the fight on this device',
-        uploading: 'Sending measurements, not the video',
+        uploading: 'Sending the measurements',
         generating: 'Writing the report',
     },
     background: {
-        title: 'Can run in the background of the app',
+        title: 'This can run in the background',
         message:
             'You can use the rest of Tapework meanwhile. If you leave it or lock the phone, the analysis pauses and continues when you return.',
     },

@@ -13,8 +13,13 @@ interface ProgressFrameProps {
     children: ReactNode;
 }
 
-const styles = StyleSheet.create((theme, rt) => ({
-    poster: { height: rt.screen.height * 0.22, borderRadius: theme.radius.card },
+const styles = StyleSheet.create((theme) => ({
+    poster: {
+        width: '100%',
+        aspectRatio: 2,
+        maxHeight: theme.space(60),
+        borderRadius: theme.radius.card,
+    },
 }));
 
 export const ProgressFrame = ({ analysis, footer, children }: ProgressFrameProps) => (
