@@ -15,7 +15,7 @@ import { inspectVideo } from './video/inspect';
 import type { VideoFile } from './video/video-file';
 import type { Task } from './workers/lane';
 import type { Pool } from './workers/pool';
-import type { TaskInput, TaskName } from './workers/tasks';
+import type { TaskInput, TaskName, TaskResult } from './workers/tasks';
 
 /** How far short of the damage the analysis stops. */
 const CLEAR_OF_DAMAGE_SEC = 0.2;
@@ -25,7 +25,11 @@ declare const ENGINE_EDITION: string;
 
 const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>) => {
     const stageSec: Record<string, number> = {};
-    const run = async <Name extends TaskName>(name: Name, input: TaskInput<Name>, span?: Span) => {
+    const run = async <Name extends TaskName>(
+        name: Name,
+        input: TaskInput<Name>,
+        span?: Span,
+    ): Promise<TaskResult<Name>> => {
         const { result, seconds } = await pool.run({ name, input, ...shared }, span);
         for (const [stage, spent] of Object.entries(seconds))
             stageSec[`${name} ${stage}`] = (stageSec[`${name} ${stage}`] ?? 0) + spent;

@@ -114,7 +114,7 @@ const readPerson = (grid: Grid, centre: Joint, region: Region): Detection => {
 };
 
 /** Runs MoveNet MultiPose on the smallest region of the network's shape that holds the window. */
-export const findPeople = async (
+export const findPeople = (
     network: Network,
     picture: Picture,
     window: Box,
@@ -122,10 +122,11 @@ export const findPeople = async (
     const shape = network.width / network.height;
     const height = Math.max(window.bottom - window.top, (window.right - window.left) / shape);
     const region = { centre: boxCentre(window), width: height * shape, height, turn: 0 };
-    const [values] = await network.run(picture, region);
-    const grid = { columns: network.width / CELL_PX, rows: network.height / CELL_PX, values };
-    return findCentres(grid)
-        .map((centre) => readPerson(grid, centre, region))
-        .filter(({ score }) => score > 0)
-        .sort((a, b) => b.score - a.score);
+    return network.run(picture, region, ([values]) => {
+        const grid = { columns: network.width / CELL_PX, rows: network.height / CELL_PX, values };
+        return findCentres(grid)
+            .map((centre) => readPerson(grid, centre, region))
+            .filter(({ score }) => score > 0)
+            .sort((a, b) => b.score - a.score);
+    });
 };

@@ -26,7 +26,7 @@ const tryOut = async (network: Network) => {
     let bestMs = Infinity;
     for (let run = 0; run < RUNS; run++) {
         const startedMs = performance.now();
-        outputs = await network.run(picture, WHOLE);
+        outputs = await network.run(picture, WHOLE, (all) => all.map((output) => output.slice()));
         bestMs = Math.min(bestMs, performance.now() - startedMs);
     }
     return { outputs, bestMs };

@@ -59,14 +59,8 @@ const sharpen = (point: Point, heat: Float32Array, landmark: number): Point => {
     return peak >= leastPeak ? { x: sumX / total / cells, y: sumY / total / cells } : point;
 };
 
-/** Runs BlazePose on the person who stands roughly in this pose. */
-export const lookClosely = async (
-    network: Network,
-    picture: Picture,
-    rough: Skeleton,
-): Promise<FinePose | null> => {
-    const region = frameBody(rough);
-    const [landmarks, [score], heat, world] = await network.run(picture, region);
+const readPose = (outputs: Float32Array[], network: Network, region: Region): FinePose | null => {
+    const [landmarks, [score], heat, world] = outputs;
     if (!(score >= LEAST_POSE_SCORE)) return null;
 
     const readJoint = (landmark: number): Joint => {
@@ -88,4 +82,14 @@ export const lookClosely = async (
             return { ...rotate({ x, y }, region.turn), z };
         }),
     };
+};
+
+/** Runs BlazePose on the person who stands roughly in this pose. */
+export const lookClosely = (
+    network: Network,
+    picture: Picture,
+    rough: Skeleton,
+): Promise<FinePose | null> => {
+    const region = frameBody(rough);
+    return network.run(picture, region, (outputs) => readPose(outputs, network, region));
 };

@@ -9,6 +9,7 @@ import { loadNetwork } from '../models/network';
 import { startRuntime } from '../models/runtime';
 import { borrowVideo } from '../video/lend';
 import type { OpenVideo } from '../video/open-video';
+import { discardingPictures } from './discard-pictures';
 import { createStopwatch } from './stages';
 import { TASKS, type TaskInput, type TaskName } from './tasks';
 
@@ -34,7 +35,7 @@ export const createWorker = () => {
         ) => {
             if (!video) throw new Error('No video is open.');
             const { seconds, start, timeModels, timeSource } = createStopwatch();
-            const source = { ...video.facts, ...timeSource(video) };
+            const source = { ...video.facts, ...timeSource(discardingPictures(video)) };
             const timed = timeModels((models[accelerator] ??= createModels(files, accelerator)));
             const stop = start('all');
             return { result: await TASKS[name](input, source, timed).finally(stop), seconds };

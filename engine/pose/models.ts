@@ -8,11 +8,14 @@ export interface Picture {
     data: Uint8ClampedArray;
 }
 
+/** A picture may be kept while this many more frames are taken. Then its memory is freed. */
+export const PICTURE_LIFE_FRAMES = 4;
+
 /** A decoded frame. It is valid until the next one is taken from its iterator. */
 export interface DecodedFrame {
     /** The frame's own time, not the time that was asked for. */
     tSec: number;
-    /** Reads the pixels back, never enlarged. This is the costly step; the result may be kept. */
+    /** Reads the pixels back, never enlarged. This is the costly step. */
     read(longSidePx: number): Picture;
 }
 

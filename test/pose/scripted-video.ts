@@ -9,7 +9,7 @@ import { findPeopleToPick, personAtTap, scanChunk } from '~/engine/tracking';
 
 import { watch, type Viewing } from '../bouts/camera/watch';
 import { perform } from '../bouts/perform';
-import type { Script } from '../bouts/script';
+import type { BoutScript } from '../bouts/script';
 
 const SIZE = { width: 128, height: 72 };
 const ASPECT_RATIO = SIZE.width / SIZE.height;
@@ -30,7 +30,7 @@ const paintBox = (pixels: Uint32Array, { left, top, right, bottom }: Box, colour
 };
 
 /** A scripted bout as a video of two coloured blocks, and models that know their true poses. */
-export const scriptVideo = (script: Script, viewing?: Viewing) => {
+export const scriptVideo = (script: BoutScript, viewing?: Viewing) => {
     const seenAt = watch(perform(script), viewing);
     const backdrop = paintBackdrop();
     const shown = new WeakMap<Picture, ReturnType<typeof seenAt>>();
