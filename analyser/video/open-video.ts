@@ -29,7 +29,8 @@ export const openBytes = async (
 ): Promise<OpenVideo> => {
     const { track, facts, locate, close } = await openContainer(bytes);
     const decoder = createDecoder(track);
-    const readSample = createSampleReader(facts);
+    const coded = { width: await track.getCodedWidth(), height: await track.getCodedHeight() };
+    const readSample = createSampleReader(facts, coded);
     const readCanvas = createCanvasReader(facts);
     let bitmap: ImageBitmap | null = null;
 

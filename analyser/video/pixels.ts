@@ -19,7 +19,6 @@ export const fitLongSide = ({ width, height }: Size, longSidePx: number): Size =
 /** In main memory, since everything that is drawn on it is read back. */
 export const createCanvas = ({ width, height }: Size): OffscreenCanvasRenderingContext2D => {
     const context = new OffscreenCanvas(width, height).getContext('2d', {
-        alpha: false,
         willReadFrequently: true,
     });
     if (!context) throw new Error('This device gave no canvas to draw frames on.');

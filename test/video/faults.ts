@@ -13,3 +13,12 @@ export const DECODER_FAULTS = {
         };
     }`,
 };
+
+/** Runs a script on the page, and at the start of each worker that the page makes from a Blob. */
+export const inPageAndWorkers = (script: string): string => `${script}
+    Blob = new Proxy(Blob, {
+        construct: (Real, [parts, options]) => new Real(
+            options?.type === 'text/javascript' ? [${JSON.stringify(script)}, ...parts] : parts,
+            options,
+        ),
+    });`;

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { range } from 'd3-array';
 
-import { FORMS, shownFrames } from './forms';
+import { FORMS, scatteredFrames, shownFrames } from './forms';
 import { clipBytes, test } from './probe-fixture';
 
 const numbersOf = (frames) => frames.map(({ number }) => number);
@@ -24,9 +24,7 @@ for (const form of FORMS) {
             shown.map(({ number, tSec }) => ({ number, tSec: expect.closeTo(tSec, 2.6) })),
         );
 
-        const jumps = [1, 0.49, 0, 0.23].map(
-            (part) => shown[Math.round(part * (shown.length - 1))],
-        );
+        const jumps = scatteredFrames(form);
         const loops = timesOf(jumps).map((tSec) => [tSec]);
         expect(numbersOf((await probe('decode', bytes, loops)).frames)).toEqual(numbersOf(jumps));
         expect(await probe('play', bytes, timesOf(jumps))).toEqual(numbersOf(jumps));

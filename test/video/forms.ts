@@ -63,7 +63,7 @@ export const FORMS: Form[] = [
     form('edit-list.mp4', { hidden: 17 }),
     form('late-start.mp4', { options: '-output_ts_offset 10' }),
     form('late-start.mkv', { options: '-output_ts_offset 10' }),
-    form('sound-first.mp4', { sound: true, filter: 'setpts=PTS+15' }),
+    form('late-picture.mp4', { sound: true, filter: 'setpts=PTS+15' }),
     form('fragmented.mp4', { sound: true, options: FRAGMENTED }),
     form('fragmented-late.mp4', { options: `${FRAGMENTED}+frag_discont -output_ts_offset 10` }),
     form('one-key-frame.mp4', { frameCount: 240, framesPerSec: 10, options: '-g 999' }),
@@ -92,3 +92,9 @@ export const shownFrames = ({ frameCount, framesPerSec, hidden = 0, timeOf }: Fo
         number,
         tSec: timeOf?.(number) ?? (number - hidden) / framesPerSec,
     }));
+
+/** The last frame, the first and two between, in an order that seeks both ways. */
+export const scatteredFrames = (form: Form) => {
+    const shown = shownFrames(form);
+    return [1, 0.49, 0, 0.23].map((part) => shown[Math.round(part * (shown.length - 1))]);
+};

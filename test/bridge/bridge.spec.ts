@@ -1,0 +1,95 @@
+import { truncate } from 'node:fs/promises';
+
+import { max, sum } from 'd3-array';
+
+import { memoryTrack } from '~/analyser/protocol/memory-track';
+import { MAX_RANGE_BYTES } from '~/analyser/protocol/messages';
+import { VIDEO_LIMITS } from '~/contract/limits';
+
+import { MUAY_THAI_CLIP } from '../bouts/clips/muay-thai';
+import { expect, test as scripted } from '../scripted/fixture';
+import { DECODER_FAULTS, inPageAndWorkers } from '../video/faults';
+import { clipPath } from '../video/forms';
+import { openChromiumPhone } from './chromium-phone';
+import { numbersIn } from './numbers-in';
+import { writePaddedVideo } from './padded-video';
+
+const test = scripted.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    phone: async ({}, provide) => {
+        const phone = await openChromiumPhone();
+        await provide(phone);
+        await phone.close();
+    },
+});
+
+const crashPage = async (context) => {
+    const session = await context.newCDPSession(context.pages()[0]);
+    session.send('Page.crash').catch(() => {});
+};
+
+test('over strings alone, and through a crash, a bout gives the findings that a Blob gives', async ({
+    phone,
+    analyse,
+}) => {
+    const expected = await analyse(MUAY_THAI_CLIP);
+
+    const kept = memoryTrack();
+    const written = [];
+    let crashes = 0;
+    phone.context.on('page', (tab) => tab.on('crash', () => crashes++));
+    const write = async (piece, bytes) => {
+        await kept.write(piece, bytes);
+        if (written.push(piece) === 4) await crashPage(phone.context);
+    };
+    const progress = [];
+    const { report } = await phone.host.analyse(MUAY_THAI_CLIP.path, {
+        setup: expected.setup,
+        track: { ...kept, write },
+        signal: new AbortController().signal,
+        onProgress: ({ done }) => progress.push(done),
+    });
+
+    expect(crashes).toBe(1);
+    expect(written).toEqual([...new Set(written)]);
+    expect(max(progress)).toBeGreaterThan(0.9);
+    expect(report.findings.flatMap(({ timestamps }) => timestamps).length).toBeGreaterThan(10);
+    expect(report.findings).toEqual(expected.findings);
+});
+
+test('workers get their frames from the video element when there is no decoder', async ({
+    phone,
+}) => {
+    await phone.context.addInitScript(inPageAndWorkers(DECODER_FAULTS['is missing']));
+    expect((await phone.host.pickFrame(MUAY_THAI_CLIP.path, 1)).people).toHaveLength(2);
+    await expect(phone.context.pages()[0].locator('video')).toHaveCount(1);
+
+    const { still } = await phone.host.pickFrame(clipPath('rotated-90.mp4'), 0.9);
+    expect(await numbersIn([still])).toEqual([27]);
+});
+
+test('a 4 GB file is read in a few ranges, and one byte more is refused unread', async ({
+    phone,
+}) => {
+    const video = test.info().outputPath('large.mp4');
+    await writePaddedVideo(clipPath('20-s.mp4'), video, VIDEO_LIMITS.maxBytes);
+    expect(await phone.host.inspect(video)).toMatchObject({ durationSec: 20 });
+    expect(await numbersIn(await phone.host.stills(video, [19, 3, 19], 128))).toEqual([
+        190, 30, 190,
+    ]);
+    expect(max(phone.rangeSizes)).toBeLessThanOrEqual(MAX_RANGE_BYTES);
+    expect(sum(phone.rangeSizes.splice(0))).toBeLessThan(8 * MAX_RANGE_BYTES);
+
+    await truncate(video, VIDEO_LIMITS.maxBytes + 1);
+    await expect(phone.host.inspect(video)).rejects.toMatchObject({
+        code: 'too_large',
+        message: expect.stringMatching(/4\.1 GB.*4 GB/),
+    });
+    expect(phone.rangeSizes).toEqual([]);
+    await truncate(video);
+});
+
+test('the page says when WebAssembly is turned off', async ({ phone }) => {
+    await phone.context.addInitScript('delete globalThis.WebAssembly');
+    await expect(phone.host.inspect(clipPath('20-s.mp4'))).rejects.toThrow(/Lockdown Mode/);
+});
