@@ -62,6 +62,8 @@ export interface AnalysisResult {
     targetTrackId: number;
     /** Where a damaged file stopped decoding. The report covers what came before. */
     brokeAtSec: number | null;
+    /** The workers' time by stage, for benchmarks. */
+    stageSec?: Record<string, number>;
 }
 
 /** The analyser as its callers see it. `Video` is however the caller names a video. */

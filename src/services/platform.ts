@@ -1,15 +1,16 @@
+import { ANALYSER_PAGE, SAMPLE_VIDEO } from './bundled';
 import { runInBackground } from './phone/background';
 import { files } from './phone/files';
 import { assetFile } from './phone/folders';
 import { shareLink, sharePdf } from './phone/sharing';
 import { token } from './phone/token';
-import { thumbnailOf, videoStore } from './phone/video-store';
+import { createVideoStore, thumbnailOf } from './phone/video-store';
 import { createWebViewCarrier } from './phone/web-view';
 import type { PlatformParts } from './platform-parts';
 
 export const createPlatformParts = (): PlatformParts => ({
-    ...createWebViewCarrier(),
-    videoStore,
+    ...createWebViewCarrier(ANALYSER_PAGE),
+    videoStore: createVideoStore(SAMPLE_VIDEO),
     files,
     token,
     preview: thumbnailOf,

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import shared from '../../playwright.config';
 
-/** `npm run test:engines`. It needs WebKitGTK, so it is not part of `npm test`. */
+/** `npm run test:webkit`. It needs WebKitGTK, so it is not part of `npm test`. */
 export default defineConfig({
     ...shared,
     outputDir: '../../test-results/engines',

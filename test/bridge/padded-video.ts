@@ -8,7 +8,7 @@ export const writePaddedVideo = async (source: string, target: string, sizeBytes
     const bytes = await readFile(source);
     const padding = sizeBytes - bytes.length;
 
-    const chunkTable = bytes.indexOf('stco');
+    const chunkTable = bytes.lastIndexOf('stco');
     for (let chunk = 0; chunk < bytes.readUInt32BE(chunkTable + 8); chunk++) {
         const entry = chunkTable + 12 + chunk * 4;
         bytes.writeUInt32BE(bytes.readUInt32BE(entry) + padding, entry);

@@ -4,7 +4,6 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import { refuse } from '~/analyser/protocol/refusal';
 
-import { SAMPLE_VIDEO } from '../bundled';
 import type { Candidate, VideoStore } from '../platform-parts';
 import { assetFile, discard, isDiskFull, made, videoFile, videosFolder } from './folders';
 import { chooseFromGallery } from './gallery';
@@ -27,7 +26,7 @@ const candidateAt = (file: File, label: string | null): Candidate => ({
     discard: () => discard(file),
 });
 
-export const videoStore: VideoStore = {
+export const createVideoStore = (sampleAsset: number): VideoStore => ({
     fromGallery: async () => {
         const choice = await chooseFromGallery();
         if (typeof choice === 'string') return choice;
@@ -39,7 +38,7 @@ export const videoStore: VideoStore = {
     },
     fromSample: async () => {
         if (isDiskFull()) throw refuse.noRoom();
-        const sample = await assetFile(SAMPLE_VIDEO);
+        const sample = await assetFile(sampleAsset);
         const place = placeFor(sample);
         await sample.copy(place);
         return candidateAt(place, null);
@@ -55,7 +54,7 @@ export const videoStore: VideoStore = {
             ]);
             return { ...reply, headers: Object.fromEntries(lowered) };
         }),
-};
+});
 
 export const thumbnailOf = async (name: string, tSec: number): Promise<string> => {
     const options = { time: Math.round(tSec * 1000), quality: THUMBNAIL_QUALITY };

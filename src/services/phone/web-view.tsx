@@ -8,7 +8,6 @@ import type { Carrier, PageEvents } from '~/analyser/protocol/carrier';
 import { deliveryScript } from '~/analyser/protocol/messages';
 import { refuse } from '~/analyser/protocol/refusal';
 
-import { ANALYSER_PAGE } from '../bundled';
 import type { PlatformParts } from '../platform-parts';
 import { assetFile, isDiskFull, made, mediaFolder } from './folders';
 import { existingVideo, withRange } from './ranges';
@@ -54,10 +53,10 @@ const Page = ({ uri, events, viewRef }: PageProps) => (
 );
 
 /** iOS lets a page read only a folder that holds the page itself. */
-const placePage = async (): Promise<string> => {
+const placePage = async (asset: number): Promise<string> => {
     try {
         const page = new File(made(mediaFolder()), 'analyser.html');
-        await (await assetFile(ANALYSER_PAGE)).copy(page, { overwrite: true });
+        await (await assetFile(asset)).copy(page, { overwrite: true });
         return page.uri;
     } catch (error) {
         throw isDiskFull() ? refuse.noRoom() : error;
@@ -65,7 +64,9 @@ const placePage = async (): Promise<string> => {
 };
 
 /** Each page gets a new web view, because Android cannot reuse one whose process has gone. */
-export const createWebViewCarrier = (): Pick<PlatformParts, 'carrier' | 'AnalyserView'> => {
+export const createWebViewCarrier = (
+    pageAsset: number,
+): Pick<PlatformParts, 'carrier' | 'AnalyserView'> => {
     const shown = createStore<{ page: (PageProps & { id: number }) | null }>(() => ({
         page: null,
     }));
@@ -76,7 +77,7 @@ export const createWebViewCarrier = (): Pick<PlatformParts, 'carrier' | 'Analyse
             id: ++lastId,
             events,
             viewRef: createRef<WebView>(),
-            uri: await placePage(),
+            uri: await placePage(pageAsset),
         };
         shown.setState({ page });
         return {
