@@ -1,4 +1,6 @@
 const shared = {
+    // In Jest's sandbox each use of a global is a slow look-up, and the engine is all sums.
+    sandboxInjectedGlobals: ['Math'],
     modulePathIgnorePatterns: ['<rootDir>/(.cache|dist|generated)/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^~/(.*)$': '<rootDir>/$1' },
 };
@@ -9,6 +11,7 @@ const UNCOMPILED = [
     '@react-native',
     '@?expo',
     '@shopify/flash-list',
+    'birpc',
     'gifted-charts-core',
     'lucide-react-native',
     'standard-navigation',
@@ -31,12 +34,12 @@ module.exports = {
         {
             ...shared,
             displayName: 'node',
-            // In Jest's sandbox each use of a global is a slow look-up, and the engine is all sums.
-            sandboxInjectedGlobals: ['Math'],
             testMatch: ['<rootDir>/**/*.test.ts'],
-            transform: { '\\.[jt]s$': '@swc/jest' },
-            // The server's two dependencies that ship only as ES modules.
-            transformIgnorePatterns: ['/node_modules/(?!(.*/)?(content-disposition|cookie)/)'],
+            transform: { '\\.m?[jt]s$': '@swc/jest' },
+            // These ship only as ES modules.
+            transformIgnorePatterns: [
+                '/node_modules/(?!(.*/)?(birpc|content-disposition|cookie)/)',
+            ],
         },
         phone('ios'),
         phone('android'),

@@ -7,6 +7,7 @@ import { ExpoRoot, SplashScreen } from 'expo-router';
 
 import { createHttp } from '@/api/client';
 import type { Services, Slots } from '@/hooks/use-services';
+import { claimStorage } from '@/services/claim-storage';
 import type { DeviceServices } from '@/services/types';
 
 import { createAppRoot } from './app-root';
@@ -26,6 +27,7 @@ export const startApp = ({ device, apiUrl, billing, clock, slots = {} }: Parts):
         billing,
         clock,
         slots,
+        claimStorage,
         newId: randomUUID,
         onError: console.error,
     });

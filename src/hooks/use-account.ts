@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,6 +15,17 @@ export const useAccount = () => {
     /** A function, because a trial can run out while a screen stays open. */
     const accessNow = () => accessOf(account.entitlement, clock.now());
     return { account, accessNow };
+};
+
+/** Asks the server again each time that the screen comes into view. With no answer, the last stands. */
+export const useAccountRefresh = (): void => {
+    const { membership } = useWorkspace();
+    useQuery({
+        queryKey: ['account-refresh'],
+        queryFn: () => membership.pull().then(() => null),
+        enabled: useIsFocused(),
+        staleTime: 0,
+    });
 };
 
 export const useRestorePurchases = (onRestored?: () => void) => {

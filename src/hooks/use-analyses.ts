@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 
 import type { Analysis } from '@/crud/records';
@@ -16,12 +17,17 @@ export const useAnalysis = (id: string | undefined): Analysis | undefined => {
     return analysis?.deleted ? undefined : analysis;
 };
 
-/** Pending until the server has said what it has, or has failed to. Refetching asks it again. */
+const FRESH_MS = 30_000;
+
+/** Asks the server what has changed, when the Library comes into view and when it is pulled down. */
 export const useLibraryRefresh = () => {
     const { outbox } = useWorkspace();
-    return useQuery({
+    const { isPending: neverAnswered } = useQuery({
         queryKey: ['library-refresh'],
         queryFn: () => outbox.refresh().then(() => null),
-        gcTime: 0,
+        enabled: useIsFocused(),
+        staleTime: FRESH_MS,
     });
+    const pull = useMutation({ mutationFn: outbox.refresh });
+    return { neverAnswered, pulling: pull.isPending, pull: () => pull.mutate() };
 };

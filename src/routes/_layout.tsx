@@ -20,6 +20,7 @@ import { ErrorState } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { FONTS } from '@/components/primitives/fonts';
 import { useServices } from '@/hooks/use-services';
+import OpenElsewhereScreen from '@/screens/open-elsewhere';
 
 export const ErrorBoundary = ({ retry }: ErrorBoundaryProps) => {
     const { t } = useTranslation();
@@ -32,9 +33,9 @@ export const ErrorBoundary = ({ retry }: ErrorBoundaryProps) => {
 
 const RootLayout = () => {
     const { session, AnalyserView, onError } = useServices();
-    const { known, workspace } = useStore(session.state);
+    const { storage, workspace } = useStore(session.state);
     const [fontsLoaded, fontsError] = useFonts(FONTS);
-    const ready = known && (fontsLoaded || fontsError !== null);
+    const ready = storage === 'open' && (fontsLoaded || fontsError !== null);
 
     const { theme, rt } = useUnistyles();
     const dark = rt.themeName === 'dark';
@@ -64,6 +65,7 @@ const RootLayout = () => {
                             </Stack.Protected>
                         </Stack>
                     )}
+                    {storage === 'lost' && <OpenElsewhereScreen />}
                     <AnalyserView />
                 </ThemeProvider>
             </KeyboardProvider>

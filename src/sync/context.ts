@@ -17,6 +17,8 @@ export interface SyncServices extends Pick<
     billing: Billing;
     clock: Clock;
     newId(): string;
+    /** `onLost` is called when another copy of the app takes the storage over. */
+    claimStorage(onLost: () => void): void;
     /** Where work that nobody awaits reports a fault of the app's own. */
     onError(error: unknown): void;
 }

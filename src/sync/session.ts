@@ -13,8 +13,8 @@ const secretSchema = z.object({ accountId: z.uuid(), token: z.string() });
 type Secret = z.infer<typeof secretSchema>;
 
 interface SessionState {
-    /** False until the kept sign-in has been looked for. */
-    known: boolean;
+    /** `opening` until the kept sign-in has been looked for; `lost` to another tab. */
+    storage: 'opening' | 'open' | 'lost';
     workspace: Workspace | null;
     /** The address of an account that the server signed out. */
     expiredEmail: string | null;
@@ -24,7 +24,7 @@ interface SessionState {
 export const createSession = (services: SyncServices) => {
     const { http, onError } = services;
     const state = createStore<SessionState>(() => ({
-        known: false,
+        storage: 'opening',
         workspace: null,
         expiredEmail: null,
     }));
@@ -33,9 +33,18 @@ export const createSession = (services: SyncServices) => {
 
     const storeOf = (accountId: string) => services.openStore(`account-${accountId}`);
 
-    const leave = async (expiredEmail: string | null = null) => {
+    const stopWork = () => {
         secret = null;
         state.getState().workspace?.close();
+    };
+
+    const stepAside = () => {
+        stopWork();
+        state.setState({ storage: 'lost', workspace: null });
+    };
+
+    const leave = async (expiredEmail: string | null = null) => {
+        stopWork();
         await services.token.clear().catch(onError);
         state.setState({ workspace: null, expiredEmail });
     };
@@ -61,10 +70,11 @@ export const createSession = (services: SyncServices) => {
 
         restore: async (): Promise<void> => {
             try {
+                services.claimStorage(stepAside);
                 const kept = unpack(secretSchema, await services.token.read());
                 if (kept && !secret) enter(kept);
             } finally {
-                state.setState({ known: true });
+                state.setState({ storage: 'open' });
             }
         },
 
@@ -75,7 +85,7 @@ export const createSession = (services: SyncServices) => {
             const entering = { accountId: account.id, token };
             keepAccount(storeOf(account.id), account);
             await services.token.write(pack(entering));
-            state.getState().workspace?.close();
+            stopWork();
             enter(entering);
         },
 

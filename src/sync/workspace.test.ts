@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { MEASUREMENT_BATCH } from '~/contract/analysis';
 import { createFakeStore } from '~/dev/app/fake-store';
 import { memoryDevice } from '~/test/device/memory-device';
 import { CHUNKS, SETUP } from '~/test/device/scripted-analyser';
@@ -135,6 +136,21 @@ describe('with no connection', () => {
         await app.sync();
         expect(membership.account.getState().entitlement.planId).toBe('annual');
     });
+});
+
+test('an upload of several batches gets through a connection that drops every fourth request', async () => {
+    const row = { tSec: 0, kind: 'padding', value: 0, confidence: 1 };
+    const app = await newDevice({ padding: Array(2 * MEASUREMENT_BATCH.size - 5).fill(row) });
+    app.settings.faults = OFFLINE;
+    const id = await app.start();
+    await app.untilStatus(id, 'uploading');
+    const { loadReport } = await app.open();
+    const preview = await loadReport(id);
+
+    let requests = 0;
+    app.settings.faults = () => (++requests % 4 === 0 ? 'timeout' : undefined);
+    await app.untilStatus(id, 'ready');
+    expect(await loadReport(id)).toEqual({ ...preview, preview: false });
 });
 
 test('a video that was left in a form is removed at the next start', async () => {

@@ -74,8 +74,7 @@ export const openWorkspace = (
         /** On launch, on a return to the front, and when the connection comes back. */
         resume: (): Promise<void> => {
             void queue.wake();
-            void shares.wake();
-            return outbox.refresh();
+            return outbox.refresh().then(shares.wake);
         },
         close: () => life.abort(),
     };

@@ -55,3 +55,15 @@ test('the next account on the device sees nothing of the last, and can be delete
     await expect(button(page, 'Send code')).toBeVisible();
     expect((await client.send('getAccount')).status).toBe(401);
 });
+
+test('a second tab takes over from the first, which can take over again', async ({ phone }) => {
+    const { page, context } = phone;
+    await phone.signIn();
+    const second = await context.newPage();
+    await second.goto('/');
+    await expect(heading(second, 'Library')).toBeVisible();
+
+    await button(page, 'Use it here').click();
+    await expect(heading(page, 'Library')).toBeVisible();
+    await expect(heading(second, 'Tapework is open in another tab')).toBeVisible();
+});

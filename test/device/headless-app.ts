@@ -13,7 +13,8 @@ import { type FaultPlan, faultyNetwork } from './faulty-network';
 import { type Disk, memoryDevice } from './memory-device';
 import { SETUP } from './scripted-analyser';
 
-const CLOCK_SPEED = 200;
+const CLOCK_SPEED = 60;
+const POLL_MS = 5;
 const PATIENCE_MS = 50_000;
 
 type Options = Pick<SyncServices, 'analyser'> & Partial<Pick<SyncServices, 'billing'>>;
@@ -81,7 +82,7 @@ export const headlessApp = (backend: DevBackend, options: Options) => {
             const code = await pollUntil(
                 async () => backend.latestCode(email),
                 (now) => now !== earlier,
-                2,
+                POLL_MS,
             );
             await session.signIn(email, code ?? '').catch((error) => {
                 if (!life.over) throw error;
@@ -104,7 +105,7 @@ export const headlessApp = (backend: DevBackend, options: Options) => {
 
     const until = async (isDone: (workspace: Workspace) => unknown) => {
         const signal = AbortSignal.timeout(PATIENCE_MS);
-        while (!isDone(await open())) await sleep(2, undefined, { signal });
+        while (!isDone(await open())) await sleep(POLL_MS, undefined, { signal });
     };
 
     return {

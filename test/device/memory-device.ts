@@ -84,5 +84,5 @@ export const memoryDevice = (disk: Disk, beforeWrite: () => void = () => {}) => 
         },
     };
 
-    return { openStore, token, files, videos, keepVideo };
+    return { openStore, token, files, videos, keepVideo, claimStorage: () => {} };
 };

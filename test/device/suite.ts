@@ -18,6 +18,8 @@ interface DeviceOptions {
     email?: string;
     access?: AccessState;
     billing?: Billing;
+    /** Rows that go before the sample's. */
+    padding?: Measurement[];
     workOnChunk?(signal: AbortSignal): unknown;
 }
 
@@ -34,7 +36,10 @@ export const setUpDevices = () => {
 
     beforeAll(async () => {
         backend = await startTestBackend({ rateLimits: NO_LIMITS });
-        ({ measurements } = scout(SAMPLE_CLIP.script));
+        // One assessed tab is enough to tell reports apart, and is quick to make.
+        measurements = scout(SAMPLE_CLIP.script).measurements.filter(({ kind }) =>
+            ['view', 'strike'].includes(kind),
+        );
     });
     afterEach(() => {
         apps.forEach((app) => app.kill());
@@ -42,8 +47,14 @@ export const setUpDevices = () => {
     });
     afterAll(() => backend.close());
 
-    return async ({ email, access = 'active', workOnChunk, ...rest }: DeviceOptions = {}) => {
-        const analyser = scriptedAnalyser(measurements, workOnChunk);
+    return async ({
+        email,
+        access = 'active',
+        workOnChunk,
+        padding = [],
+        ...rest
+    }: DeviceOptions = {}) => {
+        const analyser = scriptedAnalyser([...padding, ...measurements], workOnChunk);
         const app = headlessApp(backend, { analyser, ...rest });
         apps.push(app);
         app.settings.email = email ?? app.settings.email;

@@ -30,5 +30,10 @@ export const common = {
         analysis: 'This analysis was deleted, or belongs to another account.',
         action: 'Go to the Library',
     },
+    elsewhere: {
+        title: 'Tapework is open in another tab',
+        message: 'It works in one tab at a time. Any analysis carries on there.',
+        action: 'Use it here',
+    },
     crashed: 'Your analyses and notes are safe on this device.',
 } as const;

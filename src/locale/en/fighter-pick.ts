@@ -9,6 +9,7 @@ export const fighterPick = {
     frame: 'Frame',
     frameFailed: 'This frame could not be read',
     retry: 'Try again',
+    otherVideo: 'Choose a video',
     tooFew: {
         nobody: 'Nobody found in this frame',
         alone: 'Only one person found',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { useAccountRefresh } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
 
 import { DeviceRows } from './components/device-rows';
@@ -13,6 +14,7 @@ import { ThemeCard } from './components/theme-card';
 const AccountScreen = () => {
     const { t } = useTranslation('account');
     const { slots } = useServices();
+    useAccountRefresh();
     return (
         <Screen header={<Header />} title={t('title')} tabbed>
             <PlanCard />

@@ -38,17 +38,24 @@ const LibraryScreen = () => {
 
     // A newcomer sees the form first. Someone whose access ended is told before they fill it in.
     const startNew = () =>
-        router.push(['allowed', 'new'].includes(accessNow()) ? paths.newAnalysis : paths.paywall);
+        router.navigate(
+            ['allowed', 'new'].includes(accessNow()) ? paths.newAnalysis : paths.paywall,
+        );
 
+    const add = <Button size="small" icon={Plus} label={t('analyse')} onPress={startNew} />;
     const offlineNotice = offline && (
         <Notice icon={CloudOff} title={t('offline.title')} message={t('offline.message')} />
     );
 
     if (analyses.length === 0) {
         return (
-            <Screen header={<Header />} title={t('title')} tabbed>
+            <Screen
+                header={<Header actions={refresh.neverAnswered && add} />}
+                title={t('title')}
+                tabbed
+            >
                 {offlineNotice}
-                {refresh.isPending ? (
+                {refresh.neverAnswered ? (
                     <LoadingState label={t('loading')} />
                 ) : (
                     <EmptyState
@@ -62,7 +69,6 @@ const LibraryScreen = () => {
     }
 
     const searchable = analyses.length >= SEARCH_FROM || query !== '';
-    const add = <Button size="small" icon={Plus} label={t('analyse')} onPress={startNew} />;
     return (
         <Screen header={<Header actions={add} />} title={t('title')} scroll={false} tabbed>
             <FlashList
@@ -94,8 +100,8 @@ const LibraryScreen = () => {
                 ListEmptyComponent={
                     <EmptyState title={t('noMatch.title')} message={t('noMatch.message')} />
                 }
-                refreshing={refresh.isRefetching}
-                onRefresh={refresh.refetch}
+                refreshing={refresh.pulling}
+                onRefresh={refresh.pull}
                 // Otherwise a new analysis is added above the top edge, out of sight.
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardDismissMode="on-drag"

@@ -55,13 +55,8 @@ export const Picker = ({ analysis, videoName }: { analysis: Analysis; videoName:
         },
     });
 
-    const edit = (
-        <IconButton
-            icon={Pencil}
-            label={t('edit')}
-            onPress={() => router.replace(paths.editDraft(id))}
-        />
-    );
+    const editDetails = () => router.replace(paths.editDraft(id));
+    const edit = <IconButton icon={Pencil} label={t('edit')} onPress={editDetails} />;
     const footer = (
         <>
             {fightSec < EVIDENCE_FLOOR.trackedSec && (
@@ -108,7 +103,12 @@ export const Picker = ({ analysis, videoName }: { analysis: Analysis; videoName:
                     onChange={frame.drag}
                     onCommit={frame.goTo}
                 />
-                <Prompt frame={frame} name={opponentName} picked={pick !== null} />
+                <Prompt
+                    frame={frame}
+                    name={opponentName}
+                    picked={pick !== null}
+                    onEdit={editDetails}
+                />
             </Stack>
             <Outlook videoName={videoName} discipline={discipline} enabled={!frame.searching} />
             <Stack gap={3}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/notice';
 import { Text } from '@/components/primitives/text';
+import { Refusal } from '~/analyser/protocol/refusal';
 
 import type { Frame } from '../use-frame';
 import { PEOPLE_NEEDED } from './stage';
@@ -11,10 +12,11 @@ interface PromptProps {
     frame: Frame;
     name: string;
     picked: boolean;
+    onEdit(): void;
 }
 
 /** Says what to do with the frame on show. */
-export const Prompt = ({ frame: { people, error, retry }, name, picked }: PromptProps) => {
+export const Prompt = ({ frame: { people, error, retry }, name, picked, onEdit }: PromptProps) => {
     const { t } = useTranslation('fighterPick');
     if (error) {
         return (
@@ -22,7 +24,11 @@ export const Prompt = ({ frame: { people, error, retry }, name, picked }: Prompt
                 kind="danger"
                 title={t('frameFailed')}
                 message={error.message}
-                action={{ label: t('retry'), onPress: retry }}
+                action={
+                    error instanceof Refusal
+                        ? { label: t('otherVideo'), onPress: onEdit }
+                        : { label: t('retry'), onPress: retry }
+                }
             />
         );
     }

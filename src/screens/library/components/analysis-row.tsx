@@ -82,7 +82,7 @@ export const AnalysisRow = ({ analysis, onDelete, onOptions }: AnalysisRowProps)
             >
                 <AnalysisCard
                     analysis={analysis}
-                    onOpen={() => unlessSwiped(() => router.push(screenFor(analysis)))}
+                    onOpen={() => unlessSwiped(() => router.navigate(screenFor(analysis)))}
                     onOptions={() => unlessSwiped(onOptions)}
                 />
             </Swipeable>

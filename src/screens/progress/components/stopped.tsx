@@ -26,6 +26,7 @@ export const Stopped = ({ analysis, state }: StoppedProps) => {
     const pickAgain = usePickVideoAgain(analysis, () =>
         Promise.reject(new Error(t('differentVideo'))),
     );
+    const retryIfPicked = (outcome: string) => outcome === 'picked' && analyses.retry(id);
     const needsVideo = kept?.revision !== revision && !video.loading && !video.revisable;
 
     const footer = (
@@ -34,7 +35,7 @@ export const Stopped = ({ analysis, state }: StoppedProps) => {
                 <Button
                     label={t('pickAgain')}
                     busy={pickAgain.isPending}
-                    onPress={() => pickAgain.mutate()}
+                    onPress={() => pickAgain.mutate(undefined, { onSuccess: retryIfPicked })}
                 />
             ) : (
                 <Button label={t(`${state}.action`)} onPress={() => analyses.retry(id)} />
