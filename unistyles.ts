@@ -21,6 +21,9 @@ declare module 'react-native-unistyles' {
 StyleSheet.configure({ themes, breakpoints, settings: { initialTheme: 'dark' } });
 
 export const applyTheme = (choice: keyof typeof themes | 'system'): void => {
+    const ofSystem = UnistylesRuntime.colorScheme === 'dark' ? 'dark' : 'light';
+    // On the web, Unistyles lets go of a chosen theme only when it is the system's own.
+    UnistylesRuntime.setAdaptiveThemes(false);
+    UnistylesRuntime.setTheme(choice === 'system' ? ofSystem : choice);
     UnistylesRuntime.setAdaptiveThemes(choice === 'system');
-    if (choice !== 'system') UnistylesRuntime.setTheme(choice);
 };

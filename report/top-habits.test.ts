@@ -4,7 +4,7 @@ import { aspectSchema } from '~/contract/disciplines';
 import { reliabilitySchema } from '~/contract/report';
 import { aFinding } from '~/test/reports/finding';
 
-import { topHabits } from './top-habits';
+import { splitClaim, topHabits } from './top-habits';
 
 const idsOf = (findings) => topHabits(findings).map(({ id }) => id);
 
@@ -41,4 +41,16 @@ test('only habits are chosen, and a Low one never while a better-supported one i
         expect([-1, better.length]).toContain(firstLow);
     };
     fc.assert(fc.property(fc.array(finding, { maxLength: 12 }), holds), { seed: 6 });
+});
+
+test.each([
+    ['Drops the right hand: 6 of 10 jabs.', 'Drops the right hand', '6 of 10 jabs.'],
+    [
+        'Guard down for 1:10, 0.6 s at a time. Most in range.',
+        'Guard down for 1:10, 0.6 s at a time',
+        'Most in range.',
+    ],
+    ['Bounces.', 'Bounces', ''],
+])('“%s” splits after its habit, never inside a number', (text, headline, evidence) => {
+    expect(splitClaim(text)).toEqual({ headline, evidence });
 });

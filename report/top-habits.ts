@@ -34,3 +34,9 @@ export const topHabits = (findings: readonly Finding[]): Finding[] => {
     }
     return chosen;
 };
+
+/** A claim reads "the habit: n of N". The habit is set large, and the rest follows it. */
+export const splitClaim = (text: string): { headline: string; evidence: string } => {
+    const [, headline = text, rest = ''] = /^(.+?)[:.](?: (.*))?$/.exec(text) ?? [];
+    return { headline, evidence: rest.charAt(0).toUpperCase() + rest.slice(1) };
+};

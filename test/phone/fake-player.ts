@@ -7,6 +7,7 @@ export const createFakePlayer = () => {
     return {
         status: 'loading',
         currentTime: 0,
+        duration: Infinity,
         playing: false,
         muted: false,
         timeUpdateEventInterval: 0,

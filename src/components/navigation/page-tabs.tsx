@@ -3,8 +3,11 @@ import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useSize } from '@/hooks/use-size';
+
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
+import { MoreTabs } from './more-tabs';
 
 interface PageTabsProps<Key> {
     /** A dim tab has nothing to show, and still opens. */
@@ -14,6 +17,8 @@ interface PageTabsProps<Key> {
 }
 
 const SLIDE_MS = 200;
+/** No more than a tab's padding is out of view. */
+const EDGE_SLACK = 8;
 
 const styles = StyleSheet.create((theme) => ({
     pill: {
@@ -30,14 +35,16 @@ const styles = StyleSheet.create((theme) => ({
         minHeight: theme.size.touch,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: theme.space(4),
+        paddingHorizontal: theme.space(2.5),
     },
 }));
 
 export const PageTabs = <Key extends string>({ tabs, active, onSelect }: PageTabsProps<Key>) => {
     const { theme } = useUnistyles();
     const scroller = useRef<ScrollView>(null);
-    const [width, setWidth] = useState(0);
+    const [{ width }, onLayout] = useSize();
+    const [content, onContentLayout] = useSize();
+    const [scrolled, setScrolled] = useState(0);
     const [places, setPlaces] = useState<Partial<Record<Key, LayoutRectangle>>>({});
     const place = places[active];
 
@@ -47,14 +54,13 @@ export const PageTabs = <Key extends string>({ tabs, active, onSelect }: PageTab
 
     return (
         <View style={styles.pill}>
-            <View
-                style={styles.window}
-                onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-            >
+            <View style={styles.window} onLayout={onLayout}>
                 <ScrollView
                     ref={scroller}
                     horizontal
                     showsHorizontalScrollIndicator={false}
+                    scrollEventThrottle={16}
+                    onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
                     contentContainerStyle={{ flexGrow: 1 }}
                 >
                     {place && (
@@ -71,7 +77,7 @@ export const PageTabs = <Key extends string>({ tabs, active, onSelect }: PageTab
                             }}
                         />
                     )}
-                    <View role="tablist" style={styles.tabs}>
+                    <View role="tablist" style={styles.tabs} onLayout={onContentLayout}>
                         {tabs.map(({ key, label, dim }) => (
                             <Touchable
                                 key={key}
@@ -93,6 +99,12 @@ export const PageTabs = <Key extends string>({ tabs, active, onSelect }: PageTab
                         ))}
                     </View>
                 </ScrollView>
+                {scrolled > EDGE_SLACK && (
+                    <MoreTabs side="left" onPress={() => scroller.current?.scrollTo({ x: 0 })} />
+                )}
+                {width > 0 && content.width - width - scrolled > EDGE_SLACK && (
+                    <MoreTabs side="right" onPress={() => scroller.current?.scrollToEnd()} />
+                )}
             </View>
         </View>
     );

@@ -56,6 +56,15 @@ test('each step is one frame, also late in a long video at 29.97 frames a second
     expect(frames).toEqual([1, 2, 3, 2, 1, 0, -1]);
 });
 
+test('a seek that the player cut short is made again once its duration has grown', () => {
+    const { player, playback } = start({ firstFrameSec: 60 });
+    player.duration = 120;
+    playback.seek(100);
+    Object.assign(player, { currentTime: 120, duration: 180 });
+    player.emit('timeUpdate', { currentTime: 120 });
+    expect(player.currentTime).toBeCloseTo(160);
+});
+
 test('play at the end starts again', () => {
     const { player, playback } = start();
     player.currentTime = 120;

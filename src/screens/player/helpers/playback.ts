@@ -19,11 +19,16 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
     const lastFrameSec = facts.durationSec - 1 / facts.framesPerSec;
     // A player loses what it is told before its video has loaded, so until then only `state` changes.
     let loaded = false;
+    // When the first frame comes late, Chromium's duration starts too short and grows with each seek.
+    let cutShort: { tSec: number; duration: number } | null = null;
 
     const seek = (toSec: number) => {
         const tSec = clamp(toSec, 0, lastFrameSec);
         state.setState({ tSec });
-        if (loaded) player.currentTime = toPlayerSec(tSec, facts);
+        if (!loaded) return;
+        const [target, { duration }] = [toPlayerSec(tSec, facts), player];
+        cutShort = target > duration ? { tSec, duration } : null;
+        player.currentTime = target;
     };
 
     const play = () => {
@@ -97,6 +102,7 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
                     state.setState({ playing: false, tSec: lastFrameSec }),
                 ),
                 player.addListener('timeUpdate', ({ currentTime }) => {
+                    if (cutShort && player.duration > cutShort.duration) return seek(cutShort.tSec);
                     if (!loaded || !state.getState().playing) return;
                     state.setState({ tSec: fromPlayerSec(currentTime, facts) });
                 }),

@@ -11,42 +11,65 @@ import { TimeChip } from '@/components/report/time-chip';
 import { ASPECT_LABELS } from '~/contract/disciplines';
 import type { Finding } from '~/contract/report';
 import { WORDS } from '~/report/labels';
+import type { ColourRole } from '~/report/tokens';
+import { splitClaim } from '~/report/top-habits';
 
 import { useOpenPlayer } from '../hooks/use-open-report';
 import { Idea } from './idea';
 
-const styles = StyleSheet.create((theme) => ({ row: { paddingVertical: theme.space(4) } }));
+const styles = StyleSheet.create((theme) => ({ row: { paddingVertical: theme.space(3.5) } }));
 
-const Habit = ({ habit, first }: { habit: Finding; first?: boolean }) => {
+const Source = ({ habit, tone }: { habit: Finding; tone: ColourRole }) => (
+    <Row gap={2} wrap>
+        <Text variant="caption" tone={tone}>
+            {ASPECT_LABELS[habit.aspect]}
+        </Text>
+        <ReliabilityBadge reliability={habit.reliability} tone={tone} />
+    </Row>
+);
+
+const FirstHabit = ({ habit }: { habit: Finding }) => {
     const { playChip } = useOpenPlayer();
-    const [strong, quiet] = first
-        ? (['onAccent', 'onAccent'] as const)
-        : (['text', 'muted'] as const);
+    const { headline, evidence } = splitClaim(habit.text);
     return (
-        <Stack gap={first ? 3 : 1.5} style={!first && styles.row}>
-            <Row gap={3}>
-                <Stack gap={0.5} grow>
-                    <Row gap={2} wrap>
-                        <Text variant="caption" tone={quiet}>
-                            {ASPECT_LABELS[habit.aspect]}
+        <Card kind="accent">
+            <Stack gap={1}>
+                <Source habit={habit} tone="onAccent" />
+                <Text variant="figure" tone="onAccent">
+                    {headline}
+                </Text>
+            </Stack>
+            <Row gap={3} align="flex-end">
+                <Stack gap={2} grow>
+                    {!!evidence && (
+                        <Text variant="label" tone="onAccent">
+                            {evidence}
                         </Text>
-                        <ReliabilityBadge reliability={habit.reliability} tone={quiet} />
-                    </Row>
-                    <Text variant={first ? 'heading' : 'bodyStrong'} tone={strong}>
-                        {habit.title}
-                    </Text>
+                    )}
+                    {!!habit.idea && <Idea idea={habit.idea} tone="onAccent" />}
                 </Stack>
-                <TimeChip
-                    tSec={habit.timestamps[0]}
-                    onAccent={first}
-                    onPress={() => playChip(habit)}
-                />
+                <TimeChip tSec={habit.timestamps[0]} onAccent onPress={() => playChip(habit)} />
             </Row>
-            <Text variant={first ? 'bodyStrong' : 'small'} tone={strong}>
-                {habit.text}
-            </Text>
-            {!!habit.idea && <Idea idea={habit.idea} tone={quiet} />}
-        </Stack>
+        </Card>
+    );
+};
+
+const Habit = ({ habit }: { habit: Finding }) => {
+    const { playChip } = useOpenPlayer();
+    const { headline, evidence } = splitClaim(habit.text);
+    return (
+        <Row gap={3} style={styles.row}>
+            <Stack gap={0.5} grow>
+                <Source habit={habit} tone="muted" />
+                <Text variant="bodyStrong">{headline}</Text>
+                {!!evidence && (
+                    <Text variant="small" tone="muted">
+                        {evidence}
+                    </Text>
+                )}
+            </Stack>
+            <TimeChip tSec={habit.timestamps[0]} onPress={() => playChip(habit)} />
+        </Row>
     );
 };
 
@@ -56,7 +79,7 @@ export const TopHabits = ({ habits: [first, ...rest] }: { habits: Finding[] }) =
         <Section title={WORDS.topHabits}>
             {first ? (
                 <Card kind="accent">
-                    <Habit habit={first} first />
+                    <FirstHabit habit={first} />
                 </Card>
             ) : (
                 <Text tone="muted">{t('noHabits')}</Text>
