@@ -1,7 +1,7 @@
 import type { Setup } from '~/contract/setup';
-import { clamp, type Box } from '~/engine/pose/geometry';
+import { boxAround, clamp, type Box, type Point } from '~/engine/pose/geometry';
 import type { FrameSource, Picture, PoseModels } from '~/engine/pose/models';
-import { torsoCentre } from '~/engine/pose/skeleton';
+import { torsoCentre, type Skeleton } from '~/engine/pose/skeleton';
 import type { PoseTracker } from '~/engine/pose/tracker';
 import { isSamePerson } from '~/engine/refine/match';
 import { refineChunk } from '~/engine/refine/refine-chunk';
@@ -14,12 +14,13 @@ import type { BoutScript } from '../bouts/script';
 const SIZE = { width: 128, height: 72 };
 const ASPECT_RATIO = SIZE.width / SIZE.height;
 const FRAMES_PER_SEC = 30;
-const [RED, BLUE] = [0xff2020c0, 0xffc02020];
+const [RED, BLUE, WHITE] = [0xff6060c0, 0xffc06060, 0xffffffff];
+const GLOVE_RADIUS = 0.03;
 
 const paintBackdrop = () =>
     new Uint32Array(SIZE.width * SIZE.height).map((_, at) => {
         const shade = Math.sin((at % SIZE.width) ** 1.3 / 20) * Math.cos(at / SIZE.width / 5);
-        return 0xff000000 + 0x010101 * Math.round(128 + 80 * shade);
+        return 0xff000000 + 0x010101 * Math.round(128 + 20 * shade);
     });
 
 const paintBox = (pixels: Uint32Array, { left, top, right, bottom }: Box, colour: number) => {
@@ -29,7 +30,19 @@ const paintBox = (pixels: Uint32Array, { left, top, right, bottom }: Box, colour
         pixels.fill(colour, row * width + from, row * width + to);
 };
 
-/** A scripted bout as a video of two coloured blocks, and models that know their true poses. */
+const paintFigure = (pixels: Uint32Array, joints: Skeleton, colour: number) => {
+    const around = (points: Point[]) =>
+        boxAround(
+            points.flatMap(({ x, y }) =>
+                [-GLOVE_RADIUS, GLOVE_RADIUS].map((off) => ({ x: x + off, y: y + off })),
+            ),
+        );
+    const { leftShoulder, rightShoulder, leftKnee, rightKnee, leftWrist, rightWrist } = joints;
+    paintBox(pixels, around([leftShoulder, rightShoulder, leftKnee, rightKnee]), colour);
+    for (const wrist of [leftWrist, rightWrist]) paintBox(pixels, around([wrist]), WHITE);
+};
+
+/** A scripted bout as a video of two blocks with gloves, and models that know their true poses. */
 export const scriptVideo = (script: BoutScript, viewing?: Viewing) => {
     const seenAt = watch(perform(script), viewing);
     const backdrop = paintBackdrop();
@@ -40,8 +53,8 @@ export const scriptVideo = (script: BoutScript, viewing?: Viewing) => {
     const frameAt = (index: number) => {
         const seen = seenAt(index / FRAMES_PER_SEC);
         const pixels = backdrop.slice();
-        if (seen.opponent) paintBox(pixels, seen.opponent.coarse.box, BLUE);
-        if (seen.target) paintBox(pixels, seen.target.coarse.box, RED);
+        if (seen.opponent) paintFigure(pixels, seen.opponent.joints, BLUE);
+        if (seen.target) paintFigure(pixels, seen.target.joints, RED);
         const picture = { ...SIZE, data: new Uint8ClampedArray(pixels.buffer) };
         shown.set(picture, seen);
         return { tSec: index / FRAMES_PER_SEC, read: () => picture };
