@@ -14,4 +14,6 @@ export interface Lesson {
     thrown: Partial<Record<Who, Thrown[]>>;
     /** Its depth is a pose model's guess, so it is only seen from near where it was filmed. */
     flat?: boolean;
+    /** How unclear its picture may be, from 0 to the usual 1. */
+    murkiest?: number;
 }

@@ -5,7 +5,8 @@ import { sideSchema, type Side } from '~/contract/charts';
 import { otherSide } from '../../pose/skeleton';
 import { between, nearestIndex } from '../../spans';
 import type { LimbKind } from './limbs';
-import type { Look, Signals } from './looks';
+import type { Look } from './looks';
+import type { Signals } from './signals';
 
 /** A moment at which a limb is further out than just before and after. Most are no strike. */
 export interface Candidate {
@@ -15,7 +16,7 @@ export interface Candidate {
     side: Side;
 }
 
-const LEAST_OUT = { arm: 0.45, leg: 0.55 };
+const LEAST_OUT = { arm: 0.35, leg: 0.6 };
 const PEAK_SEC = 0.09;
 
 /** Stretches of time around a candidate, each of which is summed up in one set of numbers. */

@@ -33,19 +33,27 @@ const drawLens = ({ between, chance, normal }: Luck, flat = false) =>
     makeLens({
         yawDegrees:
             (chance(0.5) ? 0 : 180) +
-            (flat ? 10 * normal() : chance(0.35) ? between(-90, 90) : 28 * normal()),
+            (flat ? 10 * normal() : chance(0.3) ? between(-90, 90) : 25 * normal()),
         elevationDegrees: between(-4, !flat && chance(0.35) ? 35 : 12),
         distanceMetres: between(3, 9),
     });
 
 /** Each fighter's frames, from any camera, at any rate, and with the models' mistakes. */
-export const filmRoughly = ({ motion, flat }: Lesson, luck: Luck): Record<Who, FightFrame[]> => {
+export const filmRoughly = (
+    { motion, flat, murkiest = 1 }: Lesson,
+    luck: Luck,
+): Record<Who, FightFrame[]> => {
     const { between, chance } = luck;
     const lens = drawLens(luck, flat);
-    const [murk, feetOut, alone] = [clamp(between(-0.1, 1.15)), chance(0.12), chance(0.08)];
+    const [murk, feetOut, alone] = [
+        murkiest * (chance(0.22) ? clamp(between(-0.1, 0.5)) : between(0.5, 1.2)),
+        chance(0.12),
+        chance(0.08),
+    ];
     const frameSec = 1 / luck.oneOf([8, 10, 10, 12, 15, 15, 15, 15, 15, 25]);
+    const lostness = makeWander(luck, 0.1, 0.8);
     const times = range(between(0, frameSec), motion.durationSec, frameSec).filter(
-        () => !chance(0.06 * murk),
+        (tSec) => !chance(0.04 * murk) && lostness(tSec) < 2 - 0.6 * murk,
     );
     const bodies = times.map((tSec) => {
         const { target, opponent } = motion.at(tSec);
@@ -79,7 +87,7 @@ export const filmRoughly = ({ motion, flat }: Lesson, luck: Luck): Record<Who, F
                 EVERYWHERE,
             );
         });
-        const torso = (median(fighters, (fighter) => fighter.torso) ?? 0) * between(0.92, 1.2);
+        const torso = (median(fighters, (fighter) => fighter.torso) ?? 0) * between(0.95, 1.15);
         return fighters.map((fighter) => ({ ...fighter, torso }));
     });
 

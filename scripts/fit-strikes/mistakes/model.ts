@@ -10,8 +10,8 @@ import type { Truth } from './truth';
 
 /** The scores of a limb that is seen, lost or hidden, and their scatter. */
 const SCORES = {
-    coarse: { seen: 0.55, lost: 0.36, hidden: 0.33, scatter: 0.13 },
-    fine: { seen: 0.95, lost: 0.68, hidden: 0.3, scatter: 0.17 },
+    coarse: { seen: 0.52, lost: 0.42, hidden: 0.38, scatter: 0.1 },
+    fine: { seen: 1, lost: 0.72, hidden: 0.25, scatter: 0.2 },
 };
 /** How much of a joint's error is still there on the next frame. */
 const ERROR_KEPT = 0.5;
@@ -30,8 +30,8 @@ export const imitateModel = (
     const { between, normal, chance } = luck;
     const scores = SCORES[model];
     const [scoreShift, pastWrist, swapRate] = [
-        0.07 * normal() - 0.12 * murk,
-        between(-0.2, 0.25),
+        0.1 * normal() - 0.25 * murk,
+        between(-0.3, 0.15),
         between(0, 0.12) * murk,
     ];
     const limbs = LIMB_KINDS.flatMap((kind) =>
@@ -79,6 +79,16 @@ export const imitateModel = (
             error.y = ERROR_KEPT * error.y + error.size * normal();
             joints[error.name].x += error.x * shake + error.bias.x * torso;
             joints[error.name].y += error.y * shake + error.bias.y * torso;
+        }
+        if (chance(murk * (0.01 + 0.12 * tangled))) {
+            // One arm is taken from someone who stands close by.
+            const neighbour =
+                rival && tangled > 0 ? rival.trunk[1].x - own.trunk[1].x : torso * normal();
+            const [dx, dy] = [neighbour * between(0.4, 1), 0.2 * torso * normal()];
+            for (const name of Object.values(LIMBS.arm[luck.oneOf(sideSchema.options)])) {
+                joints[name].x += dx;
+                joints[name].y += dy;
+            }
         }
         for (const name of feetOut ? LEG_ENDS : []) {
             const hips = own.trunk[3];

@@ -55,7 +55,7 @@ export const LOOK_ALIKES = {
             ...bothArms((lead) =>
                 arm(
                     lead,
-                    [luck.between(0.14, 0.28), luck.between(0.08, 0.22), 0.12],
+                    [luck.between(0.14, 0.32), luck.between(0.08, 0.28), 0.12],
                     [0.4, -1, luck.between(0, 0.5)],
                 ),
             ),

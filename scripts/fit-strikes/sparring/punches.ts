@@ -37,8 +37,8 @@ export const straight = (cue: Cue, aim: Aim): Gesture => {
     const { lead, luck } = cue;
     const { between } = luck;
     return {
-        outSec: between(0.12, 0.26),
-        holdSec: between(0, 0.07),
+        outSec: between(0.12, 0.25),
+        holdSec: between(0, 0.05),
         backSec: between(0.17, 0.38) + (luck.chance(0.1) ? between(0, 0.6) : 0),
         peak: {
             ...drive(cue, aim),
@@ -74,8 +74,8 @@ export const hook = (cue: Cue, aim: Aim): Gesture => {
             ...drive(cue, aim),
             ...arm(
                 lead,
-                [between(0.42, 0.69), height, between(-0.2, 0.08)],
-                [between(0, 0.6), between(-0.4, 0.4), 1],
+                [between(0.36, 0.69), height, between(-0.2, 0.08)],
+                [between(0, 0.6), between(-0.9, 0.35), 1],
             ),
         },
         ...(luck.chance(0.6) && {

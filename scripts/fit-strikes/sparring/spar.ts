@@ -20,8 +20,8 @@ const AT_HEAD = { head: 1, body: 0, legs: 0 };
 const MOSTLY_HEAD = { head: 4, body: 1, legs: 0 };
 
 const HABITS: Record<Family, Habit> = {
-    straight: { gap: [0.9, 1.5], leadShare: 0.68, aims: MOSTLY_HEAD, roomSec: 0.13 },
-    hook: { gap: [0.65, 1.3], leadShare: 0.65, aims: MOSTLY_HEAD, roomSec: 0.15 },
+    straight: { gap: [0.95, 1.7], leadShare: 0.68, aims: MOSTLY_HEAD, roomSec: 0.13 },
+    hook: { gap: [0.6, 1.25], leadShare: 0.65, aims: MOSTLY_HEAD, roomSec: 0.15 },
     uppercut: { gap: [0.6, 1.15], leadShare: 0.4, aims: MOSTLY_HEAD, roomSec: 0.15 },
     overhand: { gap: [0.8, 1.35], leadShare: 0.03, aims: AT_HEAD, roomSec: 0.16 },
     elbow: { gap: [0.55, 1.15], leadShare: 0.4, aims: AT_HEAD, roomSec: 0.16 },
@@ -50,7 +50,7 @@ const DEFENCES: LookAlike[] = [
     'check',
 ];
 const IDLE_MIX: Record<LookAlike, number> = {
-    feint: 5,
+    feint: 3,
     parry: 3,
     cover: 1,
     duck: 3,
@@ -58,8 +58,8 @@ const IDLE_MIX: Record<LookAlike, number> = {
     changeGuard: 6,
     dropArm: 2,
     relax: 1,
-    longGuard: 1.5,
-    touchGloves: 0.7,
+    longGuard: 0.8,
+    touchGloves: 0.3,
     takeHold: 0,
     step: 5,
     switchFeet: 0.6,
@@ -67,13 +67,13 @@ const IDLE_MIX: Record<LookAlike, number> = {
 };
 
 const BOUT_SEC = 8;
-const LONGEST_STEP_METRES = 0.65;
+const LONGEST_STEP_METRES = 0.85;
 
 /** A few seconds of made-up sparring: two styles, exchanges, and much that only looks like a strike. */
 export const spar = (luck: Luck): Lesson => {
     const { between, chance } = luck;
     const pair = [makeFighter(luck), makeFighter(luck)];
-    const openingGap = between(0.9, 1.9);
+    const openingGap = between(1, 2.1);
     const rooted = chance(0.12);
 
     const stepTo = (fighter: SparringFighter, gap: number, fromSec: number, toSec: number) => {
@@ -108,7 +108,7 @@ export const spar = (luck: Luck): Lesson => {
 
     for (let tSec = between(0.2, 1.5); tSec < BOUT_SEC; tSec += between(0.4, 1.3)) {
         const [first, second] = chance(0.5) ? pair : [pair[1], pair[0]];
-        const event = luck.weighted({ attack: 7, drift: 2, clinch: 1 });
+        const event = luck.weighted({ attack: 7, drift: 2, clinch: 0.6 });
         let endSec = tSec + 0.3;
         if (event === 'attack') {
             endSec = attack(first, tSec);
@@ -119,9 +119,9 @@ export const spar = (luck: Luck): Lesson => {
             moveTo(first, between(0.4, 0.75), tSec - 0.3, tSec + 0.3);
             for (const fighter of pair)
                 fighter.act(tSec + between(0.2, 0.5), chance(0.75) ? 'takeHold' : 'cover');
-        } else moveTo(first, between(0.85, 2), tSec - 0.3, endSec);
+        } else moveTo(first, between(0.95, 2.2), tSec - 0.3, endSec);
         if (chance(0.75))
-            moveTo(luck.oneOf(pair), between(1.2, 2), endSec - 0.3, endSec + between(0.2, 0.7));
+            moveTo(luck.oneOf(pair), between(1.3, 2.2), endSec - 0.3, endSec + between(0.2, 0.7));
         tSec = endSec;
     }
 

@@ -7,15 +7,15 @@ import { makeWander, type Luck } from '../luck';
 /** A place where a fighter might carry a hand. */
 export const guardArm = ({ between, weighted }: Luck, lead: boolean): Partial<Pose> => {
     const [ahead, height] = {
-        high: [between(0.15, 0.3), between(0, 0.18)],
+        high: [between(0.15, 0.3), between(0, 0.24)],
         chin: [between(0.18, 0.38), between(-0.12, 0.06)],
         chest: [between(0.15, 0.38), between(-0.3, -0.1)],
         low: [between(0.05, 0.3), between(-0.52, -0.3)],
         long: [between(0.38, 0.6), between(-0.2, 0.12)],
-    }[weighted({ high: 3, chin: 4, chest: 3, low: lead ? 2 : 1, long: lead ? 1 : 0.1 })];
+    }[weighted({ high: 2.5, chin: 4, chest: 4, low: lead ? 2 : 1, long: lead ? 0.5 : 0.05 })];
     return arm(
         lead,
-        [ahead + (lead ? 0.07 : -0.05), height, between(lead ? -0.08 : 0.05, 0.22)],
+        [ahead + (lead ? 0.04 : -0.05), height, between(lead ? -0.08 : 0.05, 0.22)],
         [height < -0.1 ? -0.8 : 0, -1, between(0.1, 0.7)],
     );
 };
@@ -37,7 +37,7 @@ export const drawStance = (luck: Luck): Pose => {
 
 /** How far each part drifts along each axis in a lively fighter, and up to what rate. */
 const FIDGETS: [part: keyof Pose, size: Vector, hertz: number][] = [
-    ['hip', [0.04, 0.02, 0.04], 2.2],
+    ['hip', [0.055, 0.02, 0.05], 2],
     ['spine', [0.08, 0, 0.08], 1.2],
     ['chestFaces', [0.12, 0, 0.12], 1.3],
     ['leftWrist', [0.055, 0.06, 0.04], 1.8],
