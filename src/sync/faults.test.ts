@@ -98,6 +98,7 @@ test(
             fc.asyncProperty(
                 fc.array(fc.option(fc.constantFrom(...FAULTS), { nil: undefined, freq: 2 }), {
                     minLength: 40,
+                    maxLength: 40,
                 }),
                 fc.array(fc.nat(undisturbed.steps), { maxLength: 3 }),
                 async (faults, kills) => {

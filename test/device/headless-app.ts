@@ -13,7 +13,8 @@ import { type FaultPlan, faultyNetwork } from './faulty-network';
 import { type Disk, memoryDevice } from './memory-device';
 import { SETUP } from './scripted-analyser';
 
-const CLOCK_SPEED = 60;
+/** Every backoff and poll of the app takes this long. */
+const ANY_WAIT_MS = 15;
 const POLL_MS = 5;
 const PATIENCE_MS = 50_000;
 
@@ -55,7 +56,7 @@ export const headlessApp = (backend: DevBackend, options: Options) => {
             billing: noStore,
             ...options,
             http: network.http,
-            clock: { ...systemClock, after: (ms, run) => systemClock.after(ms / CLOCK_SPEED, run) },
+            clock: { ...systemClock, after: (_ms, run) => systemClock.after(ANY_WAIT_MS, run) },
             newId: randomUUID,
             onError: (error) => life.over || errors.push(error),
         });
