@@ -54,10 +54,17 @@ const findTrack = async (input: Input): Promise<InputVideoTrack> => {
     throw soundOnly ? refuse.notAVideo() : refuse.damaged();
 };
 
+/** Frames that an edit list leaves out, wholly or in part, start at negative times. */
+const findFirstFrame = async (track: InputVideoTrack, packets: EncodedPacketSink) => {
+    const atZero = await packets.getPacket(0, INDEX_ONLY);
+    if (!atZero) return track.getFirstTimestamp();
+    return atZero.timestamp < 0 ? Math.max(0, atZero.timestamp + atZero.duration) : 0;
+};
+
 const readIndex = async (input: Input, bytes: VideoFile['bytes']): Promise<Container> => {
     const track = await findTrack(input);
-    // Frames that an edit list leaves out have negative times.
-    const firstFrameSec = Math.max(0, await track.getFirstTimestamp());
+    const packets = new EncodedPacketSink(track);
+    const firstFrameSec = await findFirstFrame(track, packets);
     const heldEndSec = await track.computeDuration();
     const promisedEndSec = (await track.getDurationFromMetadata()) ?? 0;
     const cutShort = promisedEndSec > (await input.computeDuration()) + CUT_SHORT_SEC;
@@ -71,7 +78,6 @@ const readIndex = async (input: Input, bytes: VideoFile['bytes']): Promise<Conta
         fingerprint: await fingerprintOf(bytes),
     };
 
-    const packets = new EncodedPacketSink(track);
     const locate = async (tSec: number): Promise<IndexedFrame> => {
         const sec = toPlayerSec(tSec, facts);
         if (cutShort && sec >= heldEndSec) throw new VideoBroke(fromPlayerSec(heldEndSec, facts));

@@ -1,6 +1,7 @@
 import { type InputVideoTrack, type VideoSample, VideoSampleSink } from 'mediabunny';
 
 import type { IndexedFrame } from './container';
+import { shiftedSamples } from './shifted-samples';
 import { unlessStalled } from './stall';
 
 /** Decoders round times to microseconds. */
@@ -8,10 +9,12 @@ const SAME_FRAME_SEC = 1e-4;
 /** Decoding through a gap this short is cheaper than starting a new decoder. */
 const SHORT_GAP_SEC = 0.5;
 
+type SamplesFrom = (keySec: number) => AsyncGenerator<VideoSample, void>;
+
 /** One decoder that moves forward through the file. */
-const startRun = (sink: VideoSampleSink, keySec: number) => {
+const startRun = (samplesFrom: SamplesFrom, keySec: number) => {
     // From the key frame, not the wanted frame, so that a long way there is not taken for a stall.
-    const samples = sink.samples(keySec);
+    const samples = samplesFrom(keySec);
     let current: VideoSample | null = null;
     return {
         leadsTo: (frame: IndexedFrame): boolean => {
@@ -20,10 +23,13 @@ const startRun = (sink: VideoSampleSink, keySec: number) => {
         },
         advanceTo: async (frame: IndexedFrame): Promise<VideoSample> => {
             while (!current || current.timestamp < frame.atSec - SAME_FRAME_SEC) {
+                const lastSec = current?.timestamp ?? -Infinity;
                 current?.close();
                 const next = await unlessStalled(samples.next());
                 if (next.done) throw new Error('The file ends before its index does');
                 current = next.value;
+                if (lastSec < 0 && current.timestamp <= lastSec)
+                    throw new Error('The decoder’s clock stopped');
             }
             return current;
         },
@@ -37,6 +43,8 @@ const startRun = (sink: VideoSampleSink, keySec: number) => {
 /** WebCodecs, kept where it stopped, so that chunks with far-apart key frames cost no more. */
 export const createDecoder = (track: InputVideoTrack) => {
     const sink = new VideoSampleSink(track);
+    const usual: SamplesFrom = (keySec) => sink.samples(keySec);
+    const shifted: SamplesFrom = (keySec) => shiftedSamples(track, keySec);
     let run: ReturnType<typeof startRun> | null = null;
 
     const stop = (): void => {
@@ -44,9 +52,9 @@ export const createDecoder = (track: InputVideoTrack) => {
         run = null;
     };
 
-    const decode = async (frame: IndexedFrame): Promise<VideoSample> => {
+    const decode = async (frame: IndexedFrame, samplesFrom: SamplesFrom): Promise<VideoSample> => {
         if (!run?.leadsTo(frame)) stop();
-        run ??= startRun(sink, frame.keySec);
+        run ??= startRun(samplesFrom, frame.keySec);
         try {
             return await run.advanceTo(frame);
         } catch (error) {
@@ -57,7 +65,8 @@ export const createDecoder = (track: InputVideoTrack) => {
 
     return {
         /** Tries twice, because a phone takes decoders away from an app that leaves the front. */
-        frameAt: (frame: IndexedFrame) => decode(frame).catch(() => decode(frame)),
+        frameAt: (frame: IndexedFrame) =>
+            decode(frame, usual).catch(() => decode(frame, frame.keySec < 0 ? shifted : usual)),
         stop,
     };
 };

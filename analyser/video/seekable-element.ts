@@ -1,8 +1,8 @@
 import { unlessStalled } from './stall';
 
 const SAME_FRAME_SEC = 0.004;
-/** Some engines report a frame's time without the file's edit list, and so a little late. */
-const REPORTED_LATE_SEC = 0.25;
+/** Engines apply an edit list in their own ways, so the time they report for a frame is a little off. */
+const REPORTED = { earlySec: 0.045, lateSec: 0.25 };
 const FRAME_WAIT_MS = 3000;
 /** A page that is out of sight is told of no frames, and can only give one time to come. */
 const BLIND_WAIT_MS = 150;
@@ -57,7 +57,7 @@ export const loadSeekable = async (element: HTMLVideoElement, url: string) => {
     return async (playerSec: number): Promise<void> => {
         await reachFor(element, playerSec);
         const shown = nextShown(
-            (sec) => sec > playerSec - SAME_FRAME_SEC && sec < playerSec + REPORTED_LATE_SEC,
+            (sec) => sec > playerSec - REPORTED.earlySec && sec < playerSec + REPORTED.lateSec,
         );
         await moveTo(element, playerSec);
         const blind = !reportsFrames || document.hidden;

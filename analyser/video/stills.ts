@@ -7,6 +7,7 @@ import { createCanvas } from './pixels';
 
 const JPEG = { type: 'image/jpeg', quality: 0.82 };
 
+/** For the page. In WebKit, the workers of a page loaded from a file cannot read a Blob. */
 export const toStill = async (picture: Picture, tSec: number): Promise<Still> => {
     const { width, height } = picture;
     const context = createCanvas(picture);

@@ -43,6 +43,7 @@ const tagRotation = (file: string, degrees: number) => {
 
 for (const form of [...FORMS, ...OTHER_CLIPS]) {
     encode(form);
-    if (form.hidden) hideStart(form.file, form.hidden / form.framesPerSec);
+    // Part-way through a frame, as a phone's own trimming does.
+    if (form.hidden) hideStart(form.file, (form.hidden - 0.4) / form.framesPerSec);
     if (form.rotation) tagRotation(form.file, form.rotation);
 }
