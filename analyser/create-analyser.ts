@@ -4,6 +4,7 @@ import { analyseVideo } from './analyse-video';
 import type { Analyser } from './protocol/analyser';
 import { takeStills } from './take-stills';
 import { inspectVideo } from './video/inspect';
+import { toStill } from './video/stills';
 import type { VideoFile } from './video/video-file';
 import type { Pool } from './workers/pool';
 
@@ -15,8 +16,10 @@ export const createAnalyser = (
     let accelerator: Promise<Accelerator> | undefined;
     return {
         inspect: (video, options) => inspectVideo(video, options?.anyLength ?? false),
-        pickFrame: async (video, tSec) =>
-            (await pool.run({ name: 'pickFrame', input: tSec ?? null, video })).result,
+        pickFrame: async (video, tSec) => {
+            const { result } = await pool.run({ name: 'pickFrame', input: tSec ?? null, video });
+            return { people: result.people, still: await toStill(result.picture, result.tSec) };
+        },
         survey: async (video, discipline) =>
             (await pool.run({ name: 'survey', input: discipline, video })).result,
         stills: takeStills,

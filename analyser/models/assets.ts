@@ -8,7 +8,7 @@ export const MOVENET_SIZE: InputSize = { width: 256, height: 160 };
 
 export const MODEL_NAMES = ['moveNet', 'blazePose'] as const;
 export type ModelName = (typeof MODEL_NAMES)[number];
-export type ModelFiles = Record<ModelName, Blob>;
+export type ModelFiles = Record<ModelName, Pick<Blob, 'arrayBuffer'>>;
 
 /** `fast` needs relaxed SIMD, which WebKit lacks. */
 export type RuntimeBuild = 'fast' | 'compat';

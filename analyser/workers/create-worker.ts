@@ -2,7 +2,7 @@ import type { Accelerator } from '@litertjs/core';
 
 import type { PoseModels } from '~/engine/pose/models';
 
-import type { ModelFiles } from '../models/assets';
+import type { ModelFiles, ModelName } from '../models/assets';
 import { createModels } from '../models/create-models';
 import { gpuPays } from '../models/gpu-check';
 import { loadNetwork } from '../models/network';
@@ -13,15 +13,17 @@ import { discardingPictures } from './discard-pictures';
 import { createStopwatch } from './stages';
 import { TASKS, type TaskInput, type TaskName } from './tasks';
 
+export interface PageFunctions {
+    readModel(name: ModelName): ArrayBuffer;
+}
+
 /** What the page can ask of a worker. It asks one thing at a time. */
-export const createWorker = () => {
-    let files: ModelFiles;
+export const createWorker = (files: ModelFiles) => {
     const models: Partial<Record<Accelerator, PoseModels>> = {};
     let video: OpenVideo | undefined;
     return {
-        start: async (runtime: WebAssembly.Module, given: ModelFiles) => {
+        start: async (runtime: WebAssembly.Module) => {
             await startRuntime(runtime);
-            files = given;
         },
         gpuPays: () => gpuPays((name, accelerator) => loadNetwork(files, name, accelerator)),
         open: async (port: MessagePort) => {

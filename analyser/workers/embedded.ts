@@ -1,35 +1,37 @@
 import { supportsFeature } from '@litertjs/core';
 import { toUint8Array } from 'js-base64';
 
-import { MODEL_NAMES, type AssetName, type ModelFiles } from '../models/assets';
+import { MODEL_NAMES, type AssetName, type ModelName } from '../models/assets';
+import { discard } from '../models/discard';
 
 /** All that a worker is made from. */
 export interface WorkerKit {
     scriptUrl: string;
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
-    files: ModelFiles;
+    /** Not Blobs, because in WebKit a worker of a local page can read none. */
+    models: Record<ModelName, ArrayBuffer>;
 }
 
 /** Takes an asset out of the page, which frees the memory of its text. */
-const unpack = (name: AssetName): Promise<Blob> => {
+const unpack = (name: AssetName): Promise<ArrayBuffer> => {
     const element = document.getElementById(name);
     if (!element) throw new Error(`The analyser was built without ${name}.`);
     element.remove();
-    const gzipped = new Blob([toUint8Array(element.textContent) as Uint8Array<ArrayBuffer>]);
-    return new Response(gzipped.stream().pipeThrough(new DecompressionStream('gzip'))).blob();
+    const bytes = toUint8Array(element.textContent) as Uint8Array<ArrayBuffer>;
+    const gzipped = new Blob([bytes]).stream();
+    discard(bytes);
+    return new Response(gzipped.pipeThrough(new DecompressionStream('gzip'))).arrayBuffer();
 };
 
 export const unpackWorkerKit = async (): Promise<WorkerKit> => {
     const build = (await supportsFeature('relaxedSimd')) ? 'fast' : 'compat';
-    const [loader, worker, runtime, files] = await Promise.all([
+    const [loader, worker, runtime, models] = await Promise.all([
         unpack(`litert-${build}-js`),
         unpack('worker'),
-        unpack(`litert-${build}-wasm`).then(async (wasm) =>
-            WebAssembly.compile(await wasm.arrayBuffer()),
-        ),
+        unpack(`litert-${build}-wasm`).then((wasm) => WebAssembly.compile(wasm)),
         Promise.all(MODEL_NAMES.map(async (name) => [name, await unpack(name)])),
     ]);
     const script = new Blob([loader, '\n;', worker], { type: 'text/javascript' });
-    return { scriptUrl: URL.createObjectURL(script), runtime, files: Object.fromEntries(files) };
+    return { scriptUrl: URL.createObjectURL(script), runtime, models: Object.fromEntries(models) };
 };

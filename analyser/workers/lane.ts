@@ -4,7 +4,7 @@ import { createBirpc } from 'birpc';
 import { portChannel } from '../protocol/channel';
 import { lendVideo } from '../video/lend';
 import type { VideoFile } from '../video/video-file';
-import type { WorkerFunctions } from './create-worker';
+import type { PageFunctions, WorkerFunctions } from './create-worker';
 import type { WorkerKit } from './embedded';
 import type { StageSeconds } from './stages';
 import type { TaskInput, TaskName, TaskResult } from './tasks';
@@ -30,11 +30,14 @@ export interface Lane {
     close(): void;
 }
 
-export const openLane = ({ scriptUrl, runtime, files }: WorkerKit): Lane => {
+export const openLane = ({ scriptUrl, runtime, models }: WorkerKit): Lane => {
     const thread = new Worker(scriptUrl);
-    const worker = createBirpc<WorkerFunctions>({}, portChannel(thread));
+    const worker = createBirpc<WorkerFunctions, PageFunctions>(
+        { readModel: (name) => models[name] },
+        portChannel(thread),
+    );
     thread.addEventListener('error', ({ message }) => worker.$close(new Error(message)));
-    const started = worker.start(runtime, files);
+    const started = worker.start(runtime);
     let videoId: string | null = null;
     return {
         run: async <Name extends TaskName>(task: Task<Name>) => {

@@ -1,6 +1,12 @@
-import { createBirpc } from 'birpc';
+import { createBirpc, type BirpcReturn } from 'birpc';
 
 import { portChannel } from '../protocol/channel';
-import { createWorker } from './create-worker';
+import { createWorker, type PageFunctions, type WorkerFunctions } from './create-worker';
 
-createBirpc(createWorker(), portChannel(self));
+const page: BirpcReturn<PageFunctions, WorkerFunctions> = createBirpc(
+    createWorker({
+        moveNet: { arrayBuffer: () => page.readModel('moveNet') },
+        blazePose: { arrayBuffer: () => page.readModel('blazePose') },
+    }),
+    portChannel(self),
+);

@@ -4,23 +4,18 @@ import type { FrameSource, PoseModels } from '~/engine/pose/models';
 import { refineChunk } from '~/engine/refine/refine-chunk';
 import { findPeopleToPick, findPickTime, scanChunk, surveyVideo } from '~/engine/tracking';
 
-import type { PickFrame, Survey } from '../protocol/analyser';
+import type { Survey } from '../protocol/analyser';
 import { refuse } from '../protocol/refusal';
-import { toStill } from '../video/stills';
 
 const PICK_STILL_PX = 1280;
 
 type Video = FrameSource & { durationSec: number };
 
-const pickFrame = async (
-    askedSec: number | null,
-    video: Video,
-    models: PoseModels,
-): Promise<PickFrame> => {
+const pickFrame = async (askedSec: number | null, video: Video, models: PoseModels) => {
     const tSec = askedSec ?? (await findPickTime(video.durationSec, video, models));
     for await (const frame of video.framesAt([tSec])) {
         const people = await findPeopleToPick(frame, video.aspectRatio, models);
-        return { people, still: await toStill(frame.read(PICK_STILL_PX), frame.tSec) };
+        return { people, picture: frame.read(PICK_STILL_PX), tSec: frame.tSec };
     }
     throw refuse.damaged();
 };
