@@ -26,7 +26,7 @@ export const PUNCH_WORDS = {
     pace: 'Strikes a minute',
     all: 'All',
     total: 'Total',
-    perMinute: 'A minute',
+    perMinute: 'Per minute',
     seen: 'Seen',
     unseen: '–',
     estimate: 'Counts are estimates of strikes thrown. “Other” is a punch of unclear type.',

@@ -15,10 +15,10 @@ const [BANDS_TOP, BAND_HEIGHT] = [42, 42];
 const BANDS = guardBandSchema.options;
 
 /** Distance from the middle, and height. */
-const SHOULDER = [31, 121];
+const SHOULDER = [34, 120];
 const ARMS: Record<GuardBand, { elbow: number[]; glove: number[] }> = {
     high: { elbow: [54, 116], glove: [35, 66] },
-    chin: { elbow: [50, 156], glove: [22, 103] },
+    chin: { elbow: [50, 160], glove: [20, 103] },
     chest: { elbow: [55, 164], glove: [24, 148] },
     low: { elbow: [51, 154], glove: [47, 190] },
 };
@@ -29,7 +29,8 @@ const BODY: Mark[] = [
         strokeWidth: 1,
         ...(band === 'chest' ? { stroke: 'accent', dash: '3 5' } : { stroke: 'raised' }),
     })),
-    { d: circlePath(MIDDLE, 77, 22), fill: 'line' },
+    { d: `M${MIDDLE} 73v8`, stroke: 'line', strokeWidth: 38 },
+    { d: `M${MIDDLE} 90v20`, stroke: 'line', strokeWidth: 20 },
     {
         d: `M${MIDDLE - 38} 124q0-18 20-19h36q20 1 20 19l-12 80q-1 6-7 6h-38q-6 0-7-6Z`,
         fill: 'line',
@@ -41,9 +42,10 @@ const nameOf = (role: Role, hand?: Hand) =>
 
 const drawArm = ({ usual }: Hand, wing: Wing): Mark[] => {
     const { elbow, glove } = ARMS[usual];
-    const points = [SHOULDER, elbow, glove].map(([out, y]) => `${MIDDLE + wing * out} ${y}`);
+    const at = ([out, y]: number[]) => `${MIDDLE + wing * out} ${y}`;
     return [
-        { d: `M${points.join('L')}`, stroke: 'faint', strokeWidth: 13 },
+        { d: `M${at(SHOULDER)}L${at(elbow)}`, stroke: 'line', strokeWidth: 19 },
+        { d: `M${at(elbow)}L${at(glove)}`, stroke: 'faint', strokeWidth: 15 },
         {
             d: circlePath(MIDDLE + wing * glove[0], glove[1], 15),
             fill: BAND_FILLS[usual],
@@ -90,7 +92,7 @@ export const guardFigure = ({ hands }: ChartOf<'guard_figure'>): FigurePicture =
         kind: 'figure',
         title: 'Where each hand lives',
         alt: sentences.join(' '),
-        footnote: 'Facing you. Under the dashed line, the guard is down.',
+        footnote: 'Facing you. Under the dashed line is down.',
         drawing: {
             width: WIDTH,
             height: HEIGHT,

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Figure } from '~/contract/report';
+import { capitalised } from '~/engine/findings/words';
 
 import { Text } from '../primitives/text';
 
@@ -21,7 +22,7 @@ export const Figures = ({ figures, large }: { figures: readonly Figure[]; large?
             <View key={label} accessible style={styles.figure}>
                 <Text variant={large ? 'title' : 'figure'}>{value}</Text>
                 <Text variant="caption" tone="muted">
-                    {label}
+                    {capitalised(label)}
                 </Text>
             </View>
         ))}

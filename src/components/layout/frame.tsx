@@ -46,7 +46,7 @@ const styles = StyleSheet.create((theme, rt) => ({
     }),
 }));
 
-const Column = ({ wide = false, style, ...rest }: ColumnProps) => (
+export const Column = ({ wide = false, style, ...rest }: ColumnProps) => (
     <View style={[styles.column(wide), style]} {...rest} />
 );
 

@@ -19,12 +19,18 @@ interface SheetProps {
     bare?: boolean;
     /** It holds unsaved work, so it cannot be dragged away and `onClose` may ask first. */
     guarded?: boolean;
+    /** The user needs to see what lies behind it. */
+    seeThrough?: boolean;
     onClose(): void;
     children: ReactNode;
 }
 
 const styles = StyleSheet.create((theme, rt) => ({
-    scrim: { flex: 1, backgroundColor: theme.colors.scrim },
+    scrim: (faint: boolean) => ({
+        flex: 1,
+        opacity: faint ? 0.3 : 1,
+        backgroundColor: theme.colors.scrim,
+    }),
     ground: {
         position: 'absolute',
         inset: 0,
@@ -58,17 +64,19 @@ const Grabber = () => <View style={styles.grabber} />;
 const Scrim = ({
     animatedIndex,
     style,
+    faint,
     onPress,
-}: BottomSheetBackdropProps & { onPress(): void }) => {
+}: BottomSheetBackdropProps & { faint: boolean; onPress(): void }) => {
     const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
     return (
         <Animated.View aria-hidden style={[style, fade]}>
-            <Pressable tabIndex={-1} onPress={onPress} style={styles.scrim} />
+            <Pressable tabIndex={-1} onPress={onPress} style={styles.scrim(faint)} />
         </Animated.View>
     );
 };
 
-export const Sheet = ({ open, title, bare, guarded, onClose, children }: SheetProps) => {
+export const Sheet = (props: SheetProps) => {
+    const { open, title, bare, guarded, seeThrough = false, onClose, children } = props;
     const { theme, rt } = useUnistyles();
     const modal = useRef<BottomSheetModal>(null);
     const shown = useRef(false);
@@ -100,7 +108,9 @@ export const Sheet = ({ open, title, bare, guarded, onClose, children }: SheetPr
             style={{ marginHorizontal: Math.max(0, (rt.screen.width - theme.size.sheet) / 2) }}
             backgroundComponent={Ground}
             handleComponent={Grabber}
-            backdropComponent={(backdrop) => <Scrim {...backdrop} onPress={onClose} />}
+            backdropComponent={(backdrop) => (
+                <Scrim {...backdrop} faint={seeThrough} onPress={onClose} />
+            )}
             onDismiss={onDraggedAway}
         >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

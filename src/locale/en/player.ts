@@ -7,7 +7,19 @@ export const player = {
     timeline: 'Timeline',
     hideOverlay: 'Hide the overlay',
     showOverlay: 'Show the overlay',
-    keys: 'Space plays and pauses. ← and → jump 5 s. Comma and full stop step a frame. 1, 2 and 3 set the speed. [ and ] change example. O shows the overlay. N adds a note.',
+    keys: {
+        play: 'Play',
+        jump: '5 s',
+        frame: 'Frame',
+        speed: 'Speed',
+        example: 'Example',
+        overlay: 'Overlay',
+        note: 'Note',
+    },
+    here: {
+        title: 'Findings at this moment',
+        none: 'None here. Each tick on the timeline is one.',
+    },
     example: {
         count: 'Example {{place}} of {{total}}',
         previous: 'Previous example',

@@ -85,7 +85,13 @@ export const NoteSheet = ({ analysis, draft, onType, onDone }: NoteSheetProps) =
     };
 
     return (
-        <Sheet guarded open={open} title={t('note.title', { time })} onClose={askToClose}>
+        <Sheet
+            guarded
+            seeThrough
+            open={open}
+            title={t('note.title', { time })}
+            onClose={askToClose}
+        >
             <Controller
                 control={control}
                 name="text"

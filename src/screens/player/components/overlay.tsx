@@ -25,7 +25,13 @@ interface MarksProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    readings: { position: 'absolute', top: theme.space(2), left: theme.space(2) },
+    // Away from the feet or the hands, whichever is being watched.
+    readings: (atTop: boolean) => ({
+        position: 'absolute',
+        inset: theme.space(2),
+        alignItems: 'flex-start',
+        justifyContent: atTop ? 'flex-start' : 'flex-end',
+    }),
 }));
 
 /** Says in words what the marks show, and says so when nothing was read. */
@@ -56,7 +62,7 @@ const Marks = ({ playback, moments, focus, size }: MarksProps & { moments: Momen
     return (
         <>
             <DrawingView drawing={drawMoment(moment, focus, size)} />
-            <View style={styles.readings}>
+            <View style={styles.readings(focus === 'lead_foot')}>
                 <Readings moment={moment} focus={focus} />
             </View>
         </>

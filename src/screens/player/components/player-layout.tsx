@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Page } from '@/components/layout/frame';
-import { Text } from '@/components/primitives/text';
 import type { Size } from '@/hooks/use-size';
 
 import { HAS_KEYS } from '../hooks/use-keys';
+import { KeyHints } from './key-hints';
 
 interface PlayerLayoutProps {
     picture: Size;
@@ -36,12 +35,10 @@ const styles = StyleSheet.create((theme) => ({
         width: SIDE_WIDTH + (roomy ? theme.space(10) : 0),
         paddingTop: roomy ? theme.space(16) : 0,
     }),
-    keys: { flexShrink: 0, paddingHorizontal: theme.space(4), paddingBottom: theme.space(4) },
 }));
 
 /** The stage keeps its place in the tree in every arrangement, so a turn of the phone plays on. */
 export const PlayerLayout = ({ picture, header, stage, controls, list }: PlayerLayoutProps) => {
-    const { t } = useTranslation('player');
     const { width, height } = useUnistyles().rt.screen;
     const beside = width > height && width > 1.7 * SIDE_WIDTH;
     const roomy = beside && height >= ROOMY_HEIGHT;
@@ -61,11 +58,7 @@ export const PlayerLayout = ({ picture, header, stage, controls, list }: PlayerL
                         {stage}
                     </View>
                     {!cramped && controls}
-                    {roomy && HAS_KEYS && (
-                        <Text variant="caption" tone="muted" style={styles.keys}>
-                            {t('keys')}
-                        </Text>
-                    )}
+                    {roomy && HAS_KEYS && <KeyHints />}
                 </View>
                 <View style={beside ? styles.side(roomy) : styles.fill}>
                     {cramped && header}

@@ -41,10 +41,10 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
     const [wantsMarks, setWantsMarks] = useState(true);
 
     const findings = (useReport(analysis).data?.report.findings ?? []).filter(
-        ({ id }) => !analysis.hiddenFindingIds.includes(id),
+        ({ id, timestamps }) => timestamps.length > 0 && !analysis.hiddenFindingIds.includes(id),
     );
-    const finding = findings.find(({ id }) => id === findingId);
-    const examples = useExamples(finding, cue.tSec ?? 0, playback);
+    const { examples, watch } = useExamples(findings, { findingId, tSec: cue.tSec }, playback);
+    const finding = examples?.finding;
     const playable = video.uri !== null && !failed;
     const marked = wantsMarks && video.revisable;
 
@@ -84,6 +84,9 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
             {playable && examples && (
                 <ExampleCard examples={examples} marked={marked} onFreeze={playback.freezeAt} />
             )}
+            {playable && !examples && findings.length > 0 && (
+                <FindingsHere findings={findings} playback={playback} onWatch={watch} />
+            )}
             {playable && !hasOriginalVideo(analysis) && (
                 <MissingVideo analysis={analysis} trouble="different" />
             )}
@@ -112,6 +115,7 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
                 nativeControls={false}
                 contentFit="contain"
                 playsInline
+                surfaceType="textureView"
                 style={FILL}
             />
         </Stage>

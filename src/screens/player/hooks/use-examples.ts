@@ -14,23 +14,31 @@ export interface Examples {
     move(places: number): void;
 }
 
+/** The finding that is being watched, if any, and how to start on another. */
 export const useExamples = (
-    finding: Finding | undefined,
-    firstSec: number,
+    findings: Finding[],
+    first: { findingId?: string; tSec?: number },
     playback: Playback,
-): Examples | null => {
+) => {
     const { haptics } = useServices();
-    const [chosenSec, setChosenSec] = useState(firstSec);
-    if (!finding?.timestamps.length) return null;
+    const [{ findingId, tSec: chosenSec = 0 }, choose] = useState(first);
 
-    const { timestamps } = finding;
-    const index = leastIndex(timestamps, (tSec) => Math.abs(tSec - chosenSec)) ?? 0;
-    const move = (places: number) => {
-        const tSec = timestamps[index + places];
+    const watch = ({ id }: Finding, tSec: number | undefined) => {
         if (tSec === undefined) return;
         haptics.tap();
-        setChosenSec(tSec);
+        choose({ findingId: id, tSec });
         playback.playChip(tSec);
     };
-    return { finding, index, tSec: timestamps[index], move };
+
+    const finding = findings.find(({ id }) => id === findingId);
+    if (!finding?.timestamps.length) return { examples: null, watch };
+    const { timestamps } = finding;
+    const index = leastIndex(timestamps, (tSec) => Math.abs(tSec - chosenSec)) ?? 0;
+    const examples: Examples = {
+        finding,
+        index,
+        tSec: timestamps[index],
+        move: (places) => watch(finding, timestamps[index + places]),
+    };
+    return { examples, watch };
 };

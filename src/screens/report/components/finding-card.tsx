@@ -43,13 +43,13 @@ export const FindingCard = ({ finding, leads }: FindingCardProps) => {
         <Card role="article" aria-label={finding.title}>
             <Text
                 role="heading"
-                variant={leads ? 'label' : 'subheading'}
+                variant={leads ? 'label' : 'bodyStrong'}
                 tone={leads ? 'accentText' : 'text'}
             >
                 {finding.title}
             </Text>
             {finding.figures.length > 0 && <Figures figures={finding.figures} large={leads} />}
-            <Text>{finding.text}</Text>
+            <Text variant={leads ? 'body' : 'small'}>{finding.text}</Text>
             {!!finding.idea && <Idea idea={finding.idea} tone="muted" />}
             {still && <KeyFrame finding={finding} still={still} />}
             <FindingChips finding={finding} />

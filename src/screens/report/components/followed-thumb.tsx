@@ -20,9 +20,9 @@ interface FollowedThumbProps {
     onPress(): void;
 }
 
-const TILE = { width: 76, height: 104 };
+const TILE = { width: 84, height: 112 };
 /** The share of the tile that the fighter may fill. */
-const FILLED = 0.8;
+const FILLED = 0.72;
 
 /** Where the whole picture lies, so that the tile is covered and shows the fighter in its middle. */
 const placePicture = ([left, top, right, bottom]: PictureBox, aspectRatio: number) => {

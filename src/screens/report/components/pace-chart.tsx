@@ -22,7 +22,7 @@ const WIDEST_BAR = 64;
 const HEADROOM = 1.12;
 
 export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
-    const { colors, radius } = useUnistyles().theme;
+    const { colors, radius, space } = useUnistyles().theme;
     const { openAt } = useOpenPlayer();
     const [{ width }, onLayout] = useSize();
 
@@ -61,7 +61,7 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
                         height={HEIGHT}
                         barWidth={barWidth}
                         spacing={slot - barWidth}
-                        initialSpacing={(slot - barWidth) / 2}
+                        initialSpacing={space(1.5)}
                         endSpacing={0}
                         disableScroll={slot > NARROWEST_SLOT}
                         frontColor={colors.accent}

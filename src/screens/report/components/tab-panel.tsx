@@ -1,4 +1,4 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
@@ -68,7 +68,7 @@ export const TabPanel = ({ content }: { content: TabContent }) => {
             {tab.aspect === 'stance' && corrections && (
                 <RowGroup>
                     <SwitchRow
-                        icon={FlipHorizontal2}
+                        icon={ArrowLeftRight}
                         label={t('mirrored')}
                         detail={t('mirroredDetail')}
                         value={corrections.setup.mirrored}

@@ -77,13 +77,7 @@ export const TopHabits = ({ habits: [first, ...rest] }: { habits: Finding[] }) =
     const { t } = useTranslation('report');
     return (
         <Section title={WORDS.topHabits}>
-            {first ? (
-                <Card kind="accent">
-                    <FirstHabit habit={first} />
-                </Card>
-            ) : (
-                <Text tone="muted">{t('noHabits')}</Text>
-            )}
+            {first ? <FirstHabit habit={first} /> : <Text tone="muted">{t('noHabits')}</Text>}
             {rest.length > 0 && (
                 <RowGroup>
                     {rest.map((habit) => (
