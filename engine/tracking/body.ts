@@ -1,4 +1,4 @@
-import { max, mean } from 'd3-array';
+import { mean } from 'd3-array';
 
 import { clamp, type Box, type Point } from '../pose/geometry';
 import {
@@ -10,9 +10,19 @@ import {
     type Detection,
 } from '../pose/skeleton';
 
-const SIDES = ['left', 'right'] as const;
 /** The finding model's raw score from which a joint says something about posture. */
 const FOUND = 0.15;
+/** A box this near the picture's edge may be cut off by it. */
+export const AT_EDGE = 0.04;
+/** A standing person's torso is a little more than this share of their height. */
+const LEAST_TORSO_SHARE = 0.24;
+
+// Where each sign of posture begins, and where it is plain. Lengths are in torsos.
+const WRIST_OVER_HIPS = [0.25, 0.65] as const;
+const BENT_DEG = [20, 40] as const;
+const LYING_DEG = [45, 70] as const;
+const HIPS_OVER_FLOOR = [1, 0.6] as const;
+const WIDTH_OVER_HEIGHT = [0.75, 1.05] as const;
 
 /** Where someone is. `size` is about a torso length, and `centre` is the middle of the torso. */
 export interface Place {
@@ -24,6 +34,7 @@ export interface Place {
 /** What tracking needs of a skeleton. Each sign runs from 0 to 1. */
 export interface Body extends Place {
     score: number;
+    neck: Point;
     /** Hands raised or trunk bent, as fighters have them and bystanders seldom do. */
     poised: number;
     /** Lying, kneeling or sitting. */
@@ -33,6 +44,12 @@ export interface Body extends Place {
 export const pointBetween = (a: Point, b: Point, share: number): Point => ({
     x: a.x + (b.x - a.x) * share,
     y: a.y + (b.y - a.y) * share,
+});
+
+export const movePlace = ({ box, centre, size }: Place, dx: number): Place => ({
+    box: { ...box, left: box.left + dx, right: box.right + dx },
+    centre: { x: centre.x + dx, y: centre.y },
+    size,
 });
 
 export const isInside = ({ x, y }: Point, box: Box): boolean =>
@@ -48,26 +65,32 @@ export const isSound = ({ box, score, joints }: Detection): boolean =>
 
 /** A torso that points at the camera looks short, so the box sets a floor. */
 export const sizeOf = ({ box, joints }: Detection): number =>
-    Math.max(torsoLength(joints), 0.24 * Math.max(box.bottom - box.top, box.right - box.left));
+    Math.max(
+        torsoLength(joints),
+        LEAST_TORSO_SHARE * Math.max(box.bottom - box.top, box.right - box.left),
+    );
 
-const ramp = (value: number, zeroAt: number, oneAt: number) =>
+/** 0 at one value, rising evenly to 1 at the other. */
+export const ramp = (value: number, zeroAt: number, oneAt: number): number =>
     clamp((value - zeroAt) / (oneAt - zeroAt));
 
-export const describeBody = (person: Detection): Body => {
+export const describeBody = (person: Detection, content: Box): Body => {
     const { box, joints, score } = person;
     const [neck, hips, size] = [shoulderCentre(joints), hipCentre(joints), sizeOf(person)];
-    const found = (part: 'Wrist' | 'Ankle') =>
-        SIDES.map((side) => joints[`${side}${part}`]).filter((joint) => joint.score >= FOUND);
+    const wrists = [joints.leftWrist, joints.rightWrist].filter((wrist) => wrist.score >= FOUND);
     const leanDeg = (Math.abs(Math.atan2(neck.x - hips.x, hips.y - neck.y)) * 180) / Math.PI;
-    const raised = mean(found('Wrist'), ({ y }) => ramp((hips.y - y) / size, 0.25, 0.65)) ?? 0;
-    const hipHeight = max(found('Ankle'), ({ y }) => (y - hips.y) / size);
-    const low = hipHeight === undefined ? 0 : ramp(hipHeight, 0.9, 0.5);
+    const raised = mean(wrists, ({ y }) => ramp((hips.y - y) / size, ...WRIST_OVER_HIPS));
+    const low = ramp((box.bottom - hips.y) / size, ...HIPS_OVER_FLOOR);
+    const squat = ramp((box.right - box.left) / (box.bottom - box.top), ...WIDTH_OVER_HEIGHT);
+    // In a close-up the box ends at the picture's edge, not at the floor.
+    const showsFloor = box.bottom < content.bottom - AT_EDGE;
     return {
         box,
         score,
         size,
+        neck,
         centre: torsoCentre(joints),
-        poised: Math.max(raised, ramp(leanDeg, 20, 40)),
-        grounded: Math.max(ramp(leanDeg, 45, 70), low),
+        poised: Math.max(raised ?? 0, ramp(leanDeg, ...BENT_DEG)),
+        grounded: Math.max(ramp(leanDeg, ...LYING_DEG), showsFloor ? Math.max(low, squat) : 0),
     };
 };

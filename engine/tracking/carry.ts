@@ -1,39 +1,65 @@
-import { distance } from '../pose/geometry';
-import { pointBetween } from './body';
-import type { FollowedStep, Role, Whereabouts } from './following';
+import { distance, type Box } from '../pose/geometry';
+import { AT_EDGE, pointBetween, type Place } from './body';
+import { ROLES, type FollowedStep, type Role, type Whereabouts } from './following';
 import { stretchesWhere } from './nearby';
 
-/** The finding model drops a fighter for about this long during a high kick or a crossing. */
-const LONGEST_DROP_SEC = 1.1;
+/** The finding model drops a fighter for up to this long in a high kick, or behind the other. */
+const LONGEST_DROP_SEC = { alone: 1.1, covered: 2.5 };
 /** In torso lengths. Someone who turns up farther away did not go there in a straight line. */
-const FARTHEST_DROP = 2;
+const FARTHEST_TRAVEL = 2;
+/** In torso lengths: near enough to the other fighter to vanish behind them. */
+const BESIDE = 1.5;
+
+export const isAtSide = ({ box }: Place, content: Box): boolean =>
+    box.left <= content.left + AT_EDGE || box.right >= content.right - AT_EDGE;
+
+const areBeside = ({ target, opponent }: FollowedStep) =>
+    !!target &&
+    !!opponent &&
+    distance(target.centre, opponent.centre) <= BESIDE * Math.max(target.size, opponent.size);
 
 const placeBetween = (a: Whereabouts, b: Whereabouts, share: number): Whereabouts => {
     const mix = (from: number, to: number) => from + (to - from) * share;
+    const side = (name: keyof Box) => mix(a.box[name], b.box[name]);
     return {
         person: null,
         chance: Math.min(a.chance, b.chance),
         centre: pointBetween(a.centre, b.centre, share),
         size: mix(a.size, b.size),
-        box: {
-            left: mix(a.box.left, b.box.left),
-            top: mix(a.box.top, b.box.top),
-            right: mix(a.box.right, b.box.right),
-            bottom: mix(a.box.bottom, b.box.bottom),
-        },
+        box: { left: side('left'), top: side('top'), right: side('right'), bottom: side('bottom') },
     };
 };
 
-/** Fills a fighter's short drop-outs within one take, so that the second pass can look there. */
-export const carryOverDropOuts = (take: readonly FollowedStep[], role: Role): void => {
+const bridge = (take: readonly FollowedStep[], role: Role): void => {
     for (const [start, end] of stretchesWhere(take, (step) => !step[role])) {
-        const [from, to] = [take[start - 1]?.[role], take[end]?.[role]];
+        const [before, after] = [take[start - 1], take[end]];
+        const [from, to] = [before?.[role], after?.[role]];
         if (!from || !to) continue;
-        const [fromSec, toSec] = [take[start - 1].tSec, take[end].tSec];
-        if (toSec - fromSec > LONGEST_DROP_SEC) continue;
-        if (distance(from.centre, to.centre) > FARTHEST_DROP * from.size) continue;
+        const seconds = after.tSec - before.tSec;
+        const longestSec =
+            LONGEST_DROP_SEC[areBeside(before) && areBeside(after) ? 'covered' : 'alone'];
+        const wentFar = distance(from.centre, to.centre) > FARTHEST_TRAVEL * from.size;
+        if (seconds > longestSec || wentFar) continue;
         for (const step of take.slice(start, end)) {
-            step[role] = placeBetween(from, to, (step.tSec - fromSec) / (toSec - fromSec));
+            step[role] = placeBetween(from, to, (step.tSec - before.tSec) / seconds);
         }
     }
+};
+
+/** Fighters merge just as they close to strike, so the step on either side of a loss is worth a look. */
+const linger = (take: readonly FollowedStep[]): void => {
+    for (const [start, end] of stretchesWhere(take, ({ target }) => !target)) {
+        for (const [step, beside] of [
+            [take[start], take[start - 1]],
+            [take[end - 1], take[end]],
+        ]) {
+            if (beside?.target && step.opponent) step.target = { ...beside.target, person: null };
+        }
+    }
+};
+
+/** Says where the fighters should be during short drop-outs, so that the second pass can look there. */
+export const carryOverDropOuts = (take: readonly FollowedStep[]): void => {
+    ROLES.forEach((role) => bridge(take, role));
+    linger(take);
 };

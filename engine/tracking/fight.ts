@@ -36,6 +36,8 @@ export interface FightFrame {
 
 /** Fight time with no cut or left-out part inside. Frames are missing where the target was lost. */
 export interface Shot extends Span {
+    /** The picture shows the fight as a mirror would. */
+    mirrored?: boolean;
     frames: FightFrame[];
 }
 

@@ -1,31 +1,37 @@
-import { bisectRight, maxIndex } from 'd3-array';
+import { bisectRight, maxIndex, sum } from 'd3-array';
 
 import type { Setup } from '~/contract/setup';
 
-import { TOUCHING_SEC } from '../spans';
 import { carryOverDropOuts } from './carry';
-import { markContact } from './contact';
+import { excludeUnreadable, explainAbsences } from './causes';
+import { markClinches } from './clinch';
 import { findCuts } from './cuts';
 import type { FollowedStep, Following, Whereabouts } from './following';
+import { markGround } from './ground';
 import { identify } from './identity/identify';
+import { STEP_SEC } from './scan';
 import { chooseSightings } from './sightings';
 import type { ScanSummary, Step } from './summary';
 
 /** Under this chance of being the right person, a fighter is left out. */
 const SURE_IDENTITY = 0.8;
+/** With this chance that they are one of the people in view, they are not hidden but in doubt. */
+const MAYBE_IN_VIEW = 0.4;
+
+/** Chances are rounded, so that a correction changes only the steps that it is about. */
+const CHANCE_STEPS = 50;
 
 /** A take is a run of steps with no cut and no unscanned time inside. */
 const splitIntoTakes = (steps: readonly Step[], cuts: readonly number[]): Step[][] => {
     const takes: Step[][] = [];
-    steps.forEach((step, index) => {
-        const before = steps[index - 1];
-        const continues =
-            before &&
-            step.tSec - before.endSec <= TOUCHING_SEC &&
-            bisectRight(cuts, before.tSec) === bisectRight(cuts, step.tSec);
-        if (continues) takes[takes.length - 1].push(step);
-        else takes.push([step]);
-    });
+    let lastShot = -1;
+    for (const step of steps) {
+        const shot = bisectRight(cuts, step.tSec);
+        const sinceSec = step.tSec - (takes.at(-1)?.at(-1)?.endSec ?? 0);
+        if (shot !== lastShot || sinceSec > STEP_SEC) takes.push([]);
+        takes.at(-1)?.push(cuts[shot] < step.endSec ? { ...step, endSec: cuts[shot] } : step);
+        lastShot = shot;
+    }
     return takes;
 };
 
@@ -33,7 +39,13 @@ const likeliest = ({ figures }: Step, chances: number[]): Whereabouts | null => 
     const person = maxIndex(chances);
     if (!(chances[person] >= SURE_IDENTITY)) return null;
     const { box, centre, size } = figures[person];
-    return { box, centre, size, person, chance: Math.min(1, chances[person]) };
+    return {
+        box,
+        centre,
+        size,
+        person,
+        chance: Math.round(chances[person] * CHANCE_STEPS) / CHANCE_STEPS,
+    };
 };
 
 /** Settles who is who on every step, from the summaries of all chunks in time order. */
@@ -46,22 +58,23 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
     );
     const takes = splitIntoTakes(scanned, cuts);
     const { beliefs, picked } = identify(takes, setup, aspectRatio);
-    let next = 0;
     const steps = takes.flatMap((scannedTake) => {
         const take = scannedTake.map((step, index): FollowedStep => {
-            const belief = beliefs[next++];
+            const { target = [], opponent = [] } = beliefs.get(step) ?? {};
             return {
                 ...step,
                 afterCut: index === 0,
-                target: likeliest(step, belief.target),
-                opponent: likeliest(step, belief.opponent),
+                target: likeliest(step, target),
+                opponent: likeliest(step, opponent),
                 contact: 'apart',
-                cause: step.figures.length > 0 ? 'hidden' : 'no_fight',
+                cause: sum(target) >= MAYBE_IN_VIEW ? 'identity_doubtful' : 'hidden',
             };
         });
-        carryOverDropOuts(take, 'target');
-        carryOverDropOuts(take, 'opponent');
-        markContact(take);
+        carryOverDropOuts(take);
+        markGround(take);
+        markClinches(take);
+        explainAbsences(take);
+        excludeUnreadable(take, aspectRatio);
         return take;
     });
     return {

@@ -2,7 +2,7 @@ import type { Sighting } from '~/contract/setup';
 
 import type { Place } from './body';
 import type { Contact, Gap } from './fight';
-import type { Step } from './summary';
+import type { Figure, Step } from './summary';
 
 export type Role = 'target' | 'opponent';
 
@@ -32,3 +32,9 @@ export interface Following {
     /** The target at about a dozen moments across the fight, for the user to confirm. */
     followed: Sighting[];
 }
+
+export const ROLES: readonly Role[] = ['target', 'opponent'];
+
+/** The fighters whom the finding model itself saw on a step. */
+export const seenFighters = (step: FollowedStep): Figure[] =>
+    ROLES.flatMap((role) => step.figures[step[role]?.person ?? -1] ?? []);

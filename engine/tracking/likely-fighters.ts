@@ -23,3 +23,9 @@ export const rankAsFighters = <Someone extends Body>(people: readonly Someone[])
     const best = greatest(pairs, ([a, b]) => merit(a) * merit(b) * pairFit(a, b)) ?? [];
     return [...new Set([...best, ...ranked])];
 };
+
+/** Whether two people, whoever they are, stand to each other as fighters do. */
+export const looksLikeAFight = (people: readonly Body[]): boolean => {
+    const [a, b] = rankAsFighters(people.filter(({ score }) => score >= SURE_PERSON));
+    return b !== undefined && pairFit(a, b) * Math.max(a.poised, b.poised) >= 0.5;
+};

@@ -31,3 +31,26 @@ export const stretchesWhere = <Item>(
     });
     return stretches;
 };
+
+/**
+ * The likeliest run of yes and no, given each item's evidence for yes and the cost of changing
+ * between an item and the one before it (Viterbi). With no evidence the answer is no.
+ */
+export const steadiest = (
+    evidence: readonly number[],
+    changeCost: (index: number) => number,
+): boolean[] => {
+    let [no, yes] = [0, 0];
+    const cameFromYes = evidence.map((gain, index) => {
+        const cost = index === 0 ? 0 : changeCost(index);
+        const from = { no: yes - cost > no, yes: yes > no - cost };
+        [no, yes] = [Math.max(no, yes - cost), Math.max(yes, no - cost) + gain];
+        return from;
+    });
+    const answers = new Array<boolean>(evidence.length);
+    for (let index = answers.length - 1, answer = yes > no; index >= 0; index--) {
+        answers[index] = answer;
+        answer = cameFromYes[index][answer ? 'yes' : 'no'];
+    }
+    return answers;
+};

@@ -1,6 +1,6 @@
 import type { FighterPick } from '~/contract/setup';
 
-import { boxArea, boxOverlap, toPictureBox, type Box } from '../pose/geometry';
+import { boxOverlap, toPictureBox, type Box } from '../pose/geometry';
 import type { DecodedFrame, Picture, PoseModels } from '../pose/models';
 import type { Detection } from '../pose/skeleton';
 import { describeBody, isSound, type Body } from './body';
@@ -8,13 +8,11 @@ import { rankAsFighters } from './likely-fighters';
 import { readLook } from './pixels/look';
 import { findContent, toThumbnail } from './pixels/thumbnail';
 import { PICTURE_PX, THUMBNAIL_PX } from './scan-chunk';
-import { windowAround, worthWatching } from './window';
+import { closerWindow } from './window';
 
 /** Lower than a sure person: a needless box costs less than a fighter who cannot be tapped. */
 const WORTH_A_BOX = 0.12;
 const SAME_PERSON_OVERLAP = 0.5;
-/** A second look pays when it is at most this share of the picture. */
-const CLOSER = 0.7;
 
 export interface Viewed {
     picture: Picture;
@@ -35,10 +33,10 @@ export const viewFrame = async (
     const look = async (window: Box, how: typeof effort) =>
         (await models.findPeople(picture, window, how))
             .filter((person) => isSound(person) && person.score >= WORTH_A_BOX)
-            .map((person) => ({ ...person, ...describeBody(person) }));
+            .map((person) => ({ ...person, ...describeBody(person, content) }));
     const wide = await look(content, effort);
-    const window = windowAround(worthWatching(wide), content);
-    const close = boxArea(window) <= CLOSER * boxArea(content) ? await look(window, 'quick') : [];
+    const window = closerWindow(wide, content);
+    const close = window ? await look(window, 'quick') : [];
     const unbeaten = (people: typeof wide, rivals: typeof wide) =>
         people.filter(({ box, score }) =>
             rivals.every(

@@ -22,12 +22,14 @@ export interface Person extends Detection {
 export interface Glance {
     tSec: number;
     change: number;
+    /** The rise in mean brightness, of 255. */
+    brighter: number;
 }
 
 export interface ScanFrame {
     tSec: number;
     people: Person[];
-    /** The picture as a few dozen brightness values. */
+    /** The picture as a small square of brightness values. */
     signature: number[];
     /** How the background moves from here to the next frame. */
     camera: CameraMove | null;

@@ -34,7 +34,7 @@ export const summariseScan = ({ frames, content, ...chunk }: ScanChunk): ScanSum
         content,
         signature: Uint8Array.from(signature),
         figures: people.map((person) => ({
-            ...describeBody(person),
+            ...describeBody(person, content),
             trackId: person.trackId,
             look: Uint8Array.from(person.look),
         })),

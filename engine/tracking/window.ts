@@ -1,4 +1,4 @@
-import { boxAround, clamp, type Box } from '../pose/geometry';
+import { boxArea, boxAround, clamp, type Box } from '../pose/geometry';
 import type { Body } from './body';
 import { rankAsFighters, SURE_PERSON } from './likely-fighters';
 
@@ -9,9 +9,13 @@ const MARGIN = { x: 1.2, y: 0.6 };
 /** Any closer, and there are no more pixels to gain. */
 const LEAST_HEIGHT = 0.4;
 const POISED = 0.5;
+/** The window keeps a place in view for this many steps after someone was last seen there. */
+const MEMORY_STEPS = 3;
+/** A second look at a frame pays when it is at most this share of the picture. */
+const MUCH_CLOSER = 0.5;
 
 /** Whom the window should keep in view: the pair if it is plain, and else everyone who could be in it. */
-export const worthWatching = (people: readonly Body[]): Body[] => {
+const worthWatching = (people: readonly Body[]): Body[] => {
     const ranked = rankAsFighters(people);
     const pair = ranked.slice(0, 2);
     const plain = pair.every(({ poised, score }) => poised >= POISED && score >= SURE_PERSON);
@@ -19,7 +23,7 @@ export const worthWatching = (people: readonly Body[]): Body[] => {
 };
 
 /** The part of the picture to look in. Small fighters are found far more often in a close window. */
-export const windowAround = (people: readonly Body[], content: Box): Box => {
+const windowAround = (people: readonly Body[], content: Box): Box => {
     if (!people.some(({ score }) => score >= SURE_PERSON)) return content;
     const needed = boxAround(
         people.flatMap(({ box, size }) => [
@@ -41,4 +45,14 @@ export const windowAround = (people: readonly Body[], content: Box): Box => {
     const [left, right] = fit(x, height * WINDOW_ASPECT, content.left, content.right);
     const [top, bottom] = fit(y, height, content.top, content.bottom);
     return { left, top, right, bottom };
+};
+
+/** Where to look next, given the people on each step of the scene so far. */
+export const nextWindow = (scene: readonly Body[][], content: Box): Box =>
+    windowAround(scene.slice(-MEMORY_STEPS).flatMap(worthWatching), content);
+
+/** Where to look again after a look at the whole picture, if that is worth it. */
+export const closerWindow = (people: readonly Body[], content: Box): Box | null => {
+    const window = windowAround(worthWatching(people), content);
+    return boxArea(window) <= boxArea(content) * MUCH_CLOSER ? window : null;
 };

@@ -8,7 +8,7 @@ import {
     type Joint,
 } from '../../pose/skeleton';
 import type { SeenPose } from '../../refine/detail';
-import { isInside, isSound, pointBetween, sizeOf } from '../body';
+import { isInside, isSound, pointBetween, ramp, sizeOf } from '../body';
 import type { Fighter } from '../fight';
 import { ARMS, gainFromSwap, LEGS, swapSides } from './sides';
 
@@ -17,8 +17,21 @@ const SAME = { joint: 0.3, person: 0.5 };
 /** The finding model pins a joint that is outside the picture to its edge. */
 const EDGE = 0.012;
 
-const coarseChance = (score: number) => clamp((score - 0.05) / 0.4) * 0.85;
-const fineChance = (visibility: number) => clamp(visibility) * 0.85;
+/** One model alone is right at most this often. */
+const BEST_CHANCE = 0.85;
+/** The finding model's raw scores for a guess and for a plainly visible joint. */
+const COARSE_SCORES = [0.05, 0.45] as const;
+/** How much one model's other answer takes from the chance of the surer one. */
+const DISSENT = 0.4;
+/** The close look knows best what is covered: a chance exceeds its visibility by at most this. */
+const OVER_VISIBILITY = 0.32;
+
+const fromCoarse = (joint: Joint): Joint => ({
+    ...joint,
+    score: ramp(joint.score, ...COARSE_SCORES) * BEST_CHANCE,
+});
+
+const fromFine = (joint: Joint): Joint => ({ ...joint, score: clamp(joint.score) * BEST_CHANCE });
 
 const isSoundFine = ({ score, joints, feet, world }: FinePose) =>
     [...JOINT_NAMES.map((name) => joints[name]), ...Object.values(feet)].every((joint) =>
@@ -29,13 +42,14 @@ const isSoundFine = ({ score, joints, feet, world }: FinePose) =>
     ) &&
     Number.isFinite(score);
 
-const blendJoint = (coarse: Joint, fine: Joint, size: number): Joint => {
-    const [a, b] = [coarseChance(coarse.score), fineChance(fine.score)];
-    if (distance(coarse, fine) <= SAME.joint * size) {
-        return { ...pointBetween(coarse, fine, b / (a + b || 1)), score: 1 - (1 - a) * (1 - b) };
-    }
-    const { x, y } = a > b ? coarse : fine;
-    return { x, y, score: Math.max(a, b) * (1 - Math.min(a, b) * 0.4) };
+const fromBoth = (coarse: Joint, fine: Joint, size: number): Joint => {
+    const [a, b] = [fromCoarse(coarse), fromFine(fine)].sort((x, y) => y.score - x.score);
+    const agree = distance(a, b) <= SAME.joint * size;
+    const score = agree ? 1 - (1 - a.score) * (1 - b.score) : a.score * (1 - b.score * DISSENT);
+    return {
+        ...pointBetween(a, b, agree ? b.score / (a.score + b.score || 1) : 0),
+        score: Math.min(score, clamp(fine.score) + OVER_VISIBILITY),
+    };
 };
 
 /** One skeleton from both models' answers. With neither, it is the expected one with every joint unseen. */
@@ -62,15 +76,10 @@ export const blendPose = (seen: SeenPose, expected: Detection, content: Box): Fi
     };
     const joints = mapJoints((name): Joint => {
         const [a, b] = [coarse?.[name], fine?.joints[name]];
-        const joint =
-            a && b
-                ? blendJoint(a, b, size)
-                : b
-                  ? { ...b, score: fineChance(b.score) }
-                  : { ...(a ?? rough.joints[name]), score: a ? coarseChance(a.score) : 0 };
-        return isInside(joint, inView) && isInside(b ?? joint, content)
-            ? joint
-            : { ...joint, score: 0 };
+        const one = b ? fromFine(b) : a && fromCoarse(a);
+        const joint = a && b ? fromBoth(a, b, size) : one;
+        const isInView = joint && isInside(joint, inView) && isInside(b ?? joint, content);
+        return isInView ? joint : { ...(joint ?? rough.joints[name]), score: 0 };
     });
     return { box: rough.box, joints, coarse, fine, torso: size };
 };

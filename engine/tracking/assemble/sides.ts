@@ -2,8 +2,9 @@ import { sum } from 'd3-array';
 
 import { distance } from '../../pose/geometry';
 import { mapJoints, type FinePose, type JointName, type Skeleton } from '../../pose/skeleton';
+import type { Fighter } from '../fight';
 
-type Pair = 'Eye' | 'Ear' | 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
+export type Pair = 'Eye' | 'Ear' | 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
 
 /** Joints whose left and right labels the models swap together. */
 export const ARMS: readonly Pair[] = ['Shoulder', 'Elbow', 'Wrist'];
@@ -22,7 +23,7 @@ export const swapSides = <Value>(
     return swapped;
 };
 
-export const swapFineSides = (fine: FinePose, pairs: readonly Pair[]): FinePose => {
+const swapFineSides = (fine: FinePose, pairs: readonly Pair[]): FinePose => {
     const { leftHeel, leftToe, rightHeel, rightToe } = fine.feet;
     return {
         score: fine.score,
@@ -41,3 +42,10 @@ export const gainFromSwap = (a: Skeleton, b: Skeleton, pairs: readonly Pair[]): 
         const kept = distance(a[left], b[left]) + distance(a[right], b[right]);
         return kept - distance(a[left], b[right]) - distance(a[right], b[left]);
     });
+
+export const swapFighterSides = (fighter: Fighter, pairs: readonly Pair[]): Fighter => ({
+    ...fighter,
+    joints: swapSides(fighter.joints, pairs),
+    coarse: fighter.coarse && swapSides(fighter.coarse, pairs),
+    fine: fighter.fine && swapFineSides(fighter.fine, pairs),
+});

@@ -5,6 +5,8 @@ export interface Choice {
     /** For each person, how much likelier they are that fighter than a bystander. */
     asTarget: number[];
     asOpponent: number[];
+    /** How much likelier two people are the pair for standing as they do. */
+    together(a: number, b: number): number;
     /** For each person, how well each person of the choice before fits as them. `null` after a cut. */
     links: number[][] | null;
 }
@@ -24,12 +26,13 @@ const normalised = (weights: Float64Array) => {
 };
 
 /** A square table over (target, opponent), whose last row and column are "nobody". */
-const evidenceOf = ({ asTarget, asOpponent }: Choice) => {
+const evidenceOf = ({ asTarget, asOpponent, together }: Choice) => {
     const side = asTarget.length + 1;
     return new Float64Array(side * side).map((_, cell) => {
         const [target, opponent] = [Math.floor(cell / side), cell % side];
-        if (target === opponent && target < asTarget.length) return 0;
-        return (asTarget[target] ?? 1) * (asOpponent[opponent] ?? 1);
+        const odds = (asTarget[target] ?? 1) * (asOpponent[opponent] ?? 1);
+        if (Math.max(target, opponent) === asTarget.length) return odds;
+        return target === opponent ? 0 : odds * together(target, opponent);
     });
 };
 

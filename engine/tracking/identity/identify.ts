@@ -1,105 +1,89 @@
-import { greatest, maxIndex } from 'd3-array';
+import type { Setup } from '~/contract/setup';
 
-import type { Setup, Sighting } from '~/contract/setup';
-
-import { boxOverlap, clamp, fromPictureBox } from '../../pose/geometry';
-import { between } from '../../spans';
+import { clamp } from '../../pose/geometry';
 import { pairFit, SURE_PERSON } from '../likely-fighters';
-import { certainLinks, linkFit } from '../links';
-import { STEP_SEC } from '../scan';
+import { linkFit } from '../links';
 import type { Figure, Step } from '../summary';
-import { weighWithHindsight, type Belief } from './hindsight';
-import { nearestDistance, typicalLooks, UNKNOWN_DISTANCE, type Look } from './looks';
+import { learnCast, type Cast } from './cast';
+import { weighWithHindsight, type Belief, type Choice } from './hindsight';
+import { nearestDistance, STRANGER_DISTANCE } from './looks';
+import { pointedAt, shadowOf } from './pointed';
+import { findTrails } from './trails';
 
-const LEARNING_ROUNDS = 4;
-const MOST_EXAMPLES = 400;
-const SHARPNESS = 3;
+/** How strongly one sighting counts. Successive sightings repeat each other's errors, so these are low. */
+const WEIGHT = { asFighter: 2.5, whichFighter: 3, score: 0.5 };
+/** The odds that someone of doubtful look, with their hands down, is a fighter. */
+const BYSTANDER_ODDS = 0.7;
+const PAIR_ODDS = { apart: 0.5, squaredUp: 1.5 };
+const PICKED_ODDS = 1e12;
 
-interface Cast {
-    target: Look[];
-    opponent: Look[];
-    others: Look[];
-}
-
-const pointedAt = (steps: readonly Step[], { tSec, box }: Sighting, aspectRatio: number) => {
-    const wanted = fromPictureBox(box, aspectRatio);
-    const near = between(steps, tSec - 2.5 * STEP_SEC, tSec + 2.5 * STEP_SEC).flatMap((step) =>
-        step.figures.map((figure) => ({
-            step,
-            figure,
-            fit: boxOverlap(figure.box, wanted) - Math.abs(step.tSec - tSec) / 2,
-        })),
+const oddsOf = ({ look, score, poised }: Figure, cast: Cast) => {
+    const [target, opponent, others] = [cast.target, cast.opponent, cast.others].map((known) =>
+        nearestDistance(look, known, cast.weights),
     );
-    const best = greatest(near, ({ fit }) => fit);
-    return best && best.fit >= 0.3 ? best : null;
+    const nearest = Math.min(target, opponent);
+    const asFighter =
+        BYSTANDER_ODDS *
+        (Math.min(others, STRANGER_DISTANCE) / nearest) ** WEIGHT.asFighter *
+        (1 + poised) *
+        clamp(score / SURE_PERSON) ** WEIGHT.score;
+    const as = (own: number) => asFighter * (nearest / own) ** (WEIGHT.whichFighter * cast.telling);
+    return { target: as(target), opponent: as(opponent) };
 };
 
-const learn = (examples: { step: Step; figure: Figure }[], picked: Look): Cast => {
-    const stride = Math.ceil(examples.length / MOST_EXAMPLES);
-    const cast: Cast = { target: [picked], opponent: [], others: [] };
-    examples.forEach(({ step, figure }, index) => {
-        if (index % stride !== 0) return;
-        const rest = step.figures.filter((other) => other !== figure && other.score >= 0.15);
-        const merit = (other: Figure) => pairFit(figure, other) * (0.3 + other.poised);
-        const rival = greatest(rest, merit);
-        cast.target.push(figure.look);
-        if (!rival || merit(rival) < 0.5) return;
-        cast.opponent.push(rival.look);
-        cast.others.push(...rest.filter((other) => other !== rival).map(({ look }) => look));
-    });
-    return {
-        target: typicalLooks(cast.target, 2),
-        opponent: typicalLooks(cast.opponent, 2),
-        others: typicalLooks(cast.others, 5),
-    };
-};
+/** A flash or a blur hides everyone for one step. Passing over it keeps the thread. */
+const withoutBlinks = (take: readonly Step[]) =>
+    take.filter(({ figures }, index) => figures.length > 0 || !take[index - 1]?.figures.length);
 
+/** Who is which fighter on each step that shows anyone: by look, by movement and by what the user said. */
 export const identify = (
     takes: readonly Step[][],
-    setup: Setup,
+    { pick, corrections }: Setup,
     aspectRatio: number,
-): { beliefs: Belief[]; picked: Figure | null } => {
-    const steps = takes.flat();
-    const pick = pointedAt(steps, setup.pick, aspectRatio);
-    const links = takes.flatMap((take) =>
-        take.map(({ figures }, index) => {
-            const before = take[index - 1];
-            if (!before) return null;
-            return figures.map((figure) =>
-                before.figures.map((earlier) => linkFit(earlier, figure, before.camera)),
+): { beliefs: Map<Step, Belief>; picked: Figure | undefined } => {
+    const trails = findTrails(takes);
+    const trailOf = (figure?: Figure) =>
+        trails.find(({ figures }) => figure && figures.includes(figure));
+    const picked = pointedAt(takes, pick, aspectRatio)?.figure;
+    const seed = trailOf(picked) ?? { first: 0, figures: [], looks: [] };
+    const refused = corrections.flatMap((correction) =>
+        correction.kind === 'not_my_fighter'
+            ? (pointedAt(takes, correction, aspectRatio) ?? [])
+            : [],
+    );
+    const strangers = refused
+        .flatMap(({ figure }) => trailOf(figure) ?? [])
+        .filter((trail) => trail !== seed);
+    const denied = new Set([
+        ...refused.flatMap(shadowOf),
+        ...strangers.flatMap(({ figures }) => figures),
+    ]);
+    const cast = learnCast(
+        trails,
+        { ...seed, looks: [Uint8Array.from(pick.look), ...seed.looks] },
+        strangers,
+    );
+
+    const chains = takes.map(withoutBlinks);
+    const choices = chains.flatMap((chain) =>
+        chain.map(({ figures }, index): Choice => {
+            const odds = figures.map((figure) =>
+                figure === picked ? { target: PICKED_ODDS, opponent: 0 } : oddsOf(figure, cast),
             );
+            const before = chain[index - 1];
+            const fits = (figure: Figure) =>
+                before.figures.map((earlier) => linkFit(earlier, figure, before.camera));
+            return {
+                asTarget: odds.map(({ target }, which) =>
+                    denied.has(figures[which]) ? 0 : target,
+                ),
+                asOpponent: odds.map(({ opponent }) => opponent),
+                together: (a, b) =>
+                    PAIR_ODDS.apart + PAIR_ODDS.squaredUp * pairFit(figures[a], figures[b]),
+                links: before ? figures.map(fits) : null,
+            };
         }),
     );
-    void certainLinks;
-    let examples: { step: Step; figure: Figure }[] = pick ? [pick] : [];
-    let beliefs: Belief[] = [];
-    for (let round = 0; round < LEARNING_ROUNDS; round++) {
-        const cast = learn(examples, Uint8Array.from(setup.pick.look));
-        beliefs = weighWithHindsight(
-            steps.map(({ figures }, index) => {
-                const odds = (role: 'target' | 'opponent') =>
-                    figures.map((figure) => {
-                        if (figure === pick?.figure) return role === 'target' ? 1e9 : 0;
-                        const other = Math.min(
-                            UNKNOWN_DISTANCE,
-                            nearestDistance(figure.look, cast.others),
-                        );
-                        const own = Math.min(1, nearestDistance(figure.look, cast[role]));
-                        return (other / own) ** SHARPNESS * clamp(figure.score / SURE_PERSON) * 0.4;
-                    });
-                return {
-                    asTarget: odds('target'),
-                    asOpponent: odds('opponent'),
-                    links: links[index],
-                };
-            }),
-        );
-        examples = beliefs.flatMap(({ target }, index) => {
-            const best = maxIndex(target);
-            return target[best] >= 0.95
-                ? [{ step: steps[index], figure: steps[index].figures[best] }]
-                : [];
-        });
-    }
-    return { beliefs, picked: pick?.figure ?? null };
+    const beliefs = weighWithHindsight(choices);
+    return { beliefs: new Map(chains.flat().map((step, index) => [step, beliefs[index]])), picked };
 };

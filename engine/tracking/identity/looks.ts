@@ -1,65 +1,76 @@
-import { greatest, leastIndex, min, range } from 'd3-array';
+import { greatest, minIndex } from 'd3-array';
 
 import { BIN_SCALE, PART_BINS } from '../pixels/look';
 
-export type Look = ArrayLike<number>;
+export type Look = Uint8Array;
 
 /** Head, chest, shorts, sleeves, gloves, shins, shoes: larger parts are read more surely. */
-const PART_WEIGHTS = [1, 1.5, 1.5, 0.8, 0.5, 0.7, 0.4];
-/** The distance of two looks that have no part in common. */
-export const UNKNOWN_DISTANCE = 0.16;
-const UNKNOWN_WEIGHT = 0.5;
+export const PART_WEIGHTS: readonly number[] = [1, 1.5, 1.5, 0.8, 0.5, 0.7, 0.5];
+
+/** Nine in ten sightings of a person are nearer than this to their usual look, and of others farther. */
+export const STRANGER_DISTANCE = 0.13;
+/** Looks that share few parts are drawn toward that distance, as if by a part of this weight. */
+const DOUBT_WEIGHT = 0.4;
 const SORTING_ROUNDS = 3;
 
-/** 0 for equal looks and 1 for looks with no colour in common, over the parts that both show. */
-export const lookDistance = (a: Look, b: Look): number => {
-    let [total, weights] = [UNKNOWN_DISTANCE * UNKNOWN_WEIGHT, UNKNOWN_WEIGHT];
-    for (let part = 0; part < PART_WEIGHTS.length; part++) {
-        let apart = 0;
-        let inA = 0;
-        let inB = 0;
-        for (let bin = part * PART_BINS, end = bin + PART_BINS; bin < end; bin++) {
-            apart += (a[bin] - b[bin]) ** 2;
-            inA += a[bin];
-            inB += b[bin];
-        }
-        if (!(inA > 0 && inB > 0)) continue;
-        total += (PART_WEIGHTS[part] * apart) / (4 * BIN_SCALE ** 2);
-        weights += PART_WEIGHTS[part];
+/** 0 for equal colours, 1 for none in common, and `undefined` when either look lacks the part. */
+export const partDistance = (a: Look, b: Look, part: number): number | undefined => {
+    let apart = 0;
+    let inA = 0;
+    let inB = 0;
+    for (let bin = part * PART_BINS, end = bin + PART_BINS; bin < end; bin++) {
+        apart += (a[bin] - b[bin]) * (a[bin] - b[bin]);
+        inA |= a[bin];
+        inB |= b[bin];
     }
-    return total / weights;
+    return inA && inB ? apart / (4 * BIN_SCALE * BIN_SCALE) : undefined;
 };
 
-export const nearestDistance = (look: Look, known: readonly Look[]): number =>
-    min(known, (other) => lookDistance(look, other)) ?? Infinity;
-
-const meanLook = (looks: readonly Look[]): Look => {
-    const mean = new Uint8Array(PART_WEIGHTS.length * PART_BINS);
-    for (let start = 0; start < mean.length; start += PART_BINS) {
-        const bins = range(start, start + PART_BINS);
-        const showing = looks.filter((look) => bins.some((bin) => look[bin] > 0));
-        for (const bin of bins) {
-            const total = showing.reduce((sum, look) => sum + look[bin], 0);
-            mean[bin] = Math.round(total / Math.max(1, showing.length));
-        }
+export const lookDistance = (a: Look, b: Look, weights = PART_WEIGHTS): number => {
+    let total = STRANGER_DISTANCE * DOUBT_WEIGHT;
+    let weight = DOUBT_WEIGHT;
+    for (let part = 0; part < weights.length; part++) {
+        const apart = partDistance(a, b, part);
+        if (apart === undefined) continue;
+        total += weights[part] * apart;
+        weight += weights[part];
     }
-    return mean;
+    return total / weight;
 };
 
-/** A few looks that stand for many: a fighter from the front and the back, or by each camera. */
+/** The distance to the nearest known look, or 1 with none. */
+export const nearestDistance = (look: Look, known: readonly Look[], weights = PART_WEIGHTS) =>
+    known.reduce((nearest, other) => Math.min(nearest, lookDistance(look, other, weights)), 1);
+
+export const meanLook = (looks: readonly Look[]): Look => {
+    const totals = new Float32Array(PART_WEIGHTS.length * PART_BINS);
+    const showing = PART_WEIGHTS.map(
+        (_, part) => looks.filter((look) => partDistance(look, look, part) === 0).length,
+    );
+    for (const look of looks) {
+        for (let bin = 0; bin < look.length; bin++) totals[bin] += look[bin];
+    }
+    return new Uint8Array(
+        totals.map((total, bin) => Math.round(total / (showing[Math.floor(bin / PART_BINS)] || 1))),
+    );
+};
+
+/** A few looks that stand for many: a fighter from the front and the back, or in each light. */
 export const typicalLooks = (looks: readonly Look[], most: number): Look[] => {
-    if (looks.length === 0) return [];
+    if (looks.length <= most) return [...looks];
     let typical = [meanLook(looks)];
-    while (typical.length < Math.min(most, looks.length / 8)) {
+    while (typical.length < most) {
         const known = typical;
         typical = [...known, greatest(looks, (look) => nearestDistance(look, known)) ?? known[0]];
     }
+    // Among many looks, one that is like no other is more often a mistake than a view.
+    const fewest = looks.length > 2 * most ? 2 : 1;
     for (let round = 0; round < SORTING_ROUNDS; round++) {
         const kinds = typical.map((): Look[] => []);
         for (const look of looks) {
-            kinds[leastIndex(typical.map((kind) => lookDistance(look, kind))) ?? 0].push(look);
+            kinds[minIndex(typical, (kind) => lookDistance(look, kind))].push(look);
         }
-        typical = kinds.filter((kind) => kind.length >= looks.length / most / 4).map(meanLook);
+        typical = kinds.filter((kind) => kind.length >= fewest).map(meanLook);
     }
     return typical;
 };

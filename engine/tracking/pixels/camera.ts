@@ -1,8 +1,9 @@
-import { greatest, mean, range, sum } from 'd3-array';
+import { cross, greatest, mean, range, sum } from 'd3-array';
 
 import { distance, sharedArea, type Box, type Point } from '../../pose/geometry';
 import type { CameraMove } from '../scan';
-import { blockDifference, shrink, type Thumbnail } from './thumbnail';
+import { bestShift, blockCost, NO_SHIFT, wholeCost } from './shifts';
+import { shrink, type Thumbnail } from './thumbnail';
 
 const BLOCK_PX = 10;
 const SEARCH_PX = 3;
@@ -22,38 +23,18 @@ export const moveWith = ({ x, y }: Point, { shift, zoom }: CameraMove): Point =>
     y: y * zoom + shift.y,
 });
 
-const bestShift = (around: Point, reach: number, cost: (dx: number, dy: number) => number) => {
-    let best = { ...around, cost: cost(around.x, around.y) };
-    for (let y = around.y - reach; y <= around.y + reach; y++) {
-        for (let x = around.x - reach; x <= around.x + reach; x++) {
-            const here = cost(x, y);
-            if (here < best.cost) best = { x, y, cost: here };
-        }
-    }
-    return best;
-};
-
 /** The whole picture's shift to within a few pixels, so that blocks need only search nearby. */
 const roughShift = (before: Thumbnail, after: Thumbnail): Point => {
     const whole = { left: 0, top: 0, right: before.width / before.height, bottom: 1 };
     const [width, height] = [before.width, before.height].map((px) => Math.ceil(px / COARSE.scale));
-    const [a, b] = [before, after].map((from) => shrink(from, whole, width, height).grey);
+    const [a, b] = [before, after].map((from) => shrink(from, whole, width, height));
     const reach = Math.min(COARSE.searchCells, width >> 1, height >> 1);
-    const { x, y } = bestShift({ x: 0, y: 0 }, reach, (dx, dy) => {
-        let total = 0;
-        for (let row = Math.max(0, -dy); row < Math.min(height, height - dy); row++) {
-            for (let column = Math.max(0, -dx); column < Math.min(width, width - dx); column++) {
-                total += Math.abs(a[row * width + column] - b[(row + dy) * width + column + dx]);
-            }
-        }
-        return total / ((width - Math.abs(dx)) * (height - Math.abs(dy)));
-    });
+    const { x, y } = bestShift(NO_SHIFT, reach, wholeCost(a, b));
     return { x: x * COARSE.scale, y: y * COARSE.scale };
 };
 
 const matchBlock = (before: Thumbnail, after: Thumbnail, corner: Point, rough: Point): Match[] => {
-    const block = { ...corner, size: BLOCK_PX };
-    const cost = (dx: number, dy: number) => blockDifference(before, after, block, dx, dy);
+    const cost = blockCost(before, after, corner, BLOCK_PX);
     const best = bestShift(rough, SEARCH_PX, cost);
     // Absolute differences make a V around the true shift, whose tip lies between pixels.
     const tip = (less: number, more: number) => {
@@ -82,6 +63,17 @@ const fitMove = (matches: readonly Match[]): CameraMove => {
     return { zoom, shift: { x: b.x - a.x * zoom, y: b.y - a.y * zoom } };
 };
 
+/** Each block proposes a move together with a distant one. These agree with the best proposal. */
+const largestAgreement = (matches: readonly Match[]): Match[] => {
+    const supports = matches.slice(0, matches.length / 2).map((match, index) => {
+        const move = fitMove([match, matches[index + (matches.length >> 1)]]);
+        return matches.filter(({ from, to }) => distance(moveWith(from, move), to) <= AGREE_PX);
+    });
+    const agreeing = greatest(supports, (support) => support.length) ?? [];
+    const needed = Math.max(MIN_AGREEING.blocks, matches.length * MIN_AGREEING.share);
+    return agreeing.length >= needed ? agreeing : [];
+};
+
 /** How the background outside the people's boxes moved, or `null` when too little of it agrees. */
 export const findCameraMove = (
     before: Thumbnail,
@@ -89,25 +81,22 @@ export const findCameraMove = (
     people: readonly Box[],
 ): CameraMove | null => {
     const { width, height } = before;
-    const rough = roughShift(before, after);
-    const corners = (px: number) => range(2, px - BLOCK_PX - 1, BLOCK_PX);
-    const matches = corners(height).flatMap((y) =>
-        corners(width).flatMap((x) => {
+    const starts = (px: number) => range(2, px - BLOCK_PX - 1, BLOCK_PX);
+    const corners = cross(starts(width), starts(height), (x, y) => ({ x, y })).filter(
+        ({ x, y }) => {
             const [left, top, size] = [x / height, y / height, BLOCK_PX / height];
             const block = { left, top, right: left + size, bottom: top + size };
-            const onPerson = people.some((box) => sharedArea(box, block) > (size * size) / 4);
-            return onPerson ? [] : matchBlock(before, after, { x, y }, rough);
-        }),
+            return people.every((box) => sharedArea(box, block) <= (size * size) / 4);
+        },
     );
-    const agreeingWith = (move: CameraMove) =>
-        matches.filter(({ from, to }) => distance(moveWith(from, move), to) <= AGREE_PX);
-    // Each block proposes a move together with a distant one; the move with most support wins.
-    const proposals = matches.map((match, index) =>
-        agreeingWith(fitMove([match, matches[(index + (matches.length >> 1)) % matches.length]])),
+    // Two fighters who travel together can pass for a pan, so a still camera is always tried too.
+    const rough = roughShift(before, after);
+    const guesses = distance(rough, NO_SHIFT) > 0 ? [NO_SHIFT, rough] : [NO_SHIFT];
+    const supports = guesses.map((guess) =>
+        largestAgreement(corners.flatMap((corner) => matchBlock(before, after, corner, guess))),
     );
-    const agreeing = greatest(proposals, (support) => support.length) ?? [];
-    const needed = Math.max(MIN_AGREEING.blocks, matches.length * MIN_AGREEING.share);
-    if (agreeing.length < needed) return null;
+    const agreeing = greatest(supports, (support) => support.length);
+    if (!agreeing?.length) return null;
     const { shift, zoom } = fitMove(agreeing);
     return { zoom, shift: { x: shift.x / height, y: shift.y / height } };
 };

@@ -20,6 +20,9 @@ export const toThumbnail = ({ width, height, data }: Picture): Thumbnail => {
     return { width, height, grey };
 };
 
+export const brightnessOf = (grey: Float32Array): number =>
+    grey.reduce((total, value) => total + value, 0) / grey.length;
+
 /** Averages a part of the thumbnail, given in picture heights, into a grid. */
 export const shrink = (from: Thumbnail, part: Box, width: number, height: number): Thumbnail => {
     const edges = (start: number, end: number, cells: number, limit: number) =>
@@ -58,25 +61,4 @@ export const findContent = ({ width, height, grey }: Thumbnail, aspectRatio: num
         1 - 2 * share < SMALLEST_CONTENT ? 0 : share,
     );
     return { left: side * aspectRatio, top, right: (1 - side) * aspectRatio, bottom: 1 - top };
-};
-
-/** The mean difference between a square of one thumbnail and a shifted square of another. */
-export const blockDifference = (
-    a: Thumbnail,
-    b: Thumbnail,
-    { x, y, size }: { x: number; y: number; size: number },
-    dx: number,
-    dy: number,
-): number => {
-    const { width, height } = a;
-    if (x + dx < 0 || y + dy < 0 || x + dx + size > width || y + dy + size > height)
-        return Infinity;
-    const offset = dy * width + dx;
-    let total = 0;
-    for (let row = y; row < y + size; row++) {
-        for (let at = row * width + x, end = at + size; at < end; at++) {
-            total += Math.abs(a.grey[at] - b.grey[at + offset]);
-        }
-    }
-    return total / (size * size);
 };

@@ -1,0 +1,61 @@
+import { max, mean } from 'd3-array';
+
+import { isAtSide } from './carry';
+import type { Gap } from './fight';
+import { seenFighters, type FollowedStep } from './following';
+import { looksLikeAFight } from './likely-fighters';
+import { nearbyMeans, stretchesWhere } from './nearby';
+
+/** A picture that stays the same for this long is frozen. */
+const FROZEN_SEC = 1.5;
+/** With neither fighter in view for this long, the camera is on something else. */
+const ELSEWHERE_SEC = 2;
+/** Fighters have their hands up or their trunks bent far more of the time than this; walkers less. */
+const FIGHTING = { poised: 0.2, nearbySec: 10 };
+/** A torso under this share of the picture's long side is about a dozen pixels to the models. */
+const SMALL = { torso: 0.02, nearbySec: 1 };
+
+const secondsOf = (steps: readonly FollowedStep[]) =>
+    steps[steps.length - 1].endSec - steps[0].tSec;
+
+const exclude = (step: FollowedStep, cause: Gap['cause']) =>
+    Object.assign(step, { target: null, opponent: null, contact: 'apart', cause });
+
+/** Says why the target is missing from each step of a take, where doubt has not said so already. */
+export const explainAbsences = (take: readonly FollowedStep[]): void => {
+    for (const [start, end] of stretchesWhere(take, ({ target }) => !target)) {
+        const sightings = [take[start - 1], take[end]].filter((step) => step !== undefined);
+        const leftThePicture =
+            sightings.length === 0 ||
+            sightings.some(({ target, content }) => target && isAtSide(target, content));
+        for (const step of leftThePicture ? take.slice(start, end) : []) {
+            if (step.cause === 'hidden') step.cause = 'off_frame';
+        }
+    }
+    for (const [start, end] of stretchesWhere(take, (step) => !step.target && !step.opponent)) {
+        const steps = take.slice(start, end);
+        if (steps.length < take.length && secondsOf(steps) < ELSEWHERE_SEC) continue;
+        const fighting = mean(steps, ({ cause, figures }) =>
+            Number(cause === 'identity_doubtful' || looksLikeAFight(figures)),
+        );
+        for (const step of steps)
+            step.cause = (fighting ?? 0) >= 0.5 ? 'identity_doubtful' : 'no_fight';
+    }
+};
+
+/** Takes out what shows the target but cannot be read: frozen frames, specks, and people at rest. */
+export const excludeUnreadable = (take: readonly FollowedStep[], aspectRatio: number): void => {
+    for (const [start, end] of stretchesWhere(take, ({ still }) => still)) {
+        const steps = take.slice(start, end);
+        if (secondsOf(steps) >= FROZEN_SEC) steps.forEach((step) => exclude(step, 'no_fight'));
+    }
+    const poised = nearbyMeans(take, FIGHTING.nearbySec, (step) =>
+        step.contact === 'apart' ? (max(seenFighters(step), (body) => body.poised) ?? null) : 1,
+    );
+    const sizes = nearbyMeans(take, SMALL.nearbySec, ({ target }) => target?.size ?? null);
+    take.forEach((step, index) => {
+        const torso = (sizes[index] ?? Infinity) / Math.max(1, aspectRatio);
+        if (step.target && (poised[index] ?? 1) < FIGHTING.poised) exclude(step, 'no_fight');
+        else if (torso < SMALL.torso) exclude(step, 'too_small');
+    });
+};
