@@ -9,9 +9,9 @@ import type { Luck } from './luck';
 
 const DRILL_SEC = 7;
 const STRIKE_MIX = {
-    jab: 3,
+    jab: 5,
     cross: 2,
-    hook: 4,
+    hook: 5,
     uppercut: 1.5,
     overhand: 1.5,
     elbow: 4,

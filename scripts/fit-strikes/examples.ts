@@ -3,7 +3,6 @@ import { least } from 'd3-array';
 import { describe, listCandidates, type Candidate } from '~/engine/measures/strikes/candidates';
 import { LIMB_KINDS, type LimbKind } from '~/engine/measures/strikes/limbs';
 import { listLooks } from '~/engine/measures/strikes/looks';
-import type { Question } from '~/engine/measures/strikes/network';
 import { isLegStrike } from '~/engine/measures/strikes/strike-type';
 
 import type { Lesson, Thrown } from './lesson';
@@ -11,9 +10,10 @@ import type { Luck } from './luck';
 import { filmRoughly } from './mistakes/film-roughly';
 
 /** A candidate with its true answers. A question without one teaches nothing. */
-export interface Example extends Partial<Record<Question, string | null>> {
+export interface Example {
     kind: LimbKind;
     description: Float32Array;
+    answers: Partial<Record<string, string | null>>;
 }
 
 /** A candidate this near a strike is that strike. One up to twice as far is left out as neither. */
@@ -25,11 +25,12 @@ const answersFor = ({ tSec, kind, side }: Candidate, thrown: Thrown[]) => {
         (strike) =>
             isLegStrike(strike) === (kind === 'leg') && apartSec(strike) < 2 * SAME_SEC[kind],
     );
-    if (near.length === 0) return { thrownBy: 'neither' };
+    if (near.length === 0) return { thrown: 'no' };
     const strike = least(near, apartSec);
     if (!strike || strike.doubtful || apartSec(strike) > SAME_SEC[kind]) return null;
     return {
-        thrownBy: strike.side === side ? 'this' : 'other',
+        thrown: 'yes',
+        limb: strike.side === side ? 'this' : 'other',
         family: strike.family,
         aim: strike.aim,
     };
@@ -44,7 +45,7 @@ export const drawExamples = (lesson: Lesson, luck: Luck): Example[] => {
         return LIMB_KINDS.flatMap((kind) => listCandidates(looks, kind)).flatMap((candidate) => {
             const answers = answersFor(candidate, thrown);
             return answers
-                ? { ...answers, kind: candidate.kind, description: describe(candidate, looks) }
+                ? { answers, kind: candidate.kind, description: describe(candidate, looks) }
                 : [];
         });
     });

@@ -3,45 +3,49 @@ import { fromUint8Array } from 'js-base64';
 
 import {
     activate,
-    QUESTIONS,
-    readVerdict,
+    readAnswers,
     WEIGHT_STEP,
     type Network,
     type PackedLayer,
-    type Question,
+    type Questions,
 } from '~/engine/measures/strikes/network';
 
 import type { Example } from './examples';
 import { makeLuck } from './luck';
 
-const LEARNING_RATE = 0.004;
-const WEIGHT_DECAY = { rate: Number(process.env.WD ?? 0.003), everySteps: 200 };
+export interface Plan {
+    questions: Questions;
+    /** The width of each hidden layer. */
+    hidden: number[];
+    steps: number;
+    /** Small weights carry over from simulated fights to real ones far better than large ones. */
+    decay: number;
+}
+
+const LEARNING_RATE = 0.002;
+const DECAY_EVERY_STEPS = 200;
 const SCALED_ON_EXAMPLES = 3000;
 /** Keeps a number that hardly varies from being blown up. */
 const LEAST_SPREAD = 0.3;
-/** How much each question counts. */
-const STAKES: Record<Question, number> = { thrownBy: 1, family: 1, aim: 0.5 };
-const ASKED = Object.keys(QUESTIONS) as Question[];
 
 const addTo = (sums: Float32Array, terms: Float32Array, times: number, count: number) => {
     for (let at = 0; at < count; at++) sums[at] += terms[at] * times;
 };
 
-/** One step of gradient descent on the cross-entropy of every answered question. */
-const learn = (network: Network, inputs: Float32Array, example: Example, rate: number) => {
-    const levels = activate(network, inputs);
-    const verdict = readVerdict(levels);
-    let errors = new Float32Array(levels[network.length].length);
-    let output = 0;
-    for (const question of ASKED) {
-        const [truth, chances]: [string, Record<string, number>] = [
-            example[question] ?? '',
-            verdict[question],
-        ];
-        const stake = truth in chances ? STAKES[question] : 0;
-        for (const option of QUESTIONS[question])
-            errors[output++] = stake * (chances[option] - Number(option === truth));
-    }
+/** How far each output is from the truth. A question without a true answer teaches nothing. */
+const errorsOf = (questions: Questions, levels: Float32Array[], { answers }: Example): number[] => {
+    const chances = readAnswers(questions, levels);
+    return Object.entries(questions).flatMap(([question, options]) => {
+        const truth = answers[question] ?? '';
+        return options.map((option) =>
+            options.includes(truth) ? chances[question][option] - Number(option === truth) : 0,
+        );
+    });
+};
+
+/** One step of gradient descent on the cross-entropy. */
+const learn = (network: Network, levels: Float32Array[], outputErrors: number[], rate: number) => {
+    let errors = new Float32Array(outputErrors);
     for (let depth = network.length - 1; depth >= 0; depth--) {
         const under = levels[depth];
         const passed = new Float32Array(depth > 0 ? under.length : 0);
@@ -66,8 +70,7 @@ const pack = (layer: readonly Float32Array[]): PackedLayer => {
 /** Fits one network, and gives it in the form that the engine reads. */
 export const train = (
     examples: Example[],
-    hidden: number[],
-    steps: number,
+    { questions, hidden, steps, decay }: Plan,
     seed: number,
 ): PackedLayer[] => {
     const luck = makeLuck(seed);
@@ -77,7 +80,7 @@ export const train = (
     const spreads = range(width).map(
         (at) => LEAST_SPREAD + (deviation(sample, (numbers) => numbers[at]) ?? 0),
     );
-    const network = pairs([width, ...hidden, Object.values(QUESTIONS).flat().length]).map(
+    const network = pairs([width, ...hidden, Object.values(questions).flat().length]).map(
         ([from, to]) =>
             range(to).map(() =>
                 new Float32Array(from + 1).map(() => luck.normal() / Math.sqrt(from)),
@@ -89,10 +92,11 @@ export const train = (
         const [example, rate] = [luck.oneOf(examples), LEARNING_RATE * (1 - step / steps)];
         for (let at = 0; at < width; at++)
             inputs[at] = (example.description[at] - centres[at]) / spreads[at];
-        learn(network, inputs, example, rate);
-        if (step % WEIGHT_DECAY.everySteps > 0) continue;
+        const levels = activate(network, inputs);
+        learn(network, levels, errorsOf(questions, levels, example), rate);
+        if (step % DECAY_EVERY_STEPS > 0) continue;
         for (const unit of network.flat())
-            addTo(unit, unit, -rate * WEIGHT_DECAY.rate * WEIGHT_DECAY.everySteps, unit.length - 1);
+            addTo(unit, unit, -rate * decay * DECAY_EVERY_STEPS, unit.length - 1);
     }
 
     // The first layer takes over the scaling of its inputs.

@@ -66,7 +66,7 @@ export const describe = ({ tSec, kind, side }: Candidate, looks: readonly Look[]
         const seen =
             inside.length > 0 ? inside : [looks[nearestIndex(looks, tSec + (from + to) / 2)]];
         const outs = seen.map((look) => look[kind][side].out);
-        numbers.push(Math.min(inside.length, 2), Math.min(...outs), Math.max(...outs));
+        numbers.push(Math.max(...outs), Math.max(...seen.map((look) => look[kind][side].reach)));
         addSignals(seen.map((look) => look[kind][side]));
         addSignals(seen.map((look) => look[kind][otherSide(side)]));
         addSignals(seen.map((look) => look.trunk));

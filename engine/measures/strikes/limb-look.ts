@@ -9,24 +9,17 @@ import { apart, offset, type Signals } from './signals';
 export interface LimbLook extends Signals {
     /** How far the limb is from guarding or standing: about 0 at rest, and 1 or more stretched out. */
     out: number;
+    /** How far along the picture its hand or foot is from the trunk. */
+    reach: number;
 }
 
 const SEEN_SCORE = 0.3;
 
 /** A limb as one model has it. */
-export const readLimb = (
-    seen: Skeleton,
-    { torso, joints }: Fighter,
-    kind: LimbKind,
-    side: Side,
-) => {
+export const readLimb = (seen: Skeleton, torso: number, kind: LimbKind, side: Side) => {
     const names = LIMBS[kind][side];
     const [root, middle, tip] = [seen[names.root], seen[names.middle], seen[names.tip]];
-    const [centre, neck, hips] = [
-        LIMBS[kind].centre(joints),
-        shoulderCentre(joints),
-        hipCentre(joints),
-    ];
+    const [centre, neck, hips] = [LIMBS[kind].centre(seen), shoulderCentre(seen), hipCentre(seen)];
     const [upper, toMiddle, toTip] = [
         offset(middle, root, torso),
         offset(middle, centre, torso),
@@ -41,6 +34,7 @@ export const readLimb = (
         toRoot: offset(root, centre, torso),
         toMiddle,
         toTip,
+        reach,
         length: apart(tip, root, torso),
         /** How far a raised elbow or knee leads its hand or foot. */
         folded: Math.max(0, Math.abs(toMiddle.x) - reach + 0.2 - 0.5 * Math.max(0, toMiddle.y)),
@@ -60,13 +54,14 @@ export const lookAtLimb = (
 ): LimbLook => {
     const { joints, torso } = fighter;
     const { tip } = LIMBS[kind][side];
-    const fine = readLimb(fighter.fine?.joints ?? joints, fighter, kind, side);
-    const coarse = readLimb(fighter.coarse ?? joints, fighter, kind, side);
+    const fine = readLimb(fighter.fine?.joints ?? joints, torso, kind, side);
+    const coarse = readLimb(fighter.coarse ?? joints, torso, kind, side);
     const [foot, otherFoot] = [joints[LIMBS.leg[side].tip], joints[LIMBS.leg[otherSide(side)].tip]];
     const feetSeen = Math.min(foot.score, otherFoot.score) >= SEEN_SCORE;
     const stride = offset(feetSeen ? foot : otherFoot, otherFoot, torso);
     return {
         out: (fine.out + coarse.out + Math.max(fine.out, coarse.out)) / 3,
+        reach: Math.max(fine.reach, coarse.reach),
         across: [
             fine.toTip.x,
             fine.toMiddle.x,

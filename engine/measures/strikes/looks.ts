@@ -33,8 +33,8 @@ const driftOf = (frame: FightFrame, before: FightFrame | undefined, who: Who): P
 /** The models often take the rival's outstretched arm for the fighter's own. */
 const armOut = (rival: Fighter): number =>
     Math.max(
-        readLimb(rival.joints, rival, 'arm', 'left').out,
-        readLimb(rival.joints, rival, 'arm', 'right').out,
+        readLimb(rival.joints, rival.torso, 'arm', 'left').out,
+        readLimb(rival.joints, rival.torso, 'arm', 'right').out,
     );
 
 /** One look for each frame on which a model saw the fighter off the ground. */
@@ -58,12 +58,12 @@ export const listLooks = (frames: readonly FightFrame[], who: Who): Look[] =>
             left: lookAtLimb(fighter, rival, kind, 'left'),
             right: lookAtLimb(fighter, rival, kind, 'right'),
         });
-        const leg = bothSides('leg');
+        const [arm, leg] = [bothSides('arm'), bothSides('leg')];
         return {
             tSec: frame.tSec,
             fighter,
             facing: toRival.x + front.x,
-            arm: bothSides('arm'),
+            arm,
             leg,
             trunk: {
                 across: [spine.x, toRival.x, drift.x, driftOf(frame, frames[index - 1], other).x],
@@ -71,6 +71,7 @@ export const listLooks = (frames: readonly FightFrame[], who: Who): Look[] =>
                     spine.y,
                     toRival.y,
                     drift.y,
+                    Math.max(arm.left.out, arm.right.out),
                     Math.max(leg.left.out, leg.right.out),
                     rival ? armOut(rival) : 0,
                     ...[rival, fighter.fine, fighter.coarse].map((seen) => (seen ? 1 : 0)),

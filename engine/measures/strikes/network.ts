@@ -1,19 +1,6 @@
 import { range, sum } from 'd3-array';
 import { toUint8Array } from 'js-base64';
 
-/** The questions that a network answers about a candidate, each with its possible answers. */
-export const QUESTIONS = {
-    /** The models often give one limb's movement to the other, so that is an answer too. */
-    thrownBy: ['neither', 'this', 'other'],
-    family: ['straight', 'hook', 'uppercut', 'overhand', 'elbow', 'kick', 'knee'],
-    aim: ['head', 'body', 'legs'],
-} as const;
-
-export type Question = keyof typeof QUESTIONS;
-
-/** The chance of each answer. */
-export type Verdict = { [Asked in Question]: Record<(typeof QUESTIONS)[Asked][number], number> };
-
 /** Dense layers. A layer is a row of weights for each of its units, with the bias last. */
 export type Network = readonly (readonly Float32Array[])[];
 
@@ -23,25 +10,34 @@ export interface PackedLayer {
     weights: string;
 }
 
+/** The questions that a network answers, each with its possible answers, in the order of its outputs. */
+export type Questions = Record<string, readonly string[]>;
+
+/** The chance of each answer. */
+export type Answers<Asked extends Questions> = {
+    [Question in keyof Asked]: Record<Asked[Question][number], number>;
+};
+
 export const WEIGHT_STEP = 1 / 1024;
 
 export const unpack = (layers: readonly PackedLayer[]): Network =>
     layers.map(({ units, weights }) => {
-        const steps = new Int16Array(Uint8Array.from(toUint8Array(weights)).buffer);
-        const all = Float32Array.from(steps, (step) => step * WEIGHT_STEP);
+        const steps = new Int16Array(new Uint8Array(toUint8Array(weights)).buffer);
+        const all = new Float32Array(steps).map((step) => step * WEIGHT_STEP);
         const width = all.length / units;
         return range(units).map((unit) => all.subarray(unit * width, (unit + 1) * width));
     });
 
 const weigh = (unit: Float32Array, inputs: Float32Array): number => {
-    let total = unit[inputs.length];
-    for (let index = 0; index < inputs.length; index++) total += unit[index] * inputs[index];
+    const count = inputs.length;
+    let total = unit[count];
+    for (let index = 0; index < count; index++) total += unit[index] * inputs[index];
     return total;
 };
 
-/** The description, then what each layer makes of it. */
-export const activate = (network: Network, description: Float32Array): Float32Array[] => {
-    const levels = [description];
+/** The inputs, then what each layer makes of them. */
+export const activate = (network: Network, inputs: Float32Array): Float32Array[] => {
+    const levels = [inputs];
     network.forEach((layer, depth) => {
         const least = depth === network.length - 1 ? -Infinity : 0;
         levels.push(
@@ -51,19 +47,20 @@ export const activate = (network: Network, description: Float32Array): Float32Ar
     return levels;
 };
 
-export const readVerdict = (levels: readonly Float32Array[]): Verdict => {
-    const scores = [...levels[levels.length - 1]];
-    const answer = <Option extends string>(options: readonly Option[]) => {
+export const readAnswers = <Asked extends Questions>(
+    questions: Asked,
+    levels: readonly Float32Array[],
+): Answers<Asked> => {
+    const scores = Array.from(levels[levels.length - 1]);
+    const answers: Answers<Questions> = {};
+    for (const [question, options] of Object.entries(questions)) {
         const own = scores.splice(0, options.length);
         const most = Math.max(...own);
         const total = sum(own, (score) => Math.exp(score - most));
-        const chances = {} as Record<Option, number>;
-        options.forEach((option, index) => (chances[option] = Math.exp(own[index] - most) / total));
-        return chances;
-    };
-    return {
-        thrownBy: answer(QUESTIONS.thrownBy),
-        family: answer(QUESTIONS.family),
-        aim: answer(QUESTIONS.aim),
-    };
+        answers[question] = {};
+        options.forEach(
+            (option, at) => (answers[question][option] = Math.exp(own[at] - most) / total),
+        );
+    }
+    return answers as Answers<Asked>;
 };

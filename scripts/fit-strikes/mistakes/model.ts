@@ -32,7 +32,7 @@ export const imitateModel = (
     const [scoreShift, pastWrist, swapRate] = [
         0.1 * normal() - 0.25 * murk,
         between(-0.3, 0.15),
-        between(0, 0.12) * murk,
+        between(0, 0.06) * (0.3 + murk),
     ];
     const limbs = LIMB_KINDS.flatMap((kind) =>
         sideSchema.options.map((side) => ({
@@ -98,8 +98,12 @@ export const imitateModel = (
                 score: between(0, 0.25),
             };
         }
+        // A jab seen from the front looks much like a cross seen from behind.
+        const stretched = clamp(
+            distance(own.joints.leftWrist, own.joints.rightWrist) / torso - 0.5,
+        );
         for (const swap of swaps) {
-            swap.swapped = chance(swap.swapped ? 0.5 : swapRate * (1 + tangled));
+            swap.swapped = chance(swap.swapped ? 0.45 : swapRate * (1 + tangled + 6 * stretched));
             if (swap.swapped) joints = swapSides(joints, swap.pairs);
         }
         return joints;

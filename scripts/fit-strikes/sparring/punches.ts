@@ -37,19 +37,30 @@ export const straight = (cue: Cue, aim: Aim): Gesture => {
     const { lead, luck } = cue;
     const { between } = luck;
     return {
-        outSec: between(0.12, 0.25),
+        outSec: between(0.12, 0.3),
         holdSec: between(0, 0.05),
         backSec: between(0.17, 0.38) + (luck.chance(0.1) ? between(0, 0.6) : 0),
         peak: {
             ...drive(cue, aim),
             ...arm(
                 lead,
-                [between(0.64, 0.85), fistHeight(cue, aim), between(-0.1, 0.12)],
+                [between(0.58, 0.82), fistHeight(cue, aim), between(-0.1, 0.12)],
                 [0, -1, between(0.2, 1.5)],
             ),
         },
-        ...(luck.chance(0.3) && {
-            back: arm(lead, [0.48, between(-0.65, -0.1), 0.08], [-0.3, -1, 0.4]),
+        ...(luck.chance(0.35) && {
+            out: arm(
+                lead,
+                [between(0.25, 0.5), between(-0.3, 0.1), between(0.05, 0.3)],
+                [-0.3, -1, between(0.2, 0.9)],
+            ),
+        }),
+        ...(luck.chance(0.55) && {
+            back: arm(
+                lead,
+                [between(0.4, 0.62), between(-0.65, -0.1), between(-0.2, 0.2)],
+                [-0.3, -1, 0.4],
+            ),
         }),
     };
 };
@@ -74,7 +85,7 @@ export const hook = (cue: Cue, aim: Aim): Gesture => {
             ...drive(cue, aim),
             ...arm(
                 lead,
-                [between(0.36, 0.69), height, between(-0.2, 0.08)],
+                [between(0.36, 0.62), height, between(-0.2, 0.08)],
                 [between(0, 0.6), between(-0.9, 0.35), 1],
             ),
         },

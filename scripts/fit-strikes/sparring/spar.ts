@@ -21,9 +21,9 @@ const MOSTLY_HEAD = { head: 4, body: 1, legs: 0 };
 
 const HABITS: Record<Family, Habit> = {
     straight: { gap: [0.95, 1.7], leadShare: 0.68, aims: MOSTLY_HEAD, roomSec: 0.13 },
-    hook: { gap: [0.6, 1.25], leadShare: 0.65, aims: MOSTLY_HEAD, roomSec: 0.15 },
+    hook: { gap: [0.55, 1.15], leadShare: 0.65, aims: MOSTLY_HEAD, roomSec: 0.15 },
     uppercut: { gap: [0.6, 1.15], leadShare: 0.4, aims: MOSTLY_HEAD, roomSec: 0.15 },
-    overhand: { gap: [0.8, 1.35], leadShare: 0.03, aims: AT_HEAD, roomSec: 0.16 },
+    overhand: { gap: [0.75, 1.25], leadShare: 0.03, aims: AT_HEAD, roomSec: 0.16 },
     elbow: { gap: [0.55, 1.15], leadShare: 0.4, aims: AT_HEAD, roomSec: 0.16 },
     kick: { gap: [1, 1.75], leadShare: 0.45, aims: { head: 1, body: 3, legs: 3 }, roomSec: 0.38 },
     knee: { gap: [0.65, 1.5], leadShare: 0.3, aims: { head: 0, body: 1, legs: 0 }, roomSec: 0.35 },
