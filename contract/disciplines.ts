@@ -49,6 +49,7 @@ export interface DisciplineRules {
     tabs: readonly Aspect[];
     /** What is counted. "other" is a punch of unclear type, never a discarded strike. */
     strikes: readonly StrikeType[];
+    gloves: 'padded' | 'open';
     clinch: boolean;
     ground: boolean;
 }
@@ -56,17 +57,25 @@ export interface DisciplineRules {
 const PUNCHES = ['jab', 'cross', 'hook', 'uppercut', 'overhand', 'other'] as const;
 const STANDING_TABS = ['stance', 'hands', 'punches', 'movement', 'pressure'] as const;
 
-const BOXING = { tabs: STANDING_TABS, strikes: PUNCHES, clinch: false, ground: false };
+const BOXING = {
+    tabs: STANDING_TABS,
+    strikes: PUNCHES,
+    gloves: 'padded',
+    clinch: false,
+    ground: false,
+} as const;
 const KICKBOXING = { ...BOXING, strikes: [...PUNCHES, 'kick', 'knee'] } as const;
 const MUAY_THAI = {
     tabs: [...STANDING_TABS, 'clinch_ground'],
     strikes: strikeTypeSchema.options,
+    gloves: 'padded',
     clinch: true,
     ground: false,
 } as const;
 const GRAPPLING = {
     tabs: ['clinch_ground', ...STANDING_TABS],
     strikes: [],
+    gloves: 'open',
     clinch: true,
     ground: true,
 } as const;
@@ -75,7 +84,7 @@ export const DISCIPLINES: Record<Discipline, DisciplineRules> = {
     boxing: { label: 'Boxing', ...BOXING },
     kickboxing: { label: 'Kickboxing', ...KICKBOXING },
     muay_thai: { label: 'Muay Thai', ...MUAY_THAI },
-    mma: { label: 'MMA', ...MUAY_THAI, ground: true },
+    mma: { label: 'MMA', ...MUAY_THAI, gloves: 'open', ground: true },
     bjj: { label: 'BJJ', ...GRAPPLING },
     grappling: { label: 'Grappling', ...GRAPPLING },
     k1: { label: 'K-1', ...KICKBOXING },

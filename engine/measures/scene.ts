@@ -31,7 +31,7 @@ export interface StanceReading {
 }
 
 export interface HandReading {
-    /** The wrist above the chin line, in torso lengths. */
+    /** The wrist above the "down" line, in torso lengths. */
     height: number;
     band: GuardBand;
     /** `null` too near the threshold to call. */

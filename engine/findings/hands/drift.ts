@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import { roleSchema } from '~/contract/charts';
 
 import { guardHeightKind } from '../../measures/hands/guard-height';
-import { DOWN_BELOW } from '../../measures/hands/height-scale';
+import { isDown } from '../../measures/hands/height-scale';
 import { defineFinding } from '../rule';
 import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
 import { duration, phaseName } from '../words';
@@ -13,7 +13,7 @@ import { HAND_BLOCKERS, handName } from './naming';
 /** Both must change by this much: the height in torso lengths, and the share of time down. */
 const DRIFT = { height: 0.15, share: 0.15 };
 
-const downOf = ({ rows }: PhaseLevel<HeightRow>) => rows.filter(({ value }) => value < DOWN_BELOW);
+const downOf = ({ rows }: PhaseLevel<HeightRow>) => rows.filter(({ value }) => isDown(value));
 
 const downShare = (level: PhaseLevel<HeightRow>) =>
     seenSecOf(downOf(level)) / seenSecOf(level.rows);
@@ -56,7 +56,7 @@ export const drift = defineFinding({
         const hand = handName(role, [...first.rows, ...last.rows]);
         return {
             text: `The ${hand} is ${fall > 0 ? 'lower' : 'higher'} later on: down for ${describe(last)}, against ${describe(first)}.`,
-            examples: last.rows.filter(({ value }) => value < DOWN_BELOW === fall > 0),
+            examples: last.rows.filter(({ value }) => isDown(value) === fall > 0),
             importance: fall > 0 ? 0.6 : 0.2,
         };
     },

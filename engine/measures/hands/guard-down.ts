@@ -8,11 +8,9 @@ import { isInRange } from '../range';
 import { findRuns, findWindows, LOOK_SEC } from '../runs';
 import type { Measure, Scene } from '../scene';
 import { handsAt, type Hands, type SeenHand } from './by-role';
+import { SPELL_BRIDGE_SEC } from './read-hand';
 
 const handsSchema = z.enum(['lead', 'rear', 'both']);
-
-/** A spell carries on through a punch or a moment out of sight that is no longer than this. */
-const BRIDGE_SEC = 0.5;
 
 /** The seconds of a window with the hand down, out of `seenSec` in which it was up or down. */
 export const guardTimeKind = defineKind('guard_time', z.number().nonnegative(), {
@@ -67,7 +65,7 @@ export const guardDownSpells: Measure = (scene) =>
         findRuns(
             scene.frames,
             (_, index) => handsAt(scene, index, hands)?.guard ?? null,
-            BRIDGE_SEC,
+            SPELL_BRIDGE_SEC,
         )
             .filter(({ value }) => value === 'down')
             .map(({ indexes, startSec, endSec }) => {

@@ -1,15 +1,18 @@
 import type { GuardBand } from '~/contract/charts';
+import type { DisciplineRules } from '~/contract/disciplines';
 
 /**
- * Every hands measure uses one scale: the wrist's height above the chin line, in torso lengths.
- * A glove that covers the chin has its wrist under it, so "down" starts one glove below the line.
+ * In torso lengths. A glove that covers the chin has its wrist under it, so a wrist is down from
+ * one glove below the chin line. Every hands measure gives heights from that "down" line.
  */
-export const DOWN_BELOW = -0.33;
+export const GLOVE: Record<DisciplineRules['gloves'], number> = { padded: 0.44, open: 0.3 };
 
-const HIGH_FROM = 0;
-const LOW_BELOW = -0.75;
+const HIGH_FROM = 0.42;
+const LOW_BELOW = -0.35;
+
+export const isDown = (height: number): boolean => height < 0;
 
 export const bandOf = (height: number): GuardBand => {
-    if (height >= DOWN_BELOW) return height >= HIGH_FROM ? 'high' : 'chin';
-    return height >= LOW_BELOW ? 'chest' : 'low';
+    if (isDown(height)) return height < LOW_BELOW ? 'low' : 'chest';
+    return height >= HIGH_FROM ? 'high' : 'chin';
 };

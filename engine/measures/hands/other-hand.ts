@@ -9,7 +9,7 @@ import { indexesBetween } from '../../spans';
 import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
 import { isCounted, limbOf, typeOf } from '../strikes/strike-type';
-import { DOWN_BELOW } from './height-scale';
+import { isDown } from './height-scale';
 import { typicalReading } from './typical-reading';
 
 const AROUND_EXTENSION_SEC = 0.1;
@@ -48,7 +48,7 @@ const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeo
         (reading) => reading?.height,
     );
     if (before === undefined) return 'low';
-    if (before < DOWN_BELOW) return 'already_low';
+    if (isDown(before)) return 'already_low';
     return before - hand.height >= DROP ? 'dropped' : 'low';
 };
 

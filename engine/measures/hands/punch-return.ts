@@ -7,7 +7,7 @@ import { between, indexesBetween } from '../../spans';
 import { defineKind } from '../kind';
 import type { Measure, Scene, Strike } from '../scene';
 import { isCounted, limbOf } from '../strikes/strike-type';
-import { DOWN_BELOW } from './height-scale';
+import { isDown } from './height-scale';
 
 const SEEN_SCORE = 0.5;
 /** The way back is watched for this long after full extension. */
@@ -30,7 +30,7 @@ const heightsBetween = ({ frames, guards }: Scene, { side }: Strike, from: numbe
     indexesBetween(frames, from, to).flatMap((index) => {
         const { joints, torso } = frames[index].target;
         const [wrist, guard] = [joints[`${side}Wrist`], guards[index]];
-        return guard && wrist.score >= SEEN_SCORE ? [(guard.chinY - wrist.y) / torso] : [];
+        return guard && wrist.score >= SEEN_SCORE ? [(guard.downY - wrist.y) / torso] : [];
     });
 
 const timeBack = ({ frames }: Scene, { tSec, returnSec }: Strike): number | null => {
@@ -56,9 +56,9 @@ export const punchReturn: Measure = (scene) =>
         const left = median(heightsBetween(scene, strike, startSec - BEFORE_SEC, startSec));
         const [struck, ...back] = heightsBetween(scene, strike, tSec, tSec + WAY_BACK_SEC);
         if (left === undefined || back.length < 3) return [];
-        const floor = Math.min(Math.min(left, struck) - DIP, DOWN_BELOW);
+        const floor = Math.min(left, struck) - DIP;
         // One low frame is as likely a misplaced wrist.
-        const low = back.filter((height) => height < floor).length >= 2;
+        const low = back.filter((height) => height < floor && isDown(height)).length >= 2;
         return punchReturnKind.write({
             tSec,
             value: low ? 'low' : 'level',

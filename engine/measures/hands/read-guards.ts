@@ -1,33 +1,41 @@
-import type { Side } from '~/contract/charts';
+import { hipCentre, shoulderCentre } from '../../pose/skeleton';
+import type { FightFrame } from '../../tracking/fight';
+import type { Footage, GuardReading, Strike } from '../scene';
+import { GLOVE } from './height-scale';
+import { readHand } from './read-hand';
 
-import type { Footage, GuardReading, HandReading, Strike } from '../scene';
-import { bandOf, DOWN_BELOW } from './height-scale';
+const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
 
-export const readGuards = ({ frames }: Footage, strikes: Strike[]): (GuardReading | null)[] =>
-    frames.map(({ tSec, contact, target: { joints, torso } }) => {
-        if (contact !== 'apart' || joints.nose.score < 0.3) return null;
-        const chinY = joints.nose.y + 0.14 * torso;
-        const hand = (side: Side): HandReading | null => {
-            const wrist = joints[`${side}Wrist`];
-            const striking = strikes.some(
-                (strike) =>
-                    strike.side === side &&
-                    tSec >= strike.startSec &&
-                    tSec <= (strike.returnSec ?? strike.tSec),
-            );
-            if (striking || wrist.score < 0.5) return null;
-            const height = (chinY - wrist.y) / torso;
-            return {
-                height,
-                band: bandOf(height),
-                guard: height < DOWN_BELOW ? 'down' : 'up',
-                confidence: wrist.score,
-            };
-        };
-        return {
-            chinY,
-            downY: chinY - DOWN_BELOW * torso,
-            left: hand('left'),
-            right: hand('right'),
-        };
+/** In torso lengths. */
+const NOSE_TO_CHIN = 0.15;
+const HEAD_SEEN_SCORE = 0.3;
+/** With the trunk leaning further, as in a duck, height says little about cover. */
+const MOST_LEAN_RADIANS = Math.PI / 4;
+
+const chinLineOf = ({ contact, target: { joints, torso } }: FightFrame): number | null => {
+    const [shoulders, hips] = [shoulderCentre(joints), hipCentre(joints)];
+    const lean = Math.atan2(Math.abs(shoulders.x - hips.x), hips.y - shoulders.y);
+    if (contact !== 'apart' || joints.nose.score < HEAD_SEEN_SCORE || lean > MOST_LEAN_RADIANS) {
+        return null;
+    }
+    // A chin tucked under the shoulders does not make a hand at the chest a raised one.
+    return Math.min(joints.nose.y + NOSE_TO_CHIN * torso, shoulders.y);
+};
+
+export const readGuards = (
+    { frames, rules }: Footage,
+    strikes: Strike[],
+): (GuardReading | null)[] => {
+    const lines = frames.map((frame) => {
+        const chinY = chinLineOf(frame);
+        return chinY === null
+            ? null
+            : {
+                  chinY,
+                  downY: chinY + (P[rules.gloves] ?? GLOVE[rules.gloves]) * frame.target.torso,
+              };
     });
+    const left = readHand(frames, lines, strikes, 'left');
+    const right = readHand(frames, lines, strikes, 'right');
+    return lines.map((line, index) => line && { ...line, left: left[index], right: right[index] });
+};
