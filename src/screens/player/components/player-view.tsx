@@ -10,7 +10,7 @@ import { useNotes } from '@/hooks/use-notes';
 import { useReport } from '@/hooks/use-report';
 import type { useVideo } from '@/hooks/use-video';
 
-import { RATES } from '../helpers/playback';
+import { playbackKeys } from '../helpers/keys';
 import { useExamples } from '../hooks/use-examples';
 import { useKeys } from '../hooks/use-keys';
 import { useNoteDraft } from '../hooks/use-note-draft';
@@ -18,13 +18,13 @@ import { usePlayback, type Cue } from '../hooks/use-playback';
 import { Controls } from './controls';
 import { Countdown } from './countdown';
 import { ExampleCard } from './example-card';
+import { FindingsHere } from './findings-here';
 import { MissingVideo } from './missing-video';
 import { NoteList } from './note-list';
 import { NoteSheet } from './note-sheet';
 import { Overlay } from './overlay';
 import { PlayerHeader } from './player-header';
 import { PlayerLayout } from './player-layout';
-import { SKIP_SEC } from './timeline';
 
 export interface PlayerProps extends Cue {
     analysis: Analysis;
@@ -51,21 +51,11 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
     const addNote = () => writing.begin({ tSec: playback.pause(), text: '' });
     const onToggleMarks = () => setWantsMarks(!wantsMarks);
     const keys = {
-        ' ': playback.toggle,
-        k: playback.toggle,
-        arrowleft: () => playback.skip(-SKIP_SEC),
-        arrowright: () => playback.skip(SKIP_SEC),
-        j: () => playback.skip(-2 * SKIP_SEC),
-        l: () => playback.skip(2 * SKIP_SEC),
-        home: () => playback.seek(0),
-        end: () => playback.freezeAt(video.facts.durationSec),
-        ',': () => playback.step(-1),
-        '.': () => playback.step(1),
+        ...playbackKeys(playback),
         '[': () => examples?.move(-1),
         ']': () => examples?.move(1),
         o: onToggleMarks,
         n: addNote,
-        ...Object.fromEntries(RATES.map((rate, at) => [at + 1, () => playback.setRate(rate)])),
     };
     useKeys(playable ? keys : {});
 

@@ -11,7 +11,7 @@ import { formatClock } from '~/contract/time';
 import { circlePath, rectPath } from '~/report/pictures/picture';
 
 import { timeScale, TRACK_INSET } from '../helpers/markers';
-import type { Playback } from '../helpers/playback';
+import { SKIP_SEC, type Playback } from '../helpers/playback';
 
 export interface Markers {
     notes: number[];
@@ -25,8 +25,6 @@ interface TimelineProps {
     durationSec: number;
     markers: Markers;
 }
-
-export const SKIP_SEC = 5;
 
 const HEIGHT = 52;
 const TRACK = { y: 16, height: 30 };

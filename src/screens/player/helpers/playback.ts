@@ -8,6 +8,7 @@ import { chipStartSec } from '~/contract/time';
 import { clamp } from '~/engine/pose/geometry';
 
 export const RATES = [CHIP_PLAYBACK.rate, 0.5, 1] as const;
+export const SKIP_SEC = 5;
 
 const TICK_SEC = 1 / 30;
 /** A time that was rounded to just under a frame's start still names that frame. */

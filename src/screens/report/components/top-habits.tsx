@@ -17,7 +17,10 @@ import { splitClaim } from '~/report/top-habits';
 import { useOpenPlayer } from '../hooks/use-open-report';
 import { Idea } from './idea';
 
-const styles = StyleSheet.create((theme) => ({ row: { paddingVertical: theme.space(3.5) } }));
+const styles = StyleSheet.create((theme) => ({
+    first: { gap: theme.space(2), paddingTop: theme.space(3) },
+    row: { paddingVertical: theme.space(3.5) },
+}));
 
 const Source = ({ habit, tone }: { habit: Finding; tone: ColourRole }) => (
     <Row gap={2} wrap>
@@ -32,24 +35,22 @@ const FirstHabit = ({ habit }: { habit: Finding }) => {
     const { playChip } = useOpenPlayer();
     const { headline, evidence } = splitClaim(habit.text);
     return (
-        <Card kind="accent">
-            <Stack gap={1}>
-                <Source habit={habit} tone="onAccent" />
-                <Text variant="figure" tone="onAccent">
-                    {headline}
-                </Text>
-            </Stack>
-            <Row gap={3} align="flex-end">
-                <Stack gap={2} grow>
-                    {!!evidence && (
-                        <Text variant="label" tone="onAccent">
-                            {evidence}
-                        </Text>
-                    )}
-                    {!!habit.idea && <Idea idea={habit.idea} tone="onAccent" />}
+        <Card kind="accent" style={styles.first}>
+            <Row gap={3}>
+                <Stack grow>
+                    <Source habit={habit} tone="onAccent" />
                 </Stack>
                 <TimeChip tSec={habit.timestamps[0]} onAccent onPress={() => playChip(habit)} />
             </Row>
+            <Text variant="figure" tone="onAccent">
+                {headline}
+            </Text>
+            {!!evidence && (
+                <Text variant="label" tone="onAccent">
+                    {evidence}
+                </Text>
+            )}
+            {!!habit.idea && <Idea idea={habit.idea} tone="onAccent" />}
         </Card>
     );
 };
