@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { VIDEO_LIMITS } from './limits';
 
-export const VIDEO_PIECE_MAX_BYTES = 8 * 1024 ** 2;
+export const VIDEO_PIECE_MAX_BYTES = 2 * 1024 ** 2;
 
 export const newShareSchema = z.object({
     id: z.uuid(),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { errorSchema } from '~/contract/errors';
 import { routePath, ROUTES } from '~/contract/routes';
+import { VIDEO_PIECE_MAX_BYTES } from '~/contract/share';
 import { createClient } from '~/dev/server/client';
 import { startTestBackend } from '~/dev/server/test-backend';
 import { makeUpload, newNote, newUser, startShare } from '~/test/server/fixtures';
@@ -105,7 +106,11 @@ describe.each(routes.filter(([, route]) => route.body))('%s', (name, route) => {
 
     test('refuses an oversized body', async () => {
         const response = route.binary
-            ? await sendRaw(name, Buffer.alloc(8 * 1024 ** 2 + 1), 'application/octet-stream')
+            ? await sendRaw(
+                  name,
+                  Buffer.alloc(VIDEO_PIECE_MAX_BYTES + 1),
+                  'application/octet-stream',
+              )
             : await sendRaw(name, JSON.stringify({ filler: 'x'.repeat(1024 ** 2) }));
         expect(await refusalOf(response)).toMatchObject({ status: 413, code: 'too_large' });
     });

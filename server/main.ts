@@ -15,6 +15,9 @@ const SHUTDOWN_MS = 25_000;
 /** A paused video holds its connection for ever. Its browser will ask again. */
 const DRAIN_MS = 15_000;
 
+/** Enough for the index of a three-hour video. A small heap is also collected sooner. */
+const JOBS_HEAP = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 };
+
 const main = async () => {
     const config = readConfig(process.env);
     const services = openServices(config, systemClock);
@@ -23,7 +26,10 @@ const main = async () => {
 
     const api = await buildApi({ ...services, verifyReceipt: noStore, rateLimits: RATE_LIMITS });
     // Jobs have a thread of their own, so that making a report never holds up a request.
-    const jobs = new Worker(path.join(__dirname, 'jobs-thread.js'), { workerData: config });
+    const jobs = new Worker(path.join(__dirname, 'jobs-thread.js'), {
+        workerData: config,
+        resourceLimits: JOBS_HEAP,
+    });
     const jobsEnded = new Promise((resolve) => jobs.once('exit', resolve));
     await once(jobs, 'message');
 

@@ -34,6 +34,7 @@ const makeReport = async ({ db, log }: Services, analysis: AnalysisRow): Promise
 
 /** Turns the accepted revision into the one that is shown: report, Measurements and frames at once. */
 export const generateJob: Job = {
+    name: 'generate',
     unfinished: (db) => db.select({ id: analyses.id }).from(analyses).where(isGenerating),
 
     run: async (services, id) => {

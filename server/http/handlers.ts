@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 
 import { KEY_FRAME_MAX_BYTES } from '~/contract/analysis';
@@ -38,12 +39,25 @@ const BODY_BYTES: Partial<Record<RouteName, number>> = {
     sendVideoPiece: VIDEO_PIECE_MAX_BYTES,
 };
 
+/** Bulk writes take turns, so that however many arrive, a read finds a database connection free. */
+const makeQueues = (): Partial<Record<RouteName, pLimit.Limit>> => {
+    const [analyses, videos] = [pLimit(2), pLimit(2)];
+    return {
+        createAnalysis: analyses,
+        sendMeasurements: analyses,
+        sendKeyFrame: analyses,
+        generate: analyses,
+        sendVideoPiece: videos,
+    };
+};
+
 const requireSession = async ({ session }: FastifyRequest) => {
     if (!session) throw signedOut();
 };
 
 /** Serves the contract's table. A route is private unless the table says otherwise. */
 export const serveRoutes = (app: FastifyInstance, handlers: Handlers): void => {
+    const queues = makeQueues();
     for (const name of Object.keys(ROUTES) as RouteName[]) {
         const route: Route = ROUTES[name];
         // The schemas below make each request what its own handler expects.
@@ -62,13 +76,8 @@ export const serveRoutes = (app: FastifyInstance, handlers: Handlers): void => {
             preParsing: route.public ? [] : [requireSession],
             handler: async (request, reply) => {
                 const { params, query, body, session } = request;
-                const result = await handle({
-                    params,
-                    query,
-                    body,
-                    ip: networkOf(request),
-                    ...session,
-                });
+                const call = { params, query, body, ip: networkOf(request), ...session };
+                const result = await (queues[name]?.(handle, call) ?? handle(call));
                 return reply.code(route.status ?? 200).send(result);
             },
         });

@@ -3,10 +3,11 @@ import { sql } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import type { Services } from '../services';
 
-export type JobName = 'generate' | 'prepare_video';
+type JobName = 'generate' | 'prepare_video';
 
 /** Work on one record. The record says whether it is still due, so running a job twice is safe. */
 export interface Job {
+    name: JobName;
     unfinished(db: Queries): Promise<{ id: string }[]>;
     run(services: Services, id: string): Promise<void>;
 }

@@ -21,6 +21,7 @@ const makeCleanCopy = async ({ files, log }: Services, link: Link): Promise<stri
 
 /** Replaces a finished upload with a copy that has no metadata. */
 export const prepareVideoJob: Job = {
+    name: 'prepare_video',
     unfinished: (db) => db.select({ id: shares.id }).from(shares).where(isProcessing),
 
     run: async (services, id) => {

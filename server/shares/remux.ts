@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import {
     Conversion,
+    EncodedPacketSink,
     FilePathSource,
     FilePathTarget,
     Input,
@@ -12,9 +13,16 @@ import {
     QTFF,
     WEBM,
     WebMOutputFormat,
+    type VideoCodec,
 } from 'mediabunny';
 
 const BUFFER_BYTES = 2 * 1024 ** 2;
+
+/** The container in which browsers expect the codec. */
+const formatFor = (codec: VideoCodec | null) =>
+    codec === 'vp8' || codec === 'vp9'
+        ? new WebMOutputFormat()
+        : new Mp4OutputFormat({ fastStart: false });
 
 /**
  * Copies the picture and sound, undecoded, to a new file beside the old one, and gives its name.
@@ -30,11 +38,7 @@ export const remux = async (file: string): Promise<string> => {
     try {
         const video = await input.getPrimaryVideoTrack();
         if (!video) throw new Error('The file has no video track');
-        const inWebM = (await input.getFormat()) === WEBM || (await video.getCodec()) === 'vp8';
-        const format =
-            inWebM && (await video.getCodec()) !== 'avc'
-                ? new WebMOutputFormat()
-                : new Mp4OutputFormat({ fastStart: false });
+        const format = formatFor(await video.getCodec());
         const name = `video${format.fileExtension}`;
         const target = new FilePathTarget(path.join(path.dirname(file), name), {
             chunkSize: BUFFER_BYTES,
@@ -49,7 +53,11 @@ export const remux = async (file: string): Promise<string> => {
             tags: {},
             showWarnings: false,
         });
-        if (!conversion.utilizedTracks.includes(video)) {
+        // Either way the conversion would succeed, with the sound alone.
+        const keyPacket = await new EncodedPacketSink(video).getFirstKeyPacket({
+            verifyKeyPackets: true,
+        });
+        if (!keyPacket || !conversion.utilizedTracks.includes(video)) {
             await output.cancel();
             throw new Error('The video track cannot be copied');
         }
