@@ -6,7 +6,7 @@ import { isUsual } from '../words';
 import { hasStrikes, HIDES_TRAVEL } from './needs';
 
 /** With only two ways to go, a small majority is chance. */
-const ONE_SIDED = 0.7;
+const ONE_SIDED = 0.75;
 
 export const circling = defineFinding({
     name: 'circling',

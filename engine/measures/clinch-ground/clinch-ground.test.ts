@@ -1,19 +1,19 @@
 import { sum } from 'd3-array';
 
-import { film } from '~/test/bouts/film';
+import { scenesOf } from '~/test/bouts/scenes';
 
-import { readScenes } from '../read-scenes';
 import { CLINCH_GROUND_MEASURES } from '.';
 import { clinchEntryKind, clinchKind, groundKind, takedownKind } from './kinds';
 
-const measure = (script, { discipline = 'mma', change = (frame) => frame, ...filming } = {}) => {
-    const fight = film(
+const measure = (script, { change = (frame) => frame, ...filming } = {}) => {
+    const scenes = scenesOf(
         { durationSec: 8, target: [], ...script },
-        { noise: 0.04, framesPerSec: 5, ...filming },
+        { discipline: 'mma', noise: 0.04, framesPerSec: 5, ...filming },
     );
-    const shots = fight.shots.map((shot) => ({ ...shot, frames: shot.frames.map(change) }));
-    const all = readScenes({ ...fight, shots }, discipline).flatMap((scene) =>
-        CLINCH_GROUND_MEASURES.flatMap((each) => each(scene)),
+    const all = scenes.flatMap((scene) =>
+        CLINCH_GROUND_MEASURES.flatMap((each) =>
+            each({ ...scene, frames: scene.frames.map(change) }),
+        ),
     );
     const rows = ({ name }) => all.filter(({ kind }) => kind === name);
     return {

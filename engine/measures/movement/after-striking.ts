@@ -14,7 +14,7 @@ type Exit = RowOf<typeof afterStrikingKind>['value'];
 
 export const afterStriking: Measure = (scene) => {
     const steps = readSteps(scene);
-    return findAttacks(scene.strikes, scene.rules).flatMap(({ strikes, endSec: tSec }) => {
+    return findAttacks(scene, scene.strikes).flatMap(({ strikes, endSec: tSec, confidence }) => {
         const startSec = tSec + (isLegStrike(strikes[strikes.length - 1]) ? LEG_LANDS_SEC : 0);
         const span = { startSec, endSec: startSec + WATCH_SEC };
         // A clinch is reached by moving, so it outranks the move that led there.
@@ -25,11 +25,10 @@ export const afterStriking: Measure = (scene) => {
             clinch.length > 0 ? clinch : movesWithin(steps, span),
         );
         if (!next) return [];
-        const thrown = Math.max(...strikes.map(({ confidence }) => confidence));
         return afterStrikingKind.write({
             tSec,
             value: next.value,
-            confidence: Math.min(next.confidence, thrown),
+            confidence: Math.min(next.confidence, confidence),
             detail: {},
         });
     });

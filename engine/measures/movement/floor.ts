@@ -4,6 +4,7 @@ import type { Point } from '../../pose/geometry';
 import { hipCentre } from '../../pose/skeleton';
 import { between } from '../../spans';
 import type { Fighter, FightFrame } from '../../tracking/fight';
+import type { CameraMove } from '../../tracking/scan';
 
 /** Places are read this often, on a grid that is fixed to the video's clock. */
 export const STEP_SEC = 0.2;
@@ -22,8 +23,6 @@ export interface FloorPlaces {
     opponent: FloorPlace;
     identity: number;
 }
-
-type CameraMove = NonNullable<FightFrame['camera']>;
 
 const UNMOVED: CameraMove = { zoom: 1, shift: { x: 0, y: 0 } };
 

@@ -1,26 +1,23 @@
 import fc from 'fast-check';
 
 import { measurementSchema } from '~/contract/measurement';
-import { film } from '~/test/bouts/film';
-import { scout } from '~/test/bouts/scout';
+import { scenesOf } from '~/test/bouts/scenes';
 import { advance, angleOff, circle, retreat } from '~/test/bouts/script';
 
-import { readScenes } from '../read-scenes';
 import { MOVEMENT_MEASURES } from '.';
-import { afterStrikingKind, moveKind, retreatKind } from './kinds';
+import { afterStriking } from './after-striking';
+import { moveKind, retreatKind } from './kinds';
 
 const CAMERA = { elevationDegrees: 15, noise: 0.04, framesPerSec: 10 };
 
-const measure = (fight) =>
-    readScenes(fight, 'boxing').flatMap((scene) =>
-        MOVEMENT_MEASURES.flatMap((each) => each(scene)),
-    );
-const valuesIn = (fight, { name }) =>
-    measure(fight)
+const measure = (scenes) =>
+    scenes.flatMap((scene) => MOVEMENT_MEASURES.flatMap((each) => each(scene)));
+const valuesIn = (scenes, { name }) =>
+    measure(scenes)
         .filter(({ kind }) => kind === name)
         .map(({ value }) => value);
 const filmed = (target, filming = {}, opponent = []) =>
-    film({ durationSec: 4, target, opponent }, { ...CAMERA, ...filming });
+    scenesOf({ durationSec: 4, target, opponent }, { ...CAMERA, ...filming });
 
 const TRAVELS = {
     forward: advance(1, 0.55),
@@ -54,12 +51,12 @@ describe('moves', () => {
             fc.integer({ min: -100, max: 100 }).map((step) => (most * step) / 100);
         fc.assert(
             fc.property(amount(0.5), amount(0.2), fc.nat(), (pan, zoom, seed) => {
-                const fight = filmed([{ at: 0, footwork: 'planted' }], {
+                const scenes = filmed([{ at: 0, footwork: 'planted' }], {
                     seed,
                     pan: (tSec) => pan * Math.sin(2 * tSec),
                     zoom: (tSec) => 0.9 + zoom * Math.sin(tSec),
                 });
-                expect(measure(fight)).toEqual([]);
+                expect(measure(scenes)).toEqual([]);
             }),
             { seed: 1, numRuns: 12 },
         );
@@ -79,9 +76,9 @@ describe('moves', () => {
     });
 
     it('swaps left and right in a mirrored video', () => {
-        const fight = filmed([TRAVELS.left]);
-        const shots = fight.shots.map((shot) => ({ ...shot, mirrored: true }));
-        expect(valuesIn({ ...fight, shots }, moveKind)).toEqual(['right']);
+        const scenes = filmed([TRAVELS.left]);
+        const mirrored = scenes.map((scene) => ({ ...scene, mirrored: true }));
+        expect(valuesIn(mirrored, moveKind)).toEqual(['right']);
     });
 
     it('never gives the opposite direction, from any angle and with frames missing', () => {
@@ -139,11 +136,11 @@ describe('after striking', () => {
         ['clinch', [{ at: 2.8, grapple: 'clinch', sec: 1.2 }]],
     ])('reads "%s" once after a combination', (expected, moves) => {
         const target = [{ at: 1.5, strike: 'jab' }, { at: 2, strike: 'cross' }, ...moves];
-        const { rows } = scout(
+        const scenes = scenesOf(
             { durationSec: 4, gapMetres: 1.3, target },
             { ...CAMERA, framesPerSec: 15 },
         );
-        expect(rows(afterStrikingKind)).toMatchObject([
+        expect(scenes.flatMap(afterStriking)).toMatchObject([
             { value: expected, tSec: expect.closeTo(2, 0) },
         ]);
     });

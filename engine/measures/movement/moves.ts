@@ -15,6 +15,9 @@ const DIRECTIONS = [
     { value: 'left', axis: 'rightward', sign: -1 },
 ] as const;
 
+/** The shortest moves are the likeliest to be scatter, so the longest make the first chips. */
+const beyondDoubt = (length: number) => 1 - 0.15 * (LEAST_MOVE / length) ** 2;
+
 export const moves: Measure = (scene) => {
     const steps = readSteps(scene);
     return DIRECTIONS.flatMap(({ value, axis, sign }) =>
@@ -23,12 +26,12 @@ export const moves: Measure = (scene) => {
                 (move) =>
                     sign * move[axis] >= Math.max(Math.abs(move.forward), Math.abs(move.rightward)),
             )
-            .map(({ startSec, endSec, identity }) =>
+            .map((move) =>
                 moveKind.write({
-                    tSec: startSec,
-                    endSec,
+                    tSec: move.startSec,
+                    endSec: move.endSec,
                     value,
-                    confidence: identity * CLARITY[axis],
+                    confidence: move.identity * CLARITY[axis] * beyondDoubt(sign * move[axis]),
                     detail: {},
                 }),
             ),

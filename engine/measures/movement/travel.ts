@@ -21,6 +21,9 @@ const SPEED = { moving: 0.5, fastest: 8 };
 
 const LEAST_SEEN_SHARE = 0.7;
 
+/** One reading alone may be a misread foot, so it neither makes a journey nor breaks one. */
+const OVER_A_STEP_SEC = 1.5 * STEP_SEC;
+
 /** In torso lengths over the floor, with the camera's own motion removed. */
 export interface Travel {
     /** The target towards the opponent; negative is away. */
@@ -104,11 +107,10 @@ export const findJourneys = (
     axis: Axis,
     sign: number,
     leastLength: number,
-): (Travel & Span)[] =>
-    joinSpans(steps.filter((step) => sign * step[axis] >= SPEED.moving * STEP_SEC)).flatMap(
-        (span) => {
-            // A single step may be a misread foot.
-            const travel = lengthOf(span) > 1.5 * STEP_SEC && travelOver(steps, span);
-            return travel && sign * travel[axis] >= leastLength ? [{ ...span, ...travel }] : [];
-        },
-    );
+): (Travel & Span)[] => {
+    const moving = steps.filter((step) => sign * step[axis] >= SPEED.moving * STEP_SEC);
+    return joinSpans(moving, OVER_A_STEP_SEC).flatMap((span) => {
+        const travel = lengthOf(span) > OVER_A_STEP_SEC && travelOver(steps, span);
+        return travel && sign * travel[axis] >= leastLength ? [{ ...span, ...travel }] : [];
+    });
+};

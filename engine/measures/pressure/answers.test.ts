@@ -1,14 +1,14 @@
-import { scout } from '~/test/bouts/scout';
+import { scenesOf } from '~/test/bouts/scenes';
 import { advance, angleOff, retreat } from '~/test/bouts/script';
 
-import { pressureAnswerKind } from './kinds';
+import { pressureAnswers } from './answers';
 
 const answersTo = (pressure, target, filming = {}) =>
-    scout(
+    scenesOf(
         { durationSec: 4.5, target, ...pressure },
         { elevationDegrees: 15, noise: 0.03, framesPerSec: 15, ...filming },
     )
-        .rows(pressureAnswerKind)
+        .flatMap(pressureAnswers)
         .map(({ value }) => value);
 
 const ADVANCE = { gapMetres: 1.9, opponent: [advance(1.2, 0.75)] };
@@ -38,6 +38,14 @@ describe.each([
 it('counts an advance that ends in an attack once', () => {
     const opponent = [advance(1, 0.75), { at: 2, strike: 'jab' }, { at: 2.5, strike: 'cross' }];
     expect(answersTo({ ...ADVANCE, opponent }, [])).toEqual(['stays']);
+});
+
+it('does not take the arms that reach for a clinch for a counter', () => {
+    const target = [
+        { at: 2.3, strike: 'hook' },
+        { at: 2.5, grapple: 'clinch', sec: 2 },
+    ];
+    expect(answersTo(ADVANCE, target)).toEqual(['clinch']);
 });
 
 it('sees no pressure when it is the target who closes the distance', () => {

@@ -1,10 +1,10 @@
 import { clamp } from '../../pose/geometry';
 import { between, lengthOf } from '../../spans';
 import type { RowOf } from '../kind';
+import { findAttacks } from '../movement/attacks';
 import { clinchWithin, firstReaction, movesWithin, type Reaction } from '../movement/reactions';
 import { readSteps } from '../movement/travel';
 import type { Measure } from '../scene';
-import { isCounted } from '../strikes/strike-type';
 import { findEpisodes } from './episodes';
 import { pressureAnswerKind } from './kinds';
 
@@ -15,24 +15,24 @@ type Answer = Reaction<RowOf<typeof pressureAnswerKind>['value']>;
 
 export const pressureAnswers: Measure = (scene) => {
     const steps = readSteps(scene);
+    const counters = findAttacks(scene, scene.strikes).flatMap(({ strikes }) =>
+        strikes.map(({ tSec, confidence }): Answer => ({
+            value: 'counter',
+            tSec,
+            clarity: confidence,
+        })),
+    );
     return findEpisodes(scene, steps).flatMap((episode) => {
         const { startSec } = episode;
         const endSec =
             startSec + clamp(lengthOf(episode) + WATCH_SEC.after, WATCH_SEC.least, WATCH_SEC.most);
         const span = { startSec, endSec };
-        const counters = between(scene.strikes, startSec, endSec)
-            .filter((strike) => isCounted(strike, scene.rules))
-            .map(({ tSec, confidence }): Answer => ({
-                value: 'counter',
-                tSec,
-                clarity: confidence,
-            }));
         // Stepping in to meet the opponent is standing one's ground.
         const escapes = movesWithin(steps, span).flatMap(({ value, ...move }): Answer[] =>
             value === 'follows' ? [] : [{ value, ...move }],
         );
         const answer = firstReaction(steps, span, [
-            ...counters,
+            ...between(counters, startSec, endSec),
             ...escapes,
             ...clinchWithin(scene, span),
         ]);

@@ -17,7 +17,7 @@ const SAME_EPISODE_SEC = 1;
 const REPLY_SEC = 0.6;
 
 /** Each time that the opponent walks into range or throws a combination. */
-export const findEpisodes = ({ strikes, opponentStrikes, rules }: Scene, steps: Step[]): Span[] => {
+export const findEpisodes = (scene: Scene, steps: Step[]): Span[] => {
     const advances = findJourneys(steps, 'opponentForward', 1, LEAST_ADVANCE).flatMap(
         ({ startSec, endSec }) => {
             const arrival = between(steps, startSec, endSec).find(
@@ -26,10 +26,10 @@ export const findEpisodes = ({ strikes, opponentStrikes, rules }: Scene, steps: 
             return arrival ? [{ startSec: arrival.startSec, endSec }] : [];
         },
     );
-    const attacks = findAttacks(opponentStrikes, rules)
+    const attacks = findAttacks(scene, scene.opponentStrikes)
         .filter((attack) => attack.strikes.length >= LEAST_STRIKES)
         .map((attack) => ({ startSec: attack.strikes[0].startSec, endSec: attack.endSec }));
     return joinSpans([...advances, ...attacks], SAME_EPISODE_SEC).filter(
-        ({ startSec }) => between(strikes, startSec - REPLY_SEC, startSec).length === 0,
+        ({ startSec }) => between(scene.strikes, startSec - REPLY_SEC, startSec).length === 0,
     );
 };
