@@ -13,7 +13,7 @@ const STAMP_FILE = path.join(WEB_BUILD, 'sources.sha256');
 
 const SOURCES = [
     'analyser/protocol',
-    'app.config.ts',
+    'app.config.js',
     'assets',
     'contract',
     'dev',
