@@ -1,5 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { copyFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 
@@ -32,7 +35,9 @@ function* framesOf(clip: Clip) {
 }
 
 const render = async (clip: Clip) => {
-    const ffmpeg = spawn('ffmpeg', [...FFMPEG_OPTIONS, clip.path], {
+    // A render that is interrupted leaves the committed clip as it was.
+    const draft = path.join(tmpdir(), `tapework-${clip.name}.mp4`);
+    const ffmpeg = spawn('ffmpeg', [...FFMPEG_OPTIONS, draft], {
         stdio: ['pipe', 'inherit', 'inherit'],
     });
     const [[exitCode]] = await Promise.all([
@@ -40,6 +45,7 @@ const render = async (clip: Clip) => {
         pipeline(framesOf(clip), ffmpeg.stdin),
     ]);
     if (exitCode !== 0) throw new Error(`ffmpeg could not write ${clip.path}.`);
+    await copyFile(draft, clip.path);
     console.log(clip.path);
 };
 

@@ -13,10 +13,11 @@ export const SAMPLE_CLIP: Clip = {
     name: 'sample',
     path: fromRoot('assets/sample/sample-bout.mp4'),
     discipline: 'boxing',
-    camera: RINGSIDE,
+    // Turned towards the target's chest, which keeps its two arms apart on the picture.
+    camera: { ...RINGSIDE, yawDegrees: 18 },
     script: {
         durationSec: 75,
-        gapMetres: 1.22,
+        gapMetres: 1.27,
         target: [
             ...JABS_WITH_A_DROP.map((at): Move => ({ at, strike: 'jab', otherHand: 'dropped' })),
             ...ONE_TWOS.flatMap((at): Move[] => [
@@ -47,7 +48,7 @@ export const SAMPLE_CLIP: Clip = {
             circle(61.8, 'right', 0.7, 1.2),
         ],
         opponent: [
-            { at: 0, stance: 'southpaw' },
+            { at: 0, stance: 'southpaw', shoulders: 'bladed' },
             ...WALKED_BACK.flatMap((at): Move[] => [
                 advance(at, 0.9, 1.1),
                 { at: at + 1.4, strike: 'jab' },

@@ -25,8 +25,8 @@ const WEIGHT = { front: [0.15, 0.22], centred: [-0.03, 0.08], back: [-0.18, -0.0
 const WRISTS: Record<Posture['lead'], { lead: Vector; rear: Vector }> = {
     high: { lead: [0.3, 0.17, -0.12], rear: [0.21, 0.17, 0.15] },
     chin: { lead: [0.37, 0.03, -0.06], rear: [0.2, 0.01, 0.14] },
-    chest: { lead: [0.37, -0.2, -0.06], rear: [0.2, -0.2, 0.18] },
-    low: { lead: [0.32, -0.4, -0.06], rear: [0.15, -0.4, 0.22] },
+    chest: { lead: [0.46, -0.2, -0.08], rear: [0.2, -0.2, 0.18] },
+    low: { lead: [0.44, -0.38, -0.1], rear: [0.15, -0.4, 0.22] },
     long: { lead: [0.63, 0.08, -0.06], rear: [0.41, 0.08, 0.12] },
     tucked: { lead: [0, -0.2, -0.2], rear: [-0.04, -0.2, 0.2] },
 };
