@@ -1,21 +1,18 @@
-import { fromUint8Array } from 'js-base64';
-
 import type { FrameSource, Picture } from '~/engine/pose/models';
 
 import type { Still } from '../protocol/analyser';
-import { createCanvas } from './pixels';
 
-const JPEG = { type: 'image/jpeg', quality: 0.82 };
+const JPEG_QUALITY = 0.82;
 
-/** For the page. In WebKit, the workers of a page loaded from a file cannot read a Blob. */
-export const toStill = async (picture: Picture, tSec: number): Promise<Still> => {
-    const { width, height } = picture;
-    const context = createCanvas(picture);
-    const image = context.createImageData(width, height);
-    image.data.set(picture.data);
-    context.putImageData(image, 0, 0);
-    const jpeg = await (await context.canvas.convertToBlob(JPEG)).arrayBuffer();
-    return { tSec, width, height, jpegBase64: fromUint8Array(new Uint8Array(jpeg)) };
+/** For the page. A worker could only encode to a Blob, which WebKit does not let it read. */
+export const toStill = ({ width, height, data }: Picture, tSec: number): Still => {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    const image = new ImageData(new Uint8ClampedArray(data), width, height);
+    canvas.getContext('2d', { willReadFrequently: true })?.putImageData(image, 0, 0);
+    const [, jpegBase64] = canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+    // iOS limits the memory of all canvases together, and is slow to collect them.
+    canvas.width = 0;
+    return { tSec, width, height, jpegBase64 };
 };
 
 /** One still for each time, in the order given, carrying the time that was asked for. */
@@ -27,7 +24,7 @@ export const stillsAt = async (
     const stills: Still[] = [];
     for (const [index, tSec] of [...times.entries()].sort(([, a], [, b]) => a - b)) {
         for await (const frame of frames.framesAt([tSec])) {
-            stills[index] = await toStill(frame.read(longSidePx), tSec);
+            stills[index] = toStill(frame.read(longSidePx), tSec);
         }
     }
     return stills;

@@ -7,16 +7,16 @@ const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrom
 
 /** The installed browser, so that nothing is downloaded. */
 export const findChromium = (): string => {
-    const { CHROMIUM_PATH, PATH = '' } = process.env;
-    const folders = PATH.split(path.delimiter);
-    const candidates = CHROMIUM_PATH
-        ? [CHROMIUM_PATH]
+    const chosen = process.env.CHROMIUM_PATH;
+    const folders = (process.env.PATH ?? '').split(path.delimiter);
+    const candidates = chosen
+        ? [chosen]
         : COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
     const found = candidates.find((candidate) => existsSync(candidate));
     if (found) return found;
     throw new Error(
-        CHROMIUM_PATH
-            ? `CHROMIUM_PATH is set to ${CHROMIUM_PATH}, which does not exist.`
+        chosen
+            ? `CHROMIUM_PATH is set to ${chosen}, which does not exist.`
             : 'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to Chromium or Chrome.',
     );
 };

@@ -14,12 +14,12 @@ import { createVideoStore } from './video-store';
 import { createWebViewCarrier } from './web-view';
 
 jest.mock('expo-image-picker');
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-asset', () => ({
     Asset: { fromModule: (localUri) => ({ downloadAsync: async () => ({ localUri }) }) },
 }));
 jest.mock('react-native-webview', () => ({
-    WebView: class extends require('react').Component {
+    WebView: class extends jest.requireActual('react').Component {
         render = () => null;
     },
 }));
