@@ -19,16 +19,15 @@ const LEAST_CLARITY = 0.15;
  * When they cannot find a raised glove, both models leave the wrist low, by the elbow or on the
  * other hand. So "down" needs a wrist in plain view at the end of a whole forearm.
  */
-const clarityOf = ({
-    height,
-    coarseScore,
-    visibility = 0,
-    forearmLength,
-}: WristSighting): number => {
+const clarityOf = (sighting: WristSighting): number => {
+    const { height, coarseScore = COARSE_SCORE.clear, visibility = 0, forearmLength } = sighting;
     const { guessing, clear } = COARSE_SCORE;
-    return isDown(height)
-        ? (clamp(visibility / CLEAR_VISIBILITY) * clamp(forearmLength / FOREARM.fullLength)) ** 2
-        : clamp(((coarseScore ?? clear) - guessing) / (clear - guessing));
+    const found =
+        clamp((coarseScore - guessing) / (clear - guessing)) *
+        clamp(1 - 2 * sighting.armsConfusable);
+    if (!isDown(height)) return found;
+    const whole = clamp(visibility / CLEAR_VISIBILITY) * clamp(forearmLength / FOREARM.fullLength);
+    return found * whole ** 2 * clamp(1 - 2 * sighting.behindBody);
 };
 
 export const judgeHand = (sighting: WristSighting): HandReading | null => {

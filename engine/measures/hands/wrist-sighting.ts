@@ -4,6 +4,7 @@ import { clamp, distance } from '../../pose/geometry';
 import type { Joint } from '../../pose/skeleton';
 import { indexesBetween } from '../../spans';
 import type { Fighter, FightFrame } from '../../tracking/fight';
+import { areArmsConfusable, isBehindBody } from './blind-spots';
 
 /** Neighbouring frames are weighed on a bell curve of this width. */
 const STEADY_SEC = 0.14;
@@ -22,6 +23,9 @@ export interface WristSighting {
     forearmLength: number;
     /** The wrist above the elbow. */
     forearmRise: number;
+    /** From 0 to 1: the share of nearby frames on which this held. */
+    behindBody: number;
+    armsConfusable: number;
 }
 
 const FIELDS = [
@@ -32,6 +36,8 @@ const FIELDS = [
     'visibility',
     'forearmLength',
     'forearmRise',
+    'behindBody',
+    'armsConfusable',
 ] as const;
 
 export const sightWrist = (
@@ -60,6 +66,8 @@ export const sightWrist = (
         visibility: close?.score,
         forearmLength: distance(wrist, elbow) / torso,
         forearmRise: (elbow.y - wrist.y) / torso,
+        behindBody: Number(isBehindBody({ joints, torso }, side)),
+        armsConfusable: Number(areArmsConfusable({ joints, torso })),
     };
 };
 
