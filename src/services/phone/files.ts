@@ -1,9 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 
-import { refuse } from '~/analyser/protocol/refusal';
-
 import type { AnalysisFiles, Files } from '../types';
-import { analysesFolder, discard, isDiskFull, made, videosFolder } from './folders';
+import { analysesFolder, discard, made, needingRoom, videosFolder } from './folders';
 
 const filesOf = (analysisId: string): AnalysisFiles => {
     const folder = new Directory(analysesFolder(), analysisId);
@@ -14,16 +12,13 @@ const filesOf = (analysisId: string): AnalysisFiles => {
     const find = (name: string) =>
         [new File(folder, name), finished(name)].find((file) => file.exists);
 
-    const write = async (name: string, content: string | Uint8Array, encoding?: 'base64') => {
-        try {
+    const write = (name: string, content: string | Uint8Array, encoding?: 'base64') =>
+        needingRoom(() => {
             const draft = new File(made(folder), `${name}_draft`);
             draft.write(content, { encoding: encoding ?? 'utf8' });
             draft.moveSync(finished(name), { overwrite: true });
             draft.moveSync(new File(folder, name), { overwrite: true });
-        } catch (error) {
-            throw isDiskFull() ? refuse.noRoom() : error;
-        }
-    };
+        });
 
     return {
         track: { read: async (name) => find(name)?.bytes() ?? null, write },

@@ -1,6 +1,8 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { refuse } from '~/analyser/protocol/refusal';
+
 /** With less than this free, a long fight's pose track might not fit. */
 const RESERVE_BYTES = 100 * 1024 ** 2;
 
@@ -23,6 +25,15 @@ export const discard = (entry: File | Directory): void => {
 };
 
 export const isDiskFull = (): boolean => Paths.availableDiskSpace < RESERVE_BYTES;
+
+/** Neither system's error says in a common way that the disk is full. */
+export const needingRoom = async (write: () => void | Promise<void>): Promise<void> => {
+    try {
+        await write();
+    } catch (error) {
+        throw isDiskFull() ? refuse.noRoom() : error;
+    }
+};
 
 /** In a release build this only unpacks the asset from the app, so it works offline. */
 export const assetFile = async (asset: number): Promise<File> => {

@@ -3,7 +3,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 
 import { refuse } from '~/analyser/protocol/refusal';
 
-import { discard, videoFile } from './folders';
+import { discard, needingRoom, videoFile } from './folders';
 
 export const existingVideo = (name: string): File => {
     const video = videoFile(name);
@@ -30,7 +30,8 @@ export const withRange = async <T>(
 ): Promise<T> => {
     const piece = new File(Paths.cache, `piece-${randomUUID()}`);
     try {
-        piece.write(readRange(existingVideo(name), start, end));
+        const bytes = readRange(existingVideo(name), start, end);
+        await needingRoom(() => piece.write(bytes));
         return await work(piece);
     } finally {
         discard(piece);

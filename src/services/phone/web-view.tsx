@@ -6,10 +6,9 @@ import { createStore, useStore } from 'zustand';
 
 import type { Carrier, PageEvents } from '~/analyser/protocol/carrier';
 import { deliveryScript } from '~/analyser/protocol/messages';
-import { refuse } from '~/analyser/protocol/refusal';
 
 import type { PlatformParts } from '../platform-parts';
-import { assetFile, isDiskFull, made, mediaFolder } from './folders';
+import { assetFile, made, mediaFolder, needingRoom } from './folders';
 import { existingVideo, withRange } from './ranges';
 
 interface PageProps {
@@ -54,13 +53,9 @@ const Page = ({ uri, events, viewRef }: PageProps) => (
 
 /** iOS lets a page read only a folder that holds the page itself. */
 const placePage = async (asset: number): Promise<string> => {
-    try {
-        const page = new File(made(mediaFolder()), 'analyser.html');
-        await (await assetFile(asset)).copy(page, { overwrite: true });
-        return page.uri;
-    } catch (error) {
-        throw isDiskFull() ? refuse.noRoom() : error;
-    }
+    const page = new File(made(mediaFolder()), 'analyser.html');
+    await needingRoom(async () => (await assetFile(asset)).copy(page, { overwrite: true }));
+    return page.uri;
 };
 
 /** Each page gets a new web view, because Android cannot reuse one whose process has gone. */
