@@ -44,6 +44,8 @@ export const findingSchema = z.object({
     reliabilityReason: z.string(),
     /** The clearest first. */
     timestamps: z.array(videoTimeSchema),
+    /** A line for each timestamp, where the moments differ in more than their time. */
+    captions: z.array(z.string()).optional(),
     focus: focusSchema,
     figures: z.array(figureSchema),
     /** A way to use the habit. It is shown marked as an idea. */

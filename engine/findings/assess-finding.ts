@@ -61,8 +61,9 @@ export const assessFinding = (
     if ('reason' in statement) return notAssessed(heading, statement);
 
     const { text, examples, importance, figures = [], idea } = statement;
-    const timestamps = chooseChips(examples.length > 0 ? examples : chances, evidence.tracked);
-    if (timestamps.length === 0) return tooFew();
+    const chips = chooseChips(examples.length > 0 ? examples : chances, evidence.tracked);
+    if (chips.length === 0) return tooFew();
+    const captions = chips.flatMap(({ caption }) => caption ?? []);
     const confidence = statement.confidence ?? meanConfidence(chances);
     const { coverage, cuts } = evidence;
     return {
@@ -71,7 +72,8 @@ export const assessFinding = (
             ...heading,
             text,
             ...rateReliability({ confidence, coverage, cuts: cuts.length }),
-            timestamps,
+            timestamps: chips.map(({ tSec }) => tSec),
+            ...(captions.length > 0 && { captions }),
             figures,
             importance: clamp(importance),
             ...(idea && { idea }),

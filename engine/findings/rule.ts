@@ -9,6 +9,11 @@ export interface Observation {
     confidence: number;
 }
 
+export interface Example extends Observation {
+    /** Shown beside its chip. Give all of a finding's examples one, or none. */
+    caption?: string;
+}
+
 export interface Statement {
     /** The situation, the habit and n of N, with no pronoun for the fighter. */
     text: string;
@@ -16,7 +21,7 @@ export interface Statement {
      * Moments that show what the text says; the highest `confidence` is the first chip. For a
      * measured zero leave it empty, and the chips show the chances.
      */
-    examples: readonly Observation[];
+    examples: readonly Example[];
     importance: number;
     figures?: Figure[];
     idea?: string;
