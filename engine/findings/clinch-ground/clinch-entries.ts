@@ -42,10 +42,10 @@ export const clinchStarter = defineFinding({
         rows(clinchEntryKind).flatMap(({ value, ...entry }) =>
             value === 'unclear' ? [] : [{ value, ...entry }],
         ),
-    state: (entries) =>
+    state: (entries, evidence) =>
         stateChoice(entries, STARTERS, {
             situation: 'When a clinch begins',
             unit: 'clear entries',
-            withIdea: true,
+            evidence,
         }),
 });

@@ -9,6 +9,7 @@ const EXITS: Choices<RowOf<typeof afterStrikingKind>['value']> = {
     stays: {
         does: 'stays in front',
         label: 'Stays in front',
+        isNoSidestep: true,
         importance: 0.55,
         idea: 'Fire straight back as the attack ends.',
     },
@@ -46,11 +47,11 @@ export const afterStriking = defineFinding({
     blockedBy: HIDES_TRAVEL,
     applies: hasStrikes,
     chances: ({ rows }) => rows(afterStrikingKind),
-    state: (attacks) =>
+    state: (attacks, evidence) =>
         stateChoice(attacks, EXITS, {
             situation: 'After striking',
             unit: 'attacks',
-            withIdea: true,
+            evidence,
         }),
 });
 

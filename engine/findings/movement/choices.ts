@@ -1,8 +1,10 @@
 import type { ChartOf } from '~/contract/charts';
 
+import type { Evidence } from '../evidence';
 import { isStrongHabit } from '../hands/habit';
 import type { FindingRule, Observation, Statement } from '../rule';
 import { isUsual, listed } from '../words';
+import { hasStrikes, sidewaysMoves } from './needs';
 
 /** One of the things that a fighter may do in a situation. */
 interface Choice {
@@ -12,6 +14,8 @@ interface Choice {
     /** How much it matters for a game plan if the fighter always does it. */
     importance: number;
     idea?: string;
+    /** It would also be read if the fighter stepped aside and the camera did not show it. */
+    isNoSidestep?: boolean;
 }
 
 export type Choices<Value extends string> = Record<Value, Choice>;
@@ -20,6 +24,8 @@ type Chosen<Value> = Observation & { value: Value };
 
 /** A habit is done at least half the time, and this many times as often as anything else. */
 const HABIT = { leastCount: 4, leastShare: 0.5, lead: 1.5 };
+
+const LOW_CAMERA = 'No sideways move was seen at all, and a low camera can hide them.';
 
 const tally = <Value extends string>(rows: Chosen<Value>[], choices: Choices<Value>) =>
     Object.entries<Choice>(choices)
@@ -34,15 +40,14 @@ interface Wording {
     situation: string;
     /** What is counted, as in "times". */
     unit: string;
-    /** The ideas are about striking, so they are left out where there is none. */
-    withIdea: boolean;
+    evidence: Evidence;
 }
 
 /** Names the fighter's habit among the choices, or says that there is none. */
 export const stateChoice = <Value extends string>(
     rows: Chosen<Value>[],
     choices: Choices<Value>,
-    { situation, unit, withIdea }: Wording,
+    { situation, unit, evidence }: Wording,
 ): Statement => {
     const [most, ...rest] = tally(rows, choices).filter(({ count }) => count > 0);
     const share = most.count / rows.length;
@@ -59,13 +64,16 @@ export const stateChoice = <Value extends string>(
             importance: 0,
         };
     }
+    const doubted = most.isNoSidestep && sidewaysMoves(evidence).length === 0;
     const habit = isUsual(most.count, rows.length) ? `usually ${most.does}` : most.does;
     return {
-        text: `${situation}, ${habit}: ${outOf} ${unit}.${others && ` Also ${others}.`}`,
+        text: `${situation}, ${habit}: ${outOf} ${unit}.${others && ` Also ${others}.`}${doubted ? ` ${LOW_CAMERA}` : ''}`,
         examples: most.examples,
-        importance: most.importance * share,
+        importance: doubted ? 0 : most.importance * share,
         figures: [{ value: outOf, label: most.label }],
-        idea: withIdea && isStrongHabit(most.count, rows.length) ? most.idea : undefined,
+        // The ideas are about striking.
+        idea:
+            hasStrikes(evidence) && isStrongHabit(most.count, rows.length) ? most.idea : undefined,
     };
 };
 

@@ -1,9 +1,8 @@
-import { moveKind } from '../../measures/movement/kinds';
 import { otherSide } from '../../pose/skeleton';
 import { isStrongHabit } from '../hands/habit';
 import { defineFinding } from '../rule';
 import { isUsual } from '../words';
-import { hasStrikes, HIDES_TRAVEL } from './needs';
+import { hasStrikes, HIDES_TRAVEL, sidewaysMoves } from './needs';
 
 /** With only two ways to go, a small majority is chance. */
 const ONE_SIDED = 0.75;
@@ -14,8 +13,7 @@ export const circling = defineFinding({
     focus: 'fighter',
     needs: 'sideways moves seen',
     blockedBy: HIDES_TRAVEL,
-    chances: ({ rows }) =>
-        rows(moveKind).filter(({ value }) => value === 'left' || value === 'right'),
+    chances: sidewaysMoves,
     state: (moves, evidence) => {
         const lefts = moves.filter(({ value }) => value === 'left').length;
         const side = lefts * 2 >= moves.length ? 'left' : 'right';

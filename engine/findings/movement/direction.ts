@@ -2,7 +2,7 @@ import { moveKind } from '../../measures/movement/kinds';
 import type { Evidence } from '../evidence';
 import { defineFinding } from '../rule';
 import { chartChoices, stateChoice, type Choices } from './choices';
-import { hasStrikes, HIDES_TRAVEL } from './needs';
+import { HIDES_TRAVEL } from './needs';
 
 const DIRECTIONS: Choices<'forward' | 'back' | 'sideways'> = {
     forward: {
@@ -42,7 +42,7 @@ export const direction = defineFinding({
         stateChoice(moves, DIRECTIONS, {
             situation: 'On the move',
             unit: 'moves',
-            withIdea: hasStrikes(evidence),
+            evidence,
         }),
 });
 

@@ -48,6 +48,17 @@ it('withholds a claim with under five chances, and its chart, and keeps the rest
     expect(tab('movement').charts.map(({ restsOn }) => restsOn)).toEqual([['movement.direction']]);
 });
 
+it('doubts straight retreats where the camera showed no sideways move at all', () => {
+    const retreats = rowsOf(retreatKind, { straight: 6 });
+    const findingWith = (moves) =>
+        reportOn([...moves, ...retreats]).finding('movement.straight_retreats');
+    expect(findingWith(rowsOf(moveKind, { back: 6 }))).toMatchObject({
+        text: expect.stringContaining('low camera'),
+        importance: 0,
+    });
+    expect(findingWith(MOVES).text).not.toContain('low camera');
+});
+
 it('says nothing of striking in BJJ', () => {
     const { finding } = reportOn(MOVES, 'bjj');
     expect(finding('movement.after_striking')).toBeUndefined();

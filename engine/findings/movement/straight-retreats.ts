@@ -2,12 +2,13 @@ import { retreatKind } from '../../measures/movement/kinds';
 import type { RowOf } from '../../measures/kind';
 import { defineFinding } from '../rule';
 import { stateChoice, type Choices } from './choices';
-import { hasStrikes, HIDES_TRAVEL } from './needs';
+import { HIDES_TRAVEL } from './needs';
 
 const PATHS: Choices<RowOf<typeof retreatKind>['value']> = {
     straight: {
         does: 'goes back in a straight line',
         label: 'Straight back',
+        isNoSidestep: true,
         importance: 0.7,
         idea: 'Keep coming behind the first attack: the third and fourth shots will reach.',
     },
@@ -36,6 +37,6 @@ export const straightRetreats = defineFinding({
         stateChoice(retreats, PATHS, {
             situation: 'When giving two steps or more',
             unit: 'retreats',
-            withIdea: hasStrikes(evidence),
+            evidence,
         }),
 });

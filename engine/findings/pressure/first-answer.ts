@@ -33,6 +33,7 @@ const ANSWERS: Choices<RowOf<typeof pressureAnswerKind>['value']> = {
     stays: {
         does: 'stays put',
         label: 'Stays',
+        isNoSidestep: true,
         importance: 0.6,
         idea: 'Come in with a combination: the target will still be there.',
     },
@@ -54,7 +55,7 @@ export const firstAnswer = defineFinding({
         stateChoice(answers, ANSWERS, {
             situation: 'Under pressure',
             unit: 'times',
-            withIdea: hasStrikes(evidence),
+            evidence,
         }),
 });
 
