@@ -1,6 +1,6 @@
 import { mean } from 'd3-array';
 
-import { clamp, type Box, type Point } from '../pose/geometry';
+import { boxArea, clamp, type Box, type Point } from '../pose/geometry';
 import {
     hipCentre,
     JOINT_NAMES,
@@ -8,6 +8,7 @@ import {
     torsoCentre,
     torsoLength,
     type Detection,
+    type Joint,
 } from '../pose/skeleton';
 
 /** The finding model's raw score from which a joint says something about posture. */
@@ -55,13 +56,14 @@ export const movePlace = ({ box, centre, size }: Place, dx: number): Place => ({
 export const isInside = ({ x, y }: Point, box: Box): boolean =>
     x >= box.left && x < box.right && y >= box.top && y < box.bottom;
 
+/** A kept chunk holds `null` where a model gave NaN, so each number is checked alone. */
+export const isSoundJoint = (joint: Joint | undefined): boolean =>
+    Number.isFinite(joint?.x) && Number.isFinite(joint?.y) && Number.isFinite(joint?.score);
+
 export const isSound = ({ box, score, joints }: Detection): boolean =>
-    Number.isFinite(box.left + box.top + box.right + box.bottom + score) &&
-    box.right > box.left &&
-    box.bottom > box.top &&
-    JOINT_NAMES.every((name) =>
-        Number.isFinite(joints[name]?.x + joints[name]?.y + joints[name]?.score),
-    );
+    [box.left, box.top, box.right, box.bottom, score].every(Number.isFinite) &&
+    boxArea(box) > 0 &&
+    JOINT_NAMES.every((name) => isSoundJoint(joints[name]));
 
 /** A torso that points at the camera looks short, so the box sets a floor. */
 export const sizeOf = ({ box, joints }: Detection): number =>

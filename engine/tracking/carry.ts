@@ -1,6 +1,6 @@
 import { distance, type Box } from '../pose/geometry';
 import { AT_EDGE, pointBetween, type Place } from './body';
-import { ROLES, type FollowedStep, type Role, type Whereabouts } from './following';
+import { ROLES, seenFighters, type FollowedStep, type Role, type Whereabouts } from './following';
 import { stretchesWhere } from './nearby';
 
 /** The finding model drops a fighter for up to this long in a high kick, or behind the other. */
@@ -17,6 +17,10 @@ const areBeside = ({ target, opponent }: FollowedStep) =>
     !!target &&
     !!opponent &&
     distance(target.centre, opponent.centre) <= BESIDE * Math.max(target.size, opponent.size);
+
+/** With the camera lost and neither fighter among the people found, there is nothing to go by. */
+const isAdrift = (step: FollowedStep) =>
+    !step.camera && step.figures.length > 0 && seenFighters(step).length === 0;
 
 const placeBetween = (a: Whereabouts, b: Whereabouts, share: number): Whereabouts => {
     const mix = (from: number, to: number) => from + (to - from) * share;
@@ -39,7 +43,7 @@ const bridge = (take: readonly FollowedStep[], role: Role): void => {
         const longestSec =
             LONGEST_DROP_SEC[areBeside(before) && areBeside(after) ? 'covered' : 'alone'];
         const wentFar = distance(from.centre, to.centre) > FARTHEST_TRAVEL * from.size;
-        if (seconds > longestSec || wentFar) continue;
+        if (seconds > longestSec || wentFar || take.slice(start, end).some(isAdrift)) continue;
         for (const step of take.slice(start, end)) {
             step[role] = placeBetween(from, to, (step.tSec - before.tSec) / seconds);
         }

@@ -5,6 +5,7 @@ import type { Gap } from './fight';
 import { seenFighters, type FollowedStep } from './following';
 import { looksLikeAFight } from './likely-fighters';
 import { nearbyMeans, stretchesWhere } from './nearby';
+import type { Figure } from './summary';
 
 /** A picture that stays the same for this long is frozen. */
 const FROZEN_SEC = 1.5;
@@ -42,6 +43,15 @@ export const explainAbsences = (take: readonly FollowedStep[]): void => {
             step.cause = (fighting ?? 0) >= 0.5 ? 'identity_doubtful' : 'no_fight';
     }
 };
+
+/** Where the user refused someone, only a sighting of another person will do: nobody is carried. */
+export const excludeRefused = (take: readonly FollowedStep[], refused: ReadonlySet<Figure>): void =>
+    take
+        .filter(
+            ({ figures, target }) =>
+                (target?.person ?? null) === null && figures.some((figure) => refused.has(figure)),
+        )
+        .forEach((step) => exclude(step, 'identity_doubtful'));
 
 /** Takes out what shows the target but cannot be read: frozen frames, specks, and people at rest. */
 export const excludeUnreadable = (take: readonly FollowedStep[], aspectRatio: number): void => {

@@ -3,7 +3,7 @@ import { bisectRight, maxIndex, sum } from 'd3-array';
 import type { Setup } from '~/contract/setup';
 
 import { carryOverDropOuts } from './carry';
-import { excludeUnreadable, explainAbsences } from './causes';
+import { excludeRefused, excludeUnreadable, explainAbsences } from './causes';
 import { markClinches } from './clinch';
 import { findCuts } from './cuts';
 import type { FollowedStep, Following, Whereabouts } from './following';
@@ -57,7 +57,7 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
         scanned,
     );
     const takes = splitIntoTakes(scanned, cuts);
-    const { beliefs, picked } = identify(takes, setup, aspectRatio);
+    const { beliefs, picked, denied } = identify(takes, setup, aspectRatio);
     const steps = takes.flatMap((scannedTake) => {
         const take = scannedTake.map((step, index): FollowedStep => {
             const { target = [], opponent = [] } = beliefs.get(step) ?? {};
@@ -74,6 +74,7 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
         markGround(take);
         markClinches(take);
         explainAbsences(take);
+        excludeRefused(take, denied);
         excludeUnreadable(take, aspectRatio);
         return take;
     });

@@ -36,5 +36,5 @@ export interface Following {
 export const ROLES: readonly Role[] = ['target', 'opponent'];
 
 /** The fighters whom the finding model itself saw on a step. */
-export const seenFighters = (step: FollowedStep): Figure[] =>
-    ROLES.flatMap((role) => step.figures[step[role]?.person ?? -1] ?? []);
+export const seenFighters = ({ figures, target, opponent }: FollowedStep): Figure[] =>
+    figures.filter((_, person) => person === target?.person || person === opponent?.person);

@@ -29,12 +29,15 @@ const SHORTFALLS: [View, (frame: FightFrame) => boolean][] = [
     ['bad_angle', (frame) => !facingOf(frame)?.sideOn],
 ];
 
+const isSeen = ({ target: { joints } }: FightFrame) =>
+    Object.values(joints).some(({ score }) => score > 0);
+
 const trackedViews = (frames: readonly FightFrame[]): ViewSpan[] => {
     const shares = SHORTFALLS.map(([, holds]) =>
-        nearbyMeans(frames, STEADY_SEC, (frame) => Number(holds(frame))),
+        nearbyMeans(frames, STEADY_SEC, (frame) => (isSeen(frame) ? Number(holds(frame)) : null)),
     );
     return frames.map(({ tSec, spanSec, contact }, index) => {
-        const shortfall = SHORTFALLS.find((_, which) => (shares[which][index] ?? 0) > 0.5);
+        const shortfall = SHORTFALLS.find((_, which) => (shares[which][index] ?? 1) > 0.5);
         const view = contact === 'apart' ? (shortfall?.[0] ?? 'usable') : 'clinch_ground';
         return { startSec: tSec, endSec: tSec + spanSec, view };
     });

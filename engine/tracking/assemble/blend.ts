@@ -8,7 +8,7 @@ import {
     type Joint,
 } from '../../pose/skeleton';
 import type { SeenPose } from '../../refine/detail';
-import { isInside, isSound, pointBetween, ramp, sizeOf } from '../body';
+import { isInside, isSound, isSoundJoint, pointBetween, ramp, sizeOf } from '../body';
 import type { Fighter } from '../fight';
 import { ARMS, gainFromSwap, LEGS, swapSides } from './sides';
 
@@ -34,9 +34,7 @@ const fromCoarse = (joint: Joint): Joint => ({
 const fromFine = (joint: Joint): Joint => ({ ...joint, score: clamp(joint.score) * BEST_CHANCE });
 
 const isSoundFine = ({ score, joints, feet, world }: FinePose) =>
-    [...JOINT_NAMES.map((name) => joints[name]), ...Object.values(feet)].every((joint) =>
-        [joint?.x, joint?.y, joint?.score].every(Number.isFinite),
-    ) &&
+    [...JOINT_NAMES.map((name) => joints[name]), ...Object.values(feet)].every(isSoundJoint) &&
     JOINT_NAMES.every((name) =>
         [world[name]?.x, world[name]?.y, world[name]?.z].every(Number.isFinite),
     ) &&

@@ -8,14 +8,14 @@ import { changeOver, gather, hasLasted } from './lasting';
 
 /** A spike is this many times the usual change of the frames around it. */
 const SPIKE = { least: 0.14, overUsual: 2.1, nearbySec: 0.8 };
-/** A cut is over in one frame; a pan builds up and dies down. */
-const OVER_NEIGHBOURS = 1.6;
+/** A cut is over in one frame, while a pan builds up or dies down. A faint one must stand out more. */
+const OVER_NEIGHBOURS = { plain: 1.6, faint: 2.5, faintUnder: 0.25 };
 /** Repeated frames change by less than this, and say nothing of what is usual. */
 const REPEATED_FRAME = 0.005;
 /** Spikes this close belong to one flash, pan or transition. */
 const BURST_SEC = 0.35;
 /** A flash moves the brightness this far, and most of the way back within two glances. */
-const FLASH = { brighter: 12, undone: 0.6, atVideoEnd: 30 };
+const FLASH = { brighter: 12, undone: 0.6, atVideoEnd: 30, longestSec: 0.14 };
 /** Only so great a change across a flash or a blur shows that an editor hid a cut in it. */
 const HIDDEN_CUT = 0.45;
 
@@ -45,7 +45,8 @@ const findSpikes = (glances: readonly Glance[]): Spike[] =>
         if (change < SPIKE.overUsual * (usual ?? 0)) return [];
         const beside = Math.max(glances[index - 1]?.change ?? 0, glances[index + 1]?.change ?? 0);
         const isFlash = isFlashAt(glances, index);
-        return [{ ...glance, isFlash, isSharp: !isFlash && change >= OVER_NEIGHBOURS * beside }];
+        const over = OVER_NEIGHBOURS[change < OVER_NEIGHBOURS.faintUnder ? 'faint' : 'plain'];
+        return [{ ...glance, isFlash, isSharp: !isFlash && change >= over * beside }];
     });
 
 /** One sharp spike is a cut. Anything else is one only if another picture is there afterwards. */
@@ -56,7 +57,10 @@ const cutIn = (burst: Spike[], steps: readonly Step[]): number[] => {
 
     const { tSec, change } = strongest(burst) ?? burst[0];
     const fromSec = burst[0].tSec - STEP_SEC * 1.1;
-    const during = indexesBetween(steps, fromSec, burst[burst.length - 1].tSec);
+    // The way out of a blank flash is no spike, but the step after it is the one to compare.
+    const last = burst[burst.length - 1];
+    const toSec = last.tSec + (last.isFlash && burst.length === 1 ? FLASH.longestSec : 0);
+    const during = indexesBetween(steps, fromSec, toSec);
     const [from, to] = [during[0], during[0] + during.length];
     const isCut =
         change >= OTHER_PICTURE &&

@@ -95,9 +95,10 @@ const compare = (target: Look[], opponent: Look[]): Pick<Cast, 'weights' | 'tell
     if (opponent.length === 0) return { weights: PART_WEIGHTS, telling: 1 };
     const [a, b] = [meanLook(target), meanLook(opponent)];
     const differences = PART_WEIGHTS.map((_, part) => partDistance(a, b, part));
-    const usual = mean(differences, (difference) => difference) || 1;
+    const usual = mean(differences) || 1;
     const weights = PART_WEIGHTS.map(
-        (weight, part) => (weight * (1 + (differences[part] ?? usual) / usual)) / 2,
+        (weight, part) =>
+            (weight * (1 + (differences[part] >= 0 ? differences[part] : usual) / usual)) / 2,
     );
     const apart = lookDistance(a, b, weights);
     return { weights, telling: clamp((apart - TELLING.none) / (TELLING.full - TELLING.none)) };

@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 /** One step as a choice of who is the target and who the opponent. Either may be nobody. */
 export interface Choice {
     /** For each person, how much likelier they are that fighter than a bystander. */
@@ -20,15 +18,14 @@ export interface Belief {
 /** The weight of a fighter's moves between steps, beside 1 for staying unseen. */
 const MOVE = { inPlace: 3, anywhere: 0.002, vanish: 0.12, appear: 0.12 };
 
-const normalised = (weights: Float64Array) => {
-    const total = sum(weights);
-    return weights.map((weight) => weight / total);
-};
+/** A square of weights over (target, opponent), whose last row and column are "nobody". */
+type Table = number[];
 
-/** A square table over (target, opponent), whose last row and column are "nobody". */
+const filled = (length: number, value: number) => new Array<number>(length).fill(value);
+
 const evidenceOf = ({ asTarget, asOpponent, together }: Choice) => {
     const side = asTarget.length + 1;
-    return new Float64Array(side * side).map((_, cell) => {
+    return filled(side * side, 0).map((_, cell) => {
         const [target, opponent] = [Math.floor(cell / side), cell % side];
         const odds = (asTarget[target] ?? 1) * (asOpponent[opponent] ?? 1);
         if (Math.max(target, opponent) === asTarget.length) return odds;
@@ -44,10 +41,10 @@ const moveWeight = ({ links, asTarget }: Choice, before: Choice, from: number, t
 };
 
 /** Carries a table over to another step. The fighters move independently, so one axis at a time. */
-const carry = (table: Float64Array, side: number, weight: (from: number, to: number) => number) => {
+const carry = (table: Table, side: number, weight: (from: number, to: number) => number) => {
     const old = Math.round(Math.sqrt(table.length));
-    const half = new Float64Array(side * old);
-    const whole = new Float64Array(side * side);
+    const half = filled(side * old, 0);
+    const whole = filled(side * side, 0);
     for (let from = 0; from < old; from++) {
         for (let to = 0; to < side; to++) {
             const moved = weight(from, to);
@@ -67,34 +64,38 @@ const carry = (table: Float64Array, side: number, weight: (from: number, to: num
     return whole;
 };
 
-const times = (a: Float64Array, b: Float64Array) =>
-    normalised(a.map((weight, cell) => weight * b[cell]));
+/** The product, scaled to add up to 1. */
+const times = (a: Table, b: Table): Table => {
+    const total = a.reduce((sum, weight, cell) => sum + weight * b[cell], 0);
+    return a.map((weight, cell) => (weight * b[cell]) / total);
+};
 
 /** Weighs every way the two fighters could have gone through all the steps (forward-backward). */
 export const weighWithHindsight = (choices: readonly Choice[]): Belief[] => {
-    const forward: Float64Array[] = [];
+    const evidence = choices.map(evidenceOf);
+    const forward: Table[] = [];
     choices.forEach((choice, index) => {
-        const evidence = evidenceOf(choice);
-        if (index === 0) return forward.push(normalised(evidence));
-        const expected = carry(forward[index - 1], choice.asTarget.length + 1, (from, to) =>
-            moveWeight(choice, choices[index - 1], from, to),
-        );
-        return forward.push(times(expected, evidence));
+        const move = (from: number, to: number) => moveWeight(choice, choices[index - 1], from, to);
+        const expected =
+            index === 0
+                ? filled(evidence[0].length, 1)
+                : carry(forward[index - 1], choice.asTarget.length + 1, move);
+        forward.push(times(expected, evidence[index]));
     });
 
     const beliefs: Belief[] = [];
-    let later = new Float64Array(forward.at(-1)?.length ?? 0).fill(1);
+    let later = filled(forward.at(-1)?.length ?? 0, 1);
     for (let index = choices.length - 1; index >= 0; index--) {
         const [choice, before] = [choices[index], choices[index - 1]];
         const people = choice.asTarget.length;
-        const [target, opponent] = [0, 0].map(() => new Array<number>(people + 1).fill(0));
+        const [target, opponent] = [filled(people + 1, 0), filled(people + 1, 0)];
         times(forward[index], later).forEach((chance, cell) => {
             target[Math.floor(cell / (people + 1))] += chance;
             opponent[cell % (people + 1)] += chance;
         });
         beliefs.push({ target: target.slice(0, people), opponent: opponent.slice(0, people) });
         if (!before) break;
-        later = carry(times(later, evidenceOf(choice)), before.asTarget.length + 1, (to, from) =>
+        later = carry(times(later, evidence[index]), before.asTarget.length + 1, (to, from) =>
             moveWeight(choice, before, from, to),
         );
     }

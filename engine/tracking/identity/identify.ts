@@ -40,7 +40,7 @@ export const identify = (
     takes: readonly Step[][],
     { pick, corrections }: Setup,
     aspectRatio: number,
-): { beliefs: Map<Step, Belief>; picked: Figure | undefined } => {
+): { beliefs: Map<Step, Belief>; picked: Figure | undefined; denied: Set<Figure> } => {
     const trails = findTrails(takes);
     const trailOf = (figure?: Figure) =>
         trails.find(({ figures }) => figure && figures.includes(figure));
@@ -85,5 +85,9 @@ export const identify = (
         }),
     );
     const beliefs = weighWithHindsight(choices);
-    return { beliefs: new Map(chains.flat().map((step, index) => [step, beliefs[index]])), picked };
+    return {
+        beliefs: new Map(chains.flat().map((step, index) => [step, beliefs[index]])),
+        picked,
+        denied,
+    };
 };

@@ -13,8 +13,8 @@ export const STRANGER_DISTANCE = 0.13;
 const DOUBT_WEIGHT = 0.4;
 const SORTING_ROUNDS = 3;
 
-/** 0 for equal colours, 1 for none in common, and `undefined` when either look lacks the part. */
-export const partDistance = (a: Look, b: Look, part: number): number | undefined => {
+/** 0 for equal colours, 1 for none in common, and NaN when either look lacks the part. */
+export const partDistance = (a: Look, b: Look, part: number): number => {
     let apart = 0;
     let inA = 0;
     let inB = 0;
@@ -23,7 +23,7 @@ export const partDistance = (a: Look, b: Look, part: number): number | undefined
         inA |= a[bin];
         inB |= b[bin];
     }
-    return inA && inB ? apart / (4 * BIN_SCALE * BIN_SCALE) : undefined;
+    return inA && inB ? apart / (4 * BIN_SCALE * BIN_SCALE) : NaN;
 };
 
 export const lookDistance = (a: Look, b: Look, weights = PART_WEIGHTS): number => {
@@ -31,7 +31,7 @@ export const lookDistance = (a: Look, b: Look, weights = PART_WEIGHTS): number =
     let weight = DOUBT_WEIGHT;
     for (let part = 0; part < weights.length; part++) {
         const apart = partDistance(a, b, part);
-        if (apart === undefined) continue;
+        if (Number.isNaN(apart)) continue;
         total += weights[part] * apart;
         weight += weights[part];
     }

@@ -1,0 +1,205 @@
+import { KITS, sightingOf, stage } from '~/test/pose/stage';
+
+import { between } from '../spans';
+import { followFighters, planRefinement, summariseScan } from '.';
+
+const red = (at = () => ({ x: 0.7 })) => ({ kit: KITS.red, at });
+const blue = (at = () => ({ x: 1.1 })) => ({ kit: KITS.blue, at });
+const referee = (kit, at = () => ({ x: 1.5 })) => ({
+    kit,
+    at: (t) => at(t) && { ...at(t), pose: 'hands_down' },
+});
+const except = (from, to, at) => (t) => (t >= from && t < to ? null : at(t));
+const slide = (from, to, startSec, endSec) => (t) => ({
+    x: from + (to - from) * Math.min(1, Math.max(0, (t - startSec) / (endSec - startSec))),
+});
+
+const follow = (actors, { corrections = [], change = (frame) => frame, ...options } = {}) => {
+    const { scans, setup } = stage(actors, options);
+    const summaries = scans.map((scan) =>
+        summariseScan({ ...scan, frames: scan.frames.map(change) }),
+    );
+    const following = followFighters(summaries, { ...setup, corrections });
+    const distinct =
+        (read) =>
+        (from = 0, to = Infinity) => [...new Set(between(following.steps, from, to).map(read))];
+    const actorAs = (role) => (step) =>
+        step[role] ? (step.figures[step[role].person]?.trackId ?? 'carried') : step.cause;
+    return {
+        ...following,
+        target: distinct(actorAs('target')),
+        opponent: distinct(actorAs('opponent')),
+        contact: distinct((step) => step.contact),
+    };
+};
+
+describe('who is who', () => {
+    it.each([1, 11])('holds through a crossing, with the pick at %d s', (pickSec) => {
+        const { target, opponent } = follow(
+            [red(slide(0.6, 1.2, 4, 7)), blue(slide(1.2, 0.6, 4, 7))],
+            { pickSec },
+        );
+        expect([target(), opponent()]).toEqual([[0], [1]]);
+    });
+
+    it('is found again after a cut that swaps the sides', () => {
+        const { target, cuts } = follow(
+            [red((t) => ({ x: t < 6 ? 0.7 : 1.1 })), blue((t) => ({ x: t < 6 ? 1.1 : 0.7 }))],
+            { cuts: [6] },
+        );
+        expect([target(), cuts]).toEqual([[0], [6]]);
+    });
+
+    it('does not pass to a referee in the same colours while the target is hidden', () => {
+        const { target } = follow([
+            red(except(4, 9, () => ({ x: 0.7 }))),
+            blue(),
+            referee(KITS.darkRed),
+        ]);
+        expect([target(4.2, 8.8), target(9)]).toEqual([['hidden'], [0]]);
+    });
+
+    it('takes the other fighter as the opponent, though the referee stands nearer', () => {
+        const { opponent } = follow([
+            red(),
+            blue(() => ({ x: 1.2 })),
+            referee(KITS.white, () => ({ x: 0.4 })),
+        ]);
+        expect(opponent()).toEqual([1]);
+    });
+
+    it('learns a new light from a track that runs through the change', () => {
+        const dim = ({ kit, at }) => ({
+            kit,
+            at: (t) => ({
+                ...at(t),
+                kit: kit.map((level) => level * Math.max(0.35, Math.min(1, 4 - t))),
+            }),
+        });
+        expect(follow([dim(red()), dim(blue())], { cuts: [8] }).target()).toEqual([0]);
+    });
+
+    it('follows identical kit by movement, and is in doubt after a cut', () => {
+        const { target } = follow([red(), red(() => ({ x: 1.1 }))], { cuts: [6] });
+        expect([target(0, 6), target(6)]).toEqual([[0], ['identity_doubtful']]);
+    });
+
+    it('drops a look-alike everywhere once the user refuses them once', () => {
+        const twin = { kit: [120, 25, 45], at: (t) => (t >= 4 ? { x: 0.7 } : null) };
+        const actors = [red(except(4, 12, () => ({ x: 0.7 }))), blue(), twin];
+        const corrections = [{ kind: 'not_my_fighter', ...sightingOf(twin, 5) }];
+        expect(follow(actors, { cuts: [4, 8] }).target(4)).toEqual([2]);
+        const { target } = follow(actors, { cuts: [4, 8], corrections });
+        expect([target(0, 4), target(4)]).toEqual([[0], ['identity_doubtful', 'off_frame']]);
+    });
+
+    it('leaves out only the seconds around a refusal of the picked fighter', () => {
+        const corrections = [{ kind: 'not_my_fighter', ...sightingOf(red(), 7) }];
+        const { target } = follow([red(), blue()], { corrections });
+        expect([target(0, 4.5), target(5, 9), target(9.5)]).toEqual([
+            [0],
+            ['identity_doubtful'],
+            [0],
+        ]);
+    });
+});
+
+describe('a missing target', () => {
+    it('is carried over a short drop-out', () => {
+        expect(follow([red(except(5, 5.6, () => ({ x: 0.7 }))), blue()]).target(5, 5.6)).toEqual([
+            'carried',
+        ]);
+    });
+
+    it('is off-frame after walking out', () => {
+        const { target } = follow([red(except(6, 12, slide(0.7, 0.05, 4, 6))), blue()]);
+        expect(target(6.2)).toEqual(['off_frame']);
+    });
+
+    it('is too small when a speck', () => {
+        const speck = (x) => () => ({ x, torso: 0.025 });
+        expect(follow([red(speck(0.7)), blue(speck(0.76))]).target()).toEqual(['too_small']);
+    });
+});
+
+describe('no fight', () => {
+    it('is a shot of other people', () => {
+        const { target } = follow(
+            [
+                red(except(4, 8, () => ({ x: 0.7 }))),
+                blue(except(4, 8, () => ({ x: 1.1 }))),
+                referee(KITS.white),
+            ],
+            { cuts: [4, 8] },
+        );
+        expect(target(4, 8)).toEqual(['no_fight']);
+    });
+
+    it.each([
+        [1, 0],
+        [2, 'no_fight'],
+    ])('is a picture that stands still: for %d s gives %s', (seconds, expected) => {
+        const change = (frame) => ({
+            ...frame,
+            still: frame.tSec >= 5 && frame.tSec < 5 + seconds,
+        });
+        expect(follow([red(), blue()], { change }).target(5, 5 + seconds)).toEqual([expected]);
+    });
+
+    it('is people who walk about, but not one who shadow boxes', () => {
+        const walkers = [referee(KITS.red, slide(0.3, 1, 0, 12)), referee(KITS.blue)];
+        expect([follow(walkers).target(), follow([red()]).target()]).toEqual([['no_fight'], [0]]);
+    });
+});
+
+describe('contact', () => {
+    const closing = (t) => ({ x: Math.max(0.7, 1 - Math.max(0, Math.abs(t - 6) - 2.6) / 2) });
+
+    it('is a clinch while two who came together are found as one', () => {
+        const { contact, target } = follow([red(except(4, 8, closing)), blue()]);
+        expect([contact(0, 2.5), contact(4, 8), target(4, 8)]).toEqual([
+            ['apart'],
+            ['clinch'],
+            ['carried'],
+        ]);
+    });
+
+    it('is no clinch when one passes behind the other', () => {
+        const behind = (t) => ({ ...closing(t), floor: 0.65, torso: 0.14 });
+        const { contact, target } = follow([red(except(4, 8, behind)), blue()]);
+        expect([contact(), target(4.2, 7.8)]).toEqual([['apart'], ['hidden']]);
+    });
+
+    it('stays on the ground while tangled bodies are found as a stranger or not at all', () => {
+        const falls = (x) => except(5, 12, (t) => ({ x, pose: t < 3 ? 'guard' : 'lying' }));
+        const heap = { kit: KITS.white, at: (t) => (t >= 7 ? { x: 0.9, pose: 'lying' } : null) };
+        const { contact, target } = follow([red(falls(0.75)), blue(falls(1.05)), heap]);
+        expect([contact(0, 3), contact(3), target(5)]).toEqual([
+            ['apart'],
+            ['ground'],
+            ['carried'],
+        ]);
+    });
+});
+
+it('shows a dozen sightings across the fight, none from a part that was left out', () => {
+    const { followed } = follow([red(), blue()], {
+        corrections: [{ kind: 'leave_out', startSec: 3, endSec: 7 }],
+    });
+    expect(followed).toHaveLength(12);
+    expect(between(followed, 3, 7)).toEqual([]);
+    expect(followed.at(-1)).toEqual({ ...sightingOf(red(), 0), tSec: expect.closeTo(11.5, 0) });
+});
+
+it('plans the same second pass whatever is mirrored or left out', () => {
+    const { scans, setup } = stage([red(), blue()]);
+    const plan = (changes) =>
+        planRefinement(
+            scans[1],
+            followFighters(scans.map(summariseScan), { ...setup, ...changes }),
+        );
+    expect(plan({}).steps).toHaveLength(20);
+    expect(
+        plan({ mirrored: true, corrections: [{ kind: 'leave_out', startSec: 5, endSec: 6 }] }),
+    ).toEqual(plan({}));
+});

@@ -1,0 +1,92 @@
+import { STAGE_RATIO, standAt } from '~/test/pose/stage';
+
+import { findPeopleToPick, findPickTime, personAtTap, surveyVideo } from '.';
+
+const video = (spotsAt) => {
+    const frameAt = (tSec) => ({
+        tSec,
+        read: () => ({
+            tSec,
+            width: 16,
+            height: 9,
+            data: new Uint8ClampedArray(16 * 9 * 4).fill(120),
+        }),
+    });
+    const source = {
+        aspectRatio: STAGE_RATIO,
+        async *framesAt(times) {
+            yield* times.map(frameAt);
+        },
+    };
+    return {
+        frameAt,
+        source,
+        models: { findPeople: async ({ tSec }) => spotsAt(tSec).map(standAt) },
+    };
+};
+
+const pair = (more = {}) => [0.7, 1.1].map((x) => ({ x, ...more }));
+
+const unlikely = async (spots, discipline = 'boxing', durationSec = 120) => {
+    const { source, models } = video(() => spots);
+    const { outlook } = await surveyVideo(durationSec, discipline, source, models);
+    return Object.fromEntries(
+        outlook.filter(({ likely }) => !likely).map(({ aspect, reason }) => [aspect, reason]),
+    );
+};
+
+describe('the survey', () => {
+    it('promises everything for two whole fighters, but not Stance without their feet', async () => {
+        expect(await unlikely(pair())).toEqual({});
+        expect(await unlikely(pair({ floor: 1.2 }))).toEqual({
+            stance: expect.stringMatching(/feet/),
+        });
+    });
+
+    it('promises only Clinch/Ground for a fight on the ground', async () => {
+        expect(Object.keys(await unlikely(pair({ pose: 'lying' }), 'bjj'))).toEqual([
+            'stance',
+            'movement',
+            'pressure',
+        ]);
+    });
+
+    it.each([
+        ['an empty room', [], 120],
+        ['people who stand about', pair({ pose: 'hands_down' }), 120],
+        ['a clip under 30 s', pair(), 29],
+    ])('promises nothing for %s', async (_, spots, durationSec) => {
+        expect(Object.keys(await unlikely(spots, 'boxing', durationSec))).toHaveLength(5);
+    });
+});
+
+it('opens the pick on the first frame with the fighters clear of each other', async () => {
+    const { source, models } = video((tSec) =>
+        tSec < 20 ? [] : tSec < 40 ? [{ x: 0.9 }, { x: 0.95 }] : pair(),
+    );
+    expect(await findPickTime(100, source, models)).toBe(50);
+});
+
+describe('a pick frame', () => {
+    const { frameAt, models } = video(() => [
+        { x: 0.3, pose: 'hands_down' },
+        { x: 0.8 },
+        { x: 0.92 },
+    ]);
+    const find = () => findPeopleToPick(frameAt(3), STAGE_RATIO, models);
+
+    it('boxes everyone once, the referee last', async () => {
+        const middles = (await find()).map(({ box }) =>
+            (((box[0] + box[2]) / 2) * STAGE_RATIO).toFixed(2),
+        );
+        expect(middles).toEqual(['0.80', '0.92', '0.30']);
+    });
+
+    it('gives a tap to the nearest chest, or to nobody', async () => {
+        const people = await find();
+        const tapped = [0.85, 0.87, 1.03, 1.5].map((x) =>
+            people.indexOf(personAtTap(people, x / STAGE_RATIO, 0.5)),
+        );
+        expect(tapped).toEqual([0, 1, 1, -1]);
+    });
+});
