@@ -5,13 +5,8 @@ import type { Span } from '~/contract/time';
 import type { Point } from '../../pose/geometry';
 import { between, joinSpans, lengthOf } from '../../spans';
 import type { Shot } from '../../tracking/fight';
+import { FLOOR_FORESHORTENING } from '../range';
 import { readFloor, STEP_SEC, type FloorPlace, type FloorPlaces } from './floor';
-
-/**
- * How much a step away from the camera is shortened on the picture, for a camera that looks down on
- * the feet at about 25°. A wrong guess bends angles, but leaves a straight line straight.
- */
-const FLOOR_FORESHORTENING = 0.42;
 
 /** In torso lengths across the picture. With less, one fighter is behind the other. */
 const LEAST_ACROSS = 0.9;
