@@ -8,6 +8,8 @@ import { phaseLabel, STRIKE_LABELS } from './labels';
 /** `total` and `perMinute` are `null` for a phase that was not seen. */
 export interface PhaseColumn {
     label: string;
+    /** For a phone's narrow columns. */
+    shortLabel: string;
     startSec: number;
     seenShare: number;
     total: number | null;
@@ -51,6 +53,7 @@ export const punchTable = ({
             const stats = byPhase.get(phase.index);
             return {
                 label: phaseLabel(phase),
+                shortLabel: typeof phase.label === 'number' ? `R${phase.label}` : phaseLabel(phase),
                 startSec: phase.startSec,
                 seenShare: phase.seenShare,
                 total: stats ? sum(stats, countOf) : null,

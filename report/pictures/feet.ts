@@ -66,7 +66,7 @@ export const feetFigure = ({ leadSide, length, weight }: Feet): FigurePicture =>
         kind: 'figure',
         title: weight ? 'Feet and weight' : 'Feet',
         alt,
-        footnote: weight ? `${alt} The dot is read from posture.` : alt,
+        footnote: weight ? `${alt} The dot is the weight, as read from posture.` : alt,
         drawing: {
             width: WIDTH,
             height: HEIGHT,

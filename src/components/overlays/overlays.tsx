@@ -19,8 +19,8 @@ interface Asking {
 }
 
 const TOAST_MS = 3000;
-/** Clears the tab bar and a pinned button. */
-const TOAST_OFFSET = space(26);
+/** Just under the header, where it covers no button. */
+const TOAST_OFFSET = space(16);
 
 const styles = StyleSheet.create((theme) => ({
     toast: {
@@ -51,7 +51,12 @@ export const Overlays = ({ children }: { children: ReactNode }) => {
         );
 
     return (
-        <ToastProvider duration={TOAST_MS} offsetBottom={TOAST_OFFSET} renderToast={renderToast}>
+        <ToastProvider
+            duration={TOAST_MS}
+            placement="top"
+            offsetTop={TOAST_OFFSET}
+            renderToast={renderToast}
+        >
             <ConfirmContext value={confirm}>
                 <BottomSheetModalProvider>
                     {children}

@@ -17,6 +17,13 @@ interface TextProps extends NativeTextProps {
 
 const LARGEST_SCALE = 2;
 
+const HEADING_LEVELS: Partial<Record<TypeVariant, number>> = {
+    display: 1,
+    figure: 1,
+    title: 2,
+    heading: 2,
+};
+
 const styles = StyleSheet.create((theme) => ({
     text: (variant: TypeVariant, tone: ColourRole) => ({
         ...typeStyle(variant),
@@ -39,6 +46,7 @@ export const Text = ({
 }: TextProps) => (
     <NativeText
         maxFontSizeMultiplier={LARGEST_SCALE}
+        aria-level={rest.role === 'heading' ? (HEADING_LEVELS[variant] ?? 3) : undefined}
         style={[
             styles.text(variant, tone),
             center && styles.center,

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Size } from '@/hooks/use-size';
@@ -39,13 +40,14 @@ export const StillView = ({ still, draw }: StillViewProps) => {
             overlay={still && loaded && draw && ((size) => <DrawingView drawing={draw(size)} />)}
         >
             {still && (
-                <Image
-                    alt=""
-                    source={jpegUri(still)}
-                    contentFit="contain"
-                    style={FILL}
-                    onLoad={({ source }) => setLoaded(source)}
-                />
+                <View aria-hidden style={FILL}>
+                    <Image
+                        source={jpegUri(still)}
+                        contentFit="contain"
+                        style={FILL}
+                        onLoad={({ source }) => setLoaded(source)}
+                    />
+                </View>
             )}
         </Stage>
     );

@@ -14,6 +14,9 @@ export const report = {
     footage: 'Footage',
     openStrip: '{{title}}: open in the Player',
     keyFrame: 'Play the frame at {{time}}',
+    moreRounds: 'Scroll sideways for more rounds.',
+    barelySeen:
+        'A grey bar was seen for under half its length, so the real pace was probably higher.',
     showAll: 'Show all',
     showFewer: 'Show fewer',
     hide: 'Hide {{title}}',

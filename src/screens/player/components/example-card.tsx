@@ -49,6 +49,7 @@ export const ExampleCard = ({ examples, marked, onFreeze }: ExampleCardProps) =>
                     onPress={() => move(1)}
                 />
             </Row>
+            {finding.captions && <Text variant="label">{finding.captions[index]}</Text>}
             <Text variant="small">{finding.text}</Text>
             <Row justify="space-between" wrap>
                 <Row>

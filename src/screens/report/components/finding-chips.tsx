@@ -12,6 +12,7 @@ import { useOpenPlayer } from '../hooks/use-open-report';
 
 const styles = StyleSheet.create((theme) => ({
     chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space(1.5) },
+    captioned: { width: '100%', paddingVertical: theme.space(1) },
 }));
 
 /** The clearest examples first. All of them together are easier to find in order of time. */
@@ -19,12 +20,19 @@ export const FindingChips = ({ finding }: { finding: Finding }) => {
     const { t } = useTranslation('report');
     const { playChip } = useOpenPlayer();
     const [all, setAll] = useState(false);
-    const { timestamps } = finding;
+    const { timestamps, captions } = finding;
     const shown = all ? [...timestamps].sort((a, b) => a - b) : timestamps.slice(0, FIRST_CHIPS);
     return (
         <View style={styles.chips}>
             {shown.map((tSec) => (
-                <TimeChip key={tSec} tSec={tSec} onPress={() => playChip(finding, tSec)} />
+                <Row key={tSec} gap={3} style={captions && styles.captioned}>
+                    <TimeChip tSec={tSec} onPress={() => playChip(finding, tSec)} />
+                    {captions && (
+                        <Text variant="small" tone="muted" grow>
+                            {captions[timestamps.indexOf(tSec)]}
+                        </Text>
+                    )}
+                </Row>
             ))}
             {timestamps.length > FIRST_CHIPS && (
                 <Button

@@ -57,10 +57,10 @@ export const FollowedThumb = ({ sighting, still, onPress }: FollowedThumbProps) 
     const place = still && placePicture(sighting.box, still.width / still.height);
     return (
         <Touchable aria-label={t('followed.at', { time })} onPress={onPress} style={styles.thumb}>
-            <View style={styles.tile}>
+            <View aria-hidden style={styles.tile}>
                 {place && (
                     <View style={place}>
-                        <Image alt="" source={jpegUri(still)} style={FILL} />
+                        <Image source={jpegUri(still)} style={FILL} />
                         <View style={styles.layer}>
                             <DrawingView drawing={drawTarget(sighting.box, place)} />
                         </View>

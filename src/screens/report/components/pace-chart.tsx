@@ -1,4 +1,5 @@
 import { max, tickStep } from 'd3-array';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useUnistyles } from 'react-native-unistyles';
@@ -16,13 +17,15 @@ const HEIGHT = 180;
 const BANDS = 4;
 const AXIS_WIDTH = 28;
 /** With more phases than fit at this width each, the chart scrolls. */
-const NARROWEST_SLOT = 56;
+const NARROWEST_SLOT = 34;
 const WIDEST_BAR = 64;
 /** Room above the tallest bar for its figure. */
 const HEADROOM = 1.12;
+const WELL_SEEN = 0.5;
 
 export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
     const { colors, radius, space } = useUnistyles().theme;
+    const { t } = useTranslation('report');
     const { openAt } = useOpenPlayer();
     const [{ width }, onLayout] = useSize();
 
@@ -36,8 +39,9 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
         ({ label, perMinute }) =>
             `${label}: ${perMinute === null ? WORDS.notSeen : formatPace(perMinute)}`,
     );
-    const bars = columns.map(({ label, perMinute, startSec }) => ({
-        label,
+    const bars = columns.map(({ shortLabel, seenShare, perMinute, startSec }) => ({
+        label: shortLabel,
+        frontColor: seenShare < WELL_SEEN ? colors.faint : colors.accent,
         value: perMinute ?? 0,
         onPress: () => openAt(startSec),
         topLabelComponent: () => (
@@ -46,13 +50,14 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
             </Text>
         ),
     }));
-    const someUnseen = columns.some(({ perMinute }) => perMinute === null);
+    const footnotes = [
+        columns.some(({ perMinute }) => perMinute === null) && PUNCH_WORDS.unseenKey,
+        columns.some(({ perMinute, seenShare }) => perMinute && seenShare < WELL_SEEN) &&
+            t('barelySeen'),
+    ];
 
     return (
-        <TitledCard
-            title={PUNCH_WORDS.pace}
-            footnote={someUnseen ? PUNCH_WORDS.unseenKey : undefined}
-        >
+        <TitledCard title={PUNCH_WORDS.pace} footnote={footnotes.filter(Boolean).join(' ')}>
             <View accessible role="figure" aria-label={spoken.join(', ')} onLayout={onLayout}>
                 {width > 0 && (
                     <BarChart
@@ -64,7 +69,7 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
                         initialSpacing={space(1.5)}
                         endSpacing={0}
                         disableScroll={slot > NARROWEST_SLOT}
-                        frontColor={colors.accent}
+
                         barBorderTopLeftRadius={radius.icon}
                         barBorderTopRightRadius={radius.icon}
                         stepValue={step}

@@ -12,7 +12,7 @@ import { StripView } from './strip-view';
 import { TitledCard } from './titled-card';
 
 const styles = StyleSheet.create((theme) => ({
-    limit: { width: '100%', maxWidth: theme.space(88), alignSelf: 'center' },
+    limit: { width: '100%', maxWidth: theme.space(80), alignSelf: 'center' },
     figure: (aspectRatio: number) => ({ width: '100%', aspectRatio }),
 }));
 

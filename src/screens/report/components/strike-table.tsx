@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
+import { useSize } from '@/hooks/use-size';
 import { percent } from '~/contract/percent';
 import { formatPace, PUNCH_WORDS, type PunchTable } from '~/report/punch-table';
 
@@ -18,8 +20,11 @@ const KINDS = {
     head: { variant: 'caption', tone: 'muted' },
     count: { variant: 'small', tone: 'text' },
     total: { variant: 'label', tone: 'text' },
-    aside: { variant: 'small', tone: 'muted' },
+    aside: { variant: 'caption', tone: 'muted' },
 } as const;
+
+/** Five rounds and their total fit the narrowest phone. */
+const CELL_WIDTH = 35;
 
 const styles = StyleSheet.create((theme, rt) => ({
     table: { flexGrow: 1 },
@@ -31,7 +36,7 @@ const styles = StyleSheet.create((theme, rt) => ({
         borderTopColor: theme.colors.raised,
     }),
     label: { width: theme.space(19) * rt.fontScale },
-    cell: { width: theme.space(13) * rt.fontScale, flexGrow: 1, textAlign: 'right' },
+    cell: { width: CELL_WIDTH * rt.fontScale, flexGrow: 1, textAlign: 'right' },
 }));
 
 const TableRow = ({ label, cells, kind = 'count' }: TableRowProps) => {
@@ -53,7 +58,7 @@ const TableRow = ({ label, cells, kind = 'count' }: TableRowProps) => {
                     role={head ? 'columnheader' : 'cell'}
                     variant={variant}
                     tone={cell ? tone : 'muted'}
-                    tabular={!head}
+                    tabular={variant !== 'caption'}
                     style={styles.cell}
                 >
                     {cell ?? PUNCH_WORDS.unseen}
@@ -66,17 +71,32 @@ const TableRow = ({ label, cells, kind = 'count' }: TableRowProps) => {
 export const StrikeTable = ({ table: { columns, rows, total } }: { table: PunchTable }) => {
     const { estimate, unseenKey } = PUNCH_WORDS;
     const totals = columns.map((column) => column.total);
+    const { t } = useTranslation('report');
+    const [room, onRoomLayout] = useSize();
+    const [needed, onTableLayout] = useSize();
+    const footnotes = [
+        needed.width > room.width + 1 && t('moreRounds'),
+        estimate,
+        totals.includes(null) && unseenKey,
+    ];
     return (
-        <TitledCard
-            title={PUNCH_WORDS.table}
-            footnote={totals.includes(null) ? `${estimate} ${unseenKey}` : estimate}
-        >
-            <ScrollView horizontal tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
-                <View role="table" aria-label={PUNCH_WORDS.table} style={styles.table}>
+        <TitledCard title={PUNCH_WORDS.table} footnote={footnotes.filter(Boolean).join(' ')}>
+            <ScrollView
+                onLayout={onRoomLayout}
+                horizontal
+                tabIndex={0}
+                contentContainerStyle={{ flexGrow: 1 }}
+            >
+                <View
+                    role="table"
+                    aria-label={PUNCH_WORDS.table}
+                    style={styles.table}
+                    onLayout={onTableLayout}
+                >
                     <TableRow
                         kind="head"
                         label=""
-                        cells={[...columns.map(({ label }) => label), PUNCH_WORDS.all]}
+                        cells={[...columns.map(({ shortLabel }) => shortLabel), PUNCH_WORDS.all]}
                     />
                     {rows.map((row) => (
                         <TableRow
