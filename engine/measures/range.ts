@@ -6,6 +6,12 @@ import type { Footage } from './scene';
 /** Hip to hip, in torso lengths. */
 export const RANGE = { close: 1.4, punching: 2.6, kicking: 3.3 } as const;
 
+/**
+ * How much a step away from the camera is shortened on the picture, for a camera that looks down on
+ * the feet at about 25°. A wrong guess bends angles, but leaves a straight line straight.
+ */
+export const FLOOR_FORESHORTENING = 0.42;
+
 export interface Facing {
     /** The unit direction on screen from the target to the opponent. */
     toward: Point;

@@ -6,17 +6,21 @@ import type { Scene } from './scene';
 import { readStances } from './stance/read-stances';
 import { findStrikes } from './strikes/find-strikes';
 
-export const readScenes = ({ shots, aspectRatio }: Fight, discipline: Discipline): Scene[] =>
-    shots
+export const readScenes = ({ shots, aspectRatio }: Fight, discipline: Discipline): Scene[] => {
+    const struck = shots
         .filter((shot) => shot.frames.length > 0)
         .map((shot) => {
             const footage = { ...shot, aspectRatio, rules: DISCIPLINES[discipline] };
-            const strikes = findStrikes(footage, 'target');
             return {
                 ...footage,
-                strikes,
+                strikes: findStrikes(footage, 'target'),
                 opponentStrikes: findStrikes(footage, 'opponent'),
-                stances: readStances(footage, strikes),
-                guards: readGuards(footage, strikes),
             };
         });
+    const stances = readStances(struck, 'target');
+    return struck.map((footage, index) => ({
+        ...footage,
+        stances: stances[index],
+        guards: readGuards(footage, footage.strikes),
+    }));
+};

@@ -19,7 +19,10 @@ export interface Strike {
     side: Side;
     family: 'straight' | 'hook' | 'uppercut' | 'overhand' | 'unclear' | 'elbow' | 'kick' | 'knee';
     aim: 'head' | 'body' | 'legs' | null;
+    /** The chance that a strike was thrown, and by this limb. */
     confidence: number;
+    /** The chance that its family is right, if so. */
+    familyConfidence: number;
 }
 
 export interface StanceReading {
@@ -28,6 +31,8 @@ export interface StanceReading {
     /** The forward side: from the stance, or with no feet in view from the shoulders. */
     leadSide: Side | null;
     confidence: number;
+    /** From 0 to 1: how plainly this very moment shows it, for choosing one to show. */
+    plainness: number;
 }
 
 export interface HandReading {

@@ -1,30 +1,89 @@
-import { mean } from 'd3-array';
+import { sum } from 'd3-array';
 
-import { between } from '../../spans';
+import { clamp } from '../../pose/geometry';
+import { indexesBetween, joinSpans } from '../../spans';
 import type { FightFrame } from '../../tracking/fight';
+import { nearbyMeans } from '../../tracking/nearby';
 import { facingOf } from '../range';
-import type { Footage, StanceReading, Strike } from '../scene';
+import { findRuns } from '../runs';
+import type { Scene, StanceReading } from '../scene';
+import { isLegStrike } from '../strikes/strike-type';
+import { findLeadPath } from './lead-path';
+import { castVotes, type LeadVote } from './lead-votes';
+import { unsettledBy } from './settled';
 
-const VOTE_SEC = 1.5;
+const UNKNOWN: StanceReading = { stance: null, leadSide: null, confidence: 0, plainness: 0 };
 
-/** How far the left joint is ahead of the right, in torso lengths. */
-const leftAhead = (frame: FightFrame, part: 'Ankle' | 'Shoulder'): number | undefined => {
-    const facing = facingOf(frame);
-    const { joints, torso } = frame.target;
-    const [left, right] = [joints[`left${part}`], joints[`right${part}`]];
-    if (!facing?.sideOn || Math.min(left.score, right.score) < 0.4) return undefined;
-    return ((left.x - right.x) * facing.toward.x + (left.y - right.y) * facing.toward.y) / torso;
+/** Net seconds of clear votes that a reading needs nearby, and that make it near certain. */
+const SUPPORT = { reachSec: 4, least: 0.3, ample: 1.2 };
+/** A reading is withheld where the votes right around it lean this far the other way. */
+const DISSENT = { reachSec: 0.75, lean: 0.5 };
+const FEET_REACH_SEC = 0.75;
+/** Feet this nearly level, in torso lengths, for this long are square. */
+const SQUARE = { feetApart: 0.16, reachSec: 0.25, holdSec: 0.9 };
+
+const findSquare = (frames: readonly FightFrame[], votes: readonly LeadVote[]): Set<number> => {
+    const apart = nearbyMeans(frames, SQUARE.reachSec, (frame, index) =>
+        facingOf(frame)?.sideOn ? votes[index].feetApart : null,
+    );
+    return new Set(
+        findRuns(frames, (_, index) => (apart[index] ?? Infinity) < SQUARE.feetApart || null)
+            .filter(({ seenSec }) => seenSec >= SQUARE.holdSec)
+            .flatMap(({ indexes }) => indexes),
+    );
 };
 
-export const readStances = ({ frames }: Footage, _strikes: Strike[]): StanceReading[] =>
-    frames.map((frame) => {
-        const near = between(frames, frame.tSec - VOTE_SEC, frame.tSec + VOTE_SEC);
-        const feet = mean(near, (other) => leftAhead(other, 'Ankle'));
-        const ahead = feet ?? mean(near, (other) => leftAhead(other, 'Shoulder')) ?? 0;
-        if (Math.abs(ahead) < 0.1) return { stance: null, leadSide: null, confidence: 0 };
+const readShot = (
+    frames: readonly FightFrame[],
+    votes: readonly LeadVote[],
+    leftLeads: readonly boolean[],
+): StanceReading[] => {
+    const square = findSquare(frames, votes);
+    const agreement = votes.map(
+        ({ left, weight }, index) => (leftLeads[index] ? left : -left) * weight,
+    );
+    const closeBy = nearbyMeans(frames, DISSENT.reachSec, (_, index) => agreement[index]);
+    const feetSeen = nearbyMeans(frames, FEET_REACH_SEC, (_, index) => votes[index].feetApart);
+
+    return frames.map(({ tSec, contact }, index) => {
+        const support = sum(
+            indexesBetween(frames, tSec - SUPPORT.reachSec, tSec + SUPPORT.reachSec),
+            (near) =>
+                leftLeads[near] === leftLeads[index] ? agreement[near] * frames[near].spanSec : 0,
+        );
+        if (contact !== 'apart' || support < SUPPORT.least) return UNKNOWN;
+        const leadSide = leftLeads[index] ? 'left' : 'right';
+        const confidence = 0.98 - 0.4 * Math.exp(-support / SUPPORT.ample);
+        if (feetSeen[index] === null || (closeBy[index] ?? 0) < -DISSENT.lean) {
+            return { stance: null, leadSide, confidence, plainness: 0 };
+        }
+        const staggered = leadSide === 'left' ? 'orthodox' : 'southpaw';
+        const inPlainView = votes[index].feetApart !== null && facingOf(frames[index])?.sideOn;
+        const plainness = inPlainView ? clamp(Math.min(agreement[index], closeBy[index] ?? 0)) : 0;
         return {
-            stance: feet === undefined ? null : ahead > 0 ? 'orthodox' : 'southpaw',
-            leadSide: ahead > 0 ? 'left' : 'right',
-            confidence: Math.min(0.95, 0.5 + Math.abs(ahead)),
+            stance: square.has(index) ? 'square' : staggered,
+            leadSide,
+            confidence,
+            plainness,
         };
     });
+};
+
+/** A reading for each frame of each shot. */
+export const readStances = (
+    shots: readonly Pick<Scene, 'frames' | 'strikes' | 'opponentStrikes'>[],
+    who: 'target' | 'opponent',
+): StanceReading[][] => {
+    const votes = shots.map(({ frames, strikes, opponentStrikes }) => {
+        const kicks = (who === 'target' ? strikes : opponentStrikes).filter(isLegStrike);
+        return castVotes(frames, who, joinSpans(kicks.map(unsettledBy)));
+    });
+    // One path through all shots, so that a brief shot with mistaken legs shows no other stance.
+    const leftLeads = findLeadPath(
+        shots.flatMap(({ frames }) => frames),
+        votes.flat(),
+    );
+    return shots.map(({ frames }, shot) =>
+        readShot(frames, votes[shot], leftLeads.splice(0, frames.length)),
+    );
+};

@@ -1,0 +1,84 @@
+import { deviation, mean, pairs } from 'd3-array';
+import { z } from 'zod';
+
+import { midpoint, type Point } from '../../pose/geometry';
+import { torsoCentre, type Skeleton } from '../../pose/skeleton';
+import type { FightFrame } from '../../tracking/fight';
+import { nearbyMeans } from '../../tracking/nearby';
+import { defineKind } from '../kind';
+import { findWindows, LOOK_SEC } from '../runs';
+import type { Measure } from '../scene';
+import { seesBoth } from './forward';
+
+const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
+const LEAST_SEEN_SEC = 1.6;
+/** The trunk's rise and fall about its running mean, in torso lengths and turns a second. */
+const BOUNCE = { reachSec: 0.25, size: 0.03, leastHertz: 1.5, mostHertz: 3.5 };
+/** The scatter of the feet's place, in torso lengths. */
+const PLANTED_WITHIN = 0.045;
+/** The classes shade into each other. */
+const CLARITY = 0.8;
+
+const footworkSchema = z.enum(['bouncing', 'stepping', 'planted']);
+export type Footwork = z.infer<typeof footworkSchema>;
+
+/** One window with the feet in view and no strike thrown. */
+export const footworkKind = defineKind('footwork', footworkSchema, {});
+
+/** A point's path in torso lengths, less the camera's own motion; `null` where that is unknown. */
+const pathOf = (frames: FightFrame[], pointOf: (joints: Skeleton) => Point) => {
+    const path = [{ tSec: frames[0].tSec, x: 0, y: 0 }];
+    for (const [before, { tSec, camera, target }] of pairs(frames)) {
+        if (!camera) return null;
+        const [from, to, last] = [
+            pointOf(before.target.joints),
+            pointOf(target.joints),
+            path[path.length - 1],
+        ];
+        const moved = (axis: 'x' | 'y') =>
+            last[axis] + (to[axis] - from[axis] * camera.zoom - camera.shift[axis]) / target.torso;
+        path.push({ tSec, x: moved('x'), y: moved('y') });
+    }
+    return path;
+};
+
+const classify = (frames: FightFrame[], seenSec: number): Footwork | null => {
+    const trunk = pathOf(frames, torsoCentre);
+    const feet = pathOf(frames, (joints) => midpoint(joints.leftAnkle, joints.rightAnkle));
+    if (!trunk || !feet) return null;
+    const levels = nearbyMeans(trunk, BOUNCE.reachSec, ({ y }) => y);
+    const swings = trunk
+        .map(({ y }, index) => y - (levels[index] ?? y))
+        .filter((swing) => Math.abs(swing) >= BOUNCE.size);
+    const hertz = pairs(swings).filter(([a, b]) => a * b < 0).length / 2 / seenSec;
+    if (P.dbg)
+        console.log(
+            frames[0].tSec.toFixed(0),
+            frames.length,
+            'hz',
+            hertz.toFixed(1),
+            'sd',
+            deviation(trunk.map(({ y }, index) => y - (levels[index] ?? y)))?.toFixed(3),
+            'feet',
+            deviation(feet, ({ x }) => x)?.toFixed(3),
+        );
+    if (hertz >= BOUNCE.leastHertz && hertz <= BOUNCE.mostHertz) return 'bouncing';
+    return (deviation(feet, ({ x }) => x) ?? 0) < PLANTED_WITHIN ? 'planted' : 'stepping';
+};
+
+export const footwork: Measure = ({ frames, stances, strikes }) =>
+    findWindows(frames, LOOK_SEC, () => true).flatMap(({ indexes, startSec, endSec, seenSec }) => {
+        const inWindow = indexes.map((index) => frames[index]);
+        const feetShare = mean(inWindow, ({ target }) => Number(seesBoth(target, 'Ankle'))) ?? 0;
+        const quiet = !strikes.some(({ tSec }) => tSec >= startSec && tSec < endSec);
+        const readable = feetShare >= 0.8 && indexes.every((index) => stances[index].stance);
+        const value = quiet && readable && seenSec >= LEAST_SEEN_SEC && classify(inWindow, seenSec);
+        if (!value) return [];
+        const { tSec, identity } = inWindow[inWindow.length >> 1];
+        return footworkKind.write({
+            tSec,
+            value,
+            confidence: identity * feetShare * CLARITY,
+            detail: {},
+        });
+    });
