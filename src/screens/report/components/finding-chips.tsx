@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
+import { Row } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
 import { TimeChip } from '@/components/report/time-chip';
 import type { Finding } from '~/contract/report';
 import { FIRST_CHIPS } from '~/report/arrange';
