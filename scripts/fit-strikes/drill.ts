@@ -62,5 +62,5 @@ export const drill = (luck: Luck): Lesson => {
             family: strike === 'jab' || strike === 'cross' ? 'straight' : strike,
         })),
     );
-    return { motion: perform(script), thrown: { target, opponent }, murkiest: 0.5 };
+    return { motion: perform(script), thrown: { target, opponent }, murkiest: 0.4 };
 };

@@ -1,6 +1,7 @@
 import { least } from 'd3-array';
 
-import { describe, listCandidates, type Candidate } from '~/engine/measures/strikes/candidates';
+import { listCandidates, type Candidate } from '~/engine/measures/strikes/candidates';
+import { describeCandidate } from '~/engine/measures/strikes/describe';
 import { LIMB_KINDS, type LimbKind } from '~/engine/measures/strikes/limbs';
 import { listLooks } from '~/engine/measures/strikes/looks';
 import { isLegStrike } from '~/engine/measures/strikes/strike-type';
@@ -45,7 +46,11 @@ export const drawExamples = (lesson: Lesson, luck: Luck): Example[] => {
         return LIMB_KINDS.flatMap((kind) => listCandidates(looks, kind)).flatMap((candidate) => {
             const answers = answersFor(candidate, thrown);
             return answers
-                ? { answers, kind: candidate.kind, description: describe(candidate, looks) }
+                ? {
+                      answers,
+                      kind: candidate.kind,
+                      description: describeCandidate(candidate, looks),
+                  }
                 : [];
         });
     });

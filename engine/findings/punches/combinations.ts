@@ -50,13 +50,11 @@ const commonest = (combinations: Attack[]): { name: string; thrown: Attack[] } |
         : null;
 };
 
-const describeMix = (combined: number, total: number): string => {
-    if (isUsual(total - combined, total)) {
-        return `Mostly single shots: no follow-up was seen in ${total - combined} of ${total} attacks.`;
-    }
-    const habit = isUsual(combined, total) ? 'Usually throws in combination: a' : 'A';
-    return `${habit} follow-up strike was seen in ${combined || 'none'} of ${total} attacks.`;
-};
+// A missed punch turns a combination into a single shot, so no habit of single shots is claimed.
+const describeMix = (combined: number, total: number): string =>
+    isUsual(combined, total)
+        ? `Usually throws in combination: ${combined} of ${total} attacks.`
+        : `A follow-up was seen in ${combined || 'none'} of ${total} attacks, though a quick second strike is easily missed.`;
 
 export const combinations = defineFinding({
     name: 'combinations',
@@ -67,21 +65,13 @@ export const combinations = defineFinding({
     chances: listAttacks,
     state: (attacks) => {
         const combined = attacks.filter(({ strikes }) => strikes.length > 1);
-        const single = attacks.filter(({ strikes }) => strikes.length === 1);
         const mix = describeMix(combined.length, attacks.length);
         const usual = commonest(combined);
-        if (usual) {
-            return {
-                text: `The commonest combination is ${usual.name}, seen ${times(usual.thrown.length)}. ${mix}`,
-                examples: usual.thrown,
-                importance: 0.3 + (0.4 * usual.thrown.length) / attacks.length,
-            };
-        }
-        // A missed punch turns a combination into a single shot, so this alone never leads a report.
+        if (!usual) return { text: mix, examples: combined, importance: 0 };
         return {
-            text: mix,
-            examples: isUsual(single.length, attacks.length) ? single : combined,
-            importance: 0,
+            text: `The commonest combination is ${usual.name}, seen ${times(usual.thrown.length)}. ${mix}`,
+            examples: usual.thrown,
+            importance: 0.3 + (0.4 * usual.thrown.length) / attacks.length,
         };
     },
 });

@@ -1,12 +1,13 @@
 import { groups } from 'd3-array';
 
+import { explain } from '../obstacles';
 import { defineFinding } from '../rule';
 import { capitalised, percent } from '../words';
 import { countedStrikes, HIDES_STRIKES, strikesWord, type StrikeRow } from './strikes';
 
-/** A strike is the favourite when thrown this many times as often as the next. */
-const CLEAR_LEAD = 1.3;
-const LEAST_THROWN = 3;
+/** A strike is the favourite when, with one fewer, it still beats the next by this factor. */
+const CLEAR_LEAD = 1.2;
+const LEAST_THROWN = 4;
 /** The side is named when this share of the strikes came from it. */
 const ONE_SIDED = 0.75;
 
@@ -29,22 +30,23 @@ export const favourite = defineFinding({
         const [most, next = []] = groups(strikes, ({ value }) => value)
             .map(([, same]) => same)
             .sort((a, b) => b.length - a.length);
-        if (most.length < LEAST_THROWN) return null;
+        if (most.length < LEAST_THROWN)
+            return explain('No one strike was seen often enough.', HIDES_STRIKES, evidence);
         const outOf = `of the ${strikes.length} ${strikesWord(evidence)} whose type was clear`;
-        if (most.length < CLEAR_LEAD * next.length) {
+        if (most.length - 1 <= CLEAR_LEAD * next.length) {
             return {
-                text: `Throws the ${nameOf(most)} and the ${nameOf(next)} about equally: ${most.length} and ${next.length} ${outOf}.`,
+                text: `The ${nameOf(most)} and the ${nameOf(next)} were seen about equally: ${most.length} and ${next.length} ${outOf}.`,
                 examples: [...most, ...next],
                 importance: 0.2,
             };
         }
         const share = most.length / strikes.length;
         return {
-            text: `Throws the ${nameOf(most)} most: ${most.length} ${outOf}.`,
+            text: `The ${nameOf(most)} was seen most: ${most.length} ${outOf}.`,
             examples: most,
             importance: 0.25 + 0.35 * share,
             figures: [
-                { value: capitalised(nameOf(most)), label: 'Most thrown' },
+                { value: capitalised(nameOf(most)), label: 'Most seen' },
                 { value: percent(share), label: `Of ${strikesWord(evidence)}` },
             ],
         };

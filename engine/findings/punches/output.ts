@@ -23,7 +23,7 @@ export const output = defineFinding({
             .map(([type, count]) => countedType(count, type));
         const word = strikesWord(evidence);
         return {
-            text: `Threw about ${strikes.length} ${word} in ${duration(evidence.trackedSec)} on camera: ${listed(types)}. Short or hidden ones can be missed, so the true count may be higher.`,
+            text: `Threw about ${strikes.length} ${word} in ${duration(evidence.trackedSec)} on camera: ${listed(types)}. Those thrown in close or out of sight are often missed, so the true count may be well above this.`,
             examples: strikes,
             importance: 0,
             figures: [{ value: `About ${strikes.length}`, label: `${capitalised(word)} thrown` }],

@@ -48,7 +48,7 @@ export const pace = defineFinding({
         const [first, last] = [ends[0], ends[ends.length - 1]];
         const trend = compared.length > 1 ? trendOf(first, last) : null;
         const shown = phases.length > MOST_LISTED ? [first, last] : phases;
-        const rates = `${capitalised(strikesWord(evidence))} a minute, roughly: ${listed(shown.map(paceIn))}.`;
+        const rates = `${capitalised(strikesWord(evidence))} seen a minute: ${listed(shown.map(paceIn))}.`;
         if (!trend) return { text: rates, examples: strikes, importance: 0 };
         return {
             text: `Output ${trend} from ${phaseName(first)} to ${phaseName(last)}. ${rates}`,

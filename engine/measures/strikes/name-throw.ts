@@ -12,43 +12,51 @@ const PUNCHES = ['straight', 'hook', 'uppercut', 'overhand'] as const;
 /** A name is given only from this chance on. An elbow needs more, since boxing discards it. */
 const CLEAR = { punch: 0.4, elbow: 0.55, aim: 0.6 };
 
+/** The networks are surer of a name than real footage bears out: this many of their sure ones hold. */
+const TRUST = { strike: 0.93, family: 0.9 };
+
+interface Vote<Option> {
+    option: Option;
+    chance: number;
+}
+
 /** The option that the witnesses favour, each counting by how surely it shows a strike. */
 const vote = <Option>(
     { witnesses }: Throw,
     options: readonly Option[],
     chanceOf: (witness: Judged, option: Option) => number,
-) => {
+): Vote<Option> => {
     const total = sum(witnesses, ({ chance }) => chance);
     return options
         .map((option) => ({
             option,
-            chance: sum(witnesses, (witness) => witness.chance * chanceOf(witness, option)) / total,
+            chance: sum(witnesses, (each) => each.chance * chanceOf(each, option)) / total,
         }))
         .reduce((best, next) => (next.chance > best.chance ? next : best));
 };
 
-const familyOf = (thrown: Throw): Strike['family'] => {
+const familyOf = (thrown: Throw): Vote<Strike['family']> => {
     const among = (options: readonly (keyof Judged['family'])[]) =>
         vote(thrown, options, ({ family }, option) => family[option]);
-    if (thrown.peak.kind === 'leg') return among(['kick', 'knee']).option;
-    if (among(['elbow']).chance >= CLEAR.elbow) return 'elbow';
-    const { option, chance } = among(PUNCHES);
-    return chance >= CLEAR.punch ? option : 'unclear';
+    if (thrown.peak.kind === 'leg') return among(['kick', 'knee']);
+    const [elbow, punch] = [among(['elbow']), among(PUNCHES)];
+    if (elbow.chance >= CLEAR.elbow) return elbow;
+    return punch.chance >= CLEAR.punch ? punch : { option: 'unclear', chance: CLEAR.punch };
 };
 
-export const nameThrow = (
-    thrown: Throw,
-): Pick<Strike, 'side' | 'family' | 'aim' | 'confidence'> => {
+export const nameThrow = (thrown: Throw): Omit<Strike, 'startSec' | 'tSec' | 'returnSec'> => {
     const side = vote(
         thrown,
         sideSchema.options,
         (witness, option) => witness.limb[witness.side === option ? 'this' : 'other'],
     );
     const aim = vote(thrown, NAMING.aim, (witness, option) => witness.aim[option]);
+    const family = familyOf(thrown);
     return {
         side: side.option,
-        family: familyOf(thrown),
+        family: family.option,
         aim: aim.chance >= CLEAR.aim ? aim.option : null,
-        confidence: thrown.peak.chance * side.chance * 0.9,
+        confidence: TRUST.strike * thrown.peak.chance * side.chance,
+        familyConfidence: TRUST.family * family.chance,
     };
 };

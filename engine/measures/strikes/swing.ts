@@ -21,9 +21,9 @@ const LONGEST_UNSEEN_SEC = 0.25;
 
 const findStart = (peak: Candidate, looks: readonly Look[]): number => {
     const before = between(looks, peak.tSec - LONGEST_OUT_SEC[peak.kind], peak.tSec);
-    const outAt = (look: Look) => outOf({ ...peak, look });
+    const outAt = (look: Look) => outOf(peak, look);
     const lowest = least(before, outAt) ?? peak.look;
-    const begun = outAt(lowest) + BEGUN_SHARE * (outOf(peak) - outAt(lowest));
+    const begun = outAt(lowest) + BEGUN_SHARE * (outAt(peak.look) - outAt(lowest));
     return (before.findLast((look) => outAt(look) <= begun) ?? lowest).tSec;
 };
 

@@ -11,7 +11,7 @@ export interface Throw {
     witnesses: Judged[];
 }
 
-export const LEAST_CHANCE = { arm: 0.45, leg: 0.55 };
+export const LEAST_CHANCE = { arm: 0.5, leg: 0.6 };
 /** Candidates this close in time show one strike, whichever limb they are of. */
 const ONE_STRIKE_SEC = { arm: 0.19, leg: 0.45 };
 /** Within this time a limb strikes again only if it came back this far in between. */
@@ -20,9 +20,9 @@ const AGAIN = { sec: 0.6, back: 0.3 };
 const isSameStrike = (a: Judged, b: Judged, looks: readonly Look[]): boolean => {
     if (Math.abs(a.tSec - b.tSec) <= ONE_STRIKE_SEC[a.kind]) return true;
     if (a.side !== b.side) return false;
-    const back = Math.min(outOf(a), outOf(b)) - AGAIN.back;
+    const back = Math.min(outOf(a, a.look), outOf(b, b.look)) - AGAIN.back;
     return between(looks, Math.min(a.tSec, b.tSec), Math.max(a.tSec, b.tSec)).every(
-        (look) => outOf({ ...a, look }) > back,
+        (look) => outOf(a, look) > back,
     );
 };
 

@@ -23,6 +23,8 @@ const BLUNDERS = {
     guessed: 1,
     wild: 0.2,
 };
+/** The models were trained mostly on people with their arms down and both feet on the floor. */
+const RISK_WHEN_RAISED = { arm: 0.45, leg: 0.8 };
 /** A blunder outlasts its frame this often. */
 const LINGERS = 0.5;
 /** How often a punch that comes in is taken for one that goes out. */
@@ -97,7 +99,7 @@ export const followLimb = (luck: Luck, murk: number, kind: LimbKind, side: Side)
         const raised = clamp(1 - truth.middle.y / BONE[kind]);
         const crowded = rival ? overlapWith(rival, own.joints[names.tip]) : 0;
         const risk =
-            murk * trouble * (0.05 + 0.2 * blur + 0.45 * raised + 0.2 * crowded) +
+            murk * trouble * (0.05 + 0.2 * blur + RISK_WHEN_RAISED[kind] * raised + 0.2 * crowded) +
             (0.15 + 0.5 * murk) * cover;
         if (!blunder || !luck.chance(LINGERS * (0.4 + 0.6 * murk)))
             blunder = luck.chance(risk) ? luck.weighted(BLUNDERS) : null;

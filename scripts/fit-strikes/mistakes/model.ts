@@ -31,8 +31,8 @@ export const imitateModel = (
     const scores = SCORES[model];
     const [scoreShift, pastWrist, swapRate] = [
         0.1 * normal() - 0.25 * murk,
-        between(-0.3, 0.15),
-        between(0, 0.06) * (0.3 + murk),
+        between(-0.15, 0.15) - between(0, 0.25) * murk,
+        between(0, 0.04) * (0.5 + murk),
     ];
     const limbs = LIMB_KINDS.flatMap((kind) =>
         sideSchema.options.map((side) => ({
@@ -50,7 +50,7 @@ export const imitateModel = (
         x: 0,
         y: 0,
     }));
-    const swaps = [ARMS, LEGS].map((pairs) => ({ pairs, swapped: false }));
+    const swaps = [ARMS, LEGS, ['Shoulder'] as const].map((pairs) => ({ pairs, swapped: false }));
 
     return (own: Truth, rival: Truth | null, murkNow: number): Skeleton => {
         const { torso } = own;

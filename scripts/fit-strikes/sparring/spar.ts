@@ -30,8 +30,8 @@ const HABITS: Record<Family, Habit> = {
 };
 
 const STRIKE_MIX: Record<Family, number> = {
-    straight: 40,
-    hook: 26,
+    straight: 44,
+    hook: 24,
     uppercut: 6,
     overhand: 6,
     elbow: 4,
