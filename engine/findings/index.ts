@@ -3,6 +3,7 @@ import type { Measurement } from '~/contract/measurement';
 import { REPORT_FORMAT, type Report } from '~/contract/report';
 import type { Bout } from '~/contract/setup';
 
+import { viewKind } from '../measures/view/kinds';
 import { assessAspect, tooLittleTracked } from './assess-aspect';
 import { meanConfidence, type Assessment } from './assess-finding';
 import { clinchGroundAspect } from './clinch-ground';
@@ -16,7 +17,7 @@ import { countPunchStats } from './punches/punch-stats';
 import { rateReliability } from './reliability';
 import type { AspectRule } from './rule';
 import { stanceAspect } from './stance';
-import { drawStrip } from './time-account';
+import { drawStrip } from './strip';
 
 const ASPECTS: Record<Aspect, AspectRule> = {
     stance: stanceAspect,
@@ -60,7 +61,10 @@ export const buildReport = (measurements: readonly Measurement[], bout: Bout): R
         discipline: bout.discipline,
         stretch: bout.stretch,
         ...rateAnalysis(assessments, evidence),
-        views: drawStrip(evidence.views, bout.stretch),
+        views: drawStrip(evidence.rows(viewKind), bout.stretch).map(({ value, ...span }) => ({
+            ...span,
+            view: value,
+        })),
         viewSec: evidence.viewSec,
         cuts: evidence.cuts,
         slowMotion: evidence.slowMotion,

@@ -1,10 +1,10 @@
-import { greatest, rollups, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 import { viewSchema, type Report, type View } from '~/contract/report';
 import type { Span } from '~/contract/time';
 
 import type { Row } from '../measures/kind';
-import { joinSpans, lengthOf, TOUCHING_SEC } from '../spans';
+import { joinSpans, lengthOf } from '../spans';
 
 /** The views in which the target was followed. */
 const TRACKED: readonly View[] = [
@@ -17,8 +17,6 @@ const TRACKED: readonly View[] = [
 
 /** Fight time in which the target was not followed. */
 export const LOST: readonly View[] = ['off_frame', 'hidden', 'too_small', 'identity_doubtful'];
-
-const STRIP_STEPS = 120;
 
 export interface TimeAccount {
     views: Report['views'];
@@ -48,28 +46,4 @@ export const sumTime = (rows: Row<View>[]): TimeAccount => {
         fightSec,
         coverage: fightSec > 0 ? trackedSec / fightSec : 0,
     };
-};
-
-/** Gathers spans too short to see or tap into one of their commonest view. */
-export const drawStrip = (views: Report['views'], stretch: Span): Report['views'] => {
-    const shortestSec = Math.max(1, lengthOf(stretch) / STRIP_STEPS);
-    const strip: Report['views'] = [];
-    let gathered: Report['views'] = [];
-    views.forEach((span, index) => {
-        gathered.push(span);
-        const { startSec } = gathered[0];
-        if (span.endSec - startSec < shortestSec && index < views.length - 1) return;
-        const totals = rollups(
-            gathered,
-            (same) => sum(same, lengthOf),
-            ({ view }) => view,
-        );
-        const view = greatest(totals, ([, seconds]) => seconds)?.[0] ?? span.view;
-        const last = strip.at(-1);
-        if (last?.view === view && startSec - last.endSec <= TOUCHING_SEC)
-            last.endSec = span.endSec;
-        else strip.push({ startSec, endSec: span.endSec, view });
-        gathered = [];
-    });
-    return strip;
 };

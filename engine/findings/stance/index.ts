@@ -1,9 +1,33 @@
-import { stanceWindowKind } from '../../measures/stance/stance-windows';
 import type { AspectRule } from '../rule';
+import { blading } from './blading';
+import { change } from './change';
+import { stanceCharts } from './charts';
+import { crossingFeet, squaringUp } from './foot-faults';
+import { footwork } from './footwork';
+import { leadHand } from './lead-hand';
+import { stanceLength } from './length';
+import { FEET_IN_VIEW, mainStance } from './main-stance';
+import { matchup } from './matchup';
+import { switches } from './switches';
+import { weight } from './weight';
 
 export const stanceAspect: AspectRule = {
-    chances: (evidence) => evidence.rows(stanceWindowKind),
-    needs: 'moments with both feet in view',
-    blockedBy: ['feet_out', 'bad_angle', 'clinch_ground'],
-    findings: [],
+    ...FEET_IN_VIEW,
+    findings: [
+        mainStance,
+        switches,
+        leadHand,
+        matchup,
+        weight('rest'),
+        weight('attack'),
+        weight('retreat'),
+        footwork,
+        stanceLength,
+        blading,
+        squaringUp,
+        crossingFeet,
+        change,
+    ],
+    pinned: 1,
+    charts: stanceCharts,
 };

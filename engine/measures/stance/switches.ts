@@ -12,9 +12,9 @@ import { isCounted, isLegStrike, limbOf, typeOf } from '../strikes/strike-type';
 import { staggeredSchema, type Staggered } from './stance-windows';
 
 /** A change of stance is a switch when it holds this long. */
-const HOLD_SEC = 2;
+export const HOLD_SEC = 2;
 /** With the feet unread for longer, the fighter was only found in the other stance. */
-const UNSEEN_SEC = 2.5;
+export const UNSEEN_SEC = 2.5;
 const BEFORE_SEC = 1.5;
 const AFTER_SEC = 8;
 /** In torso lengths. */

@@ -1,0 +1,33 @@
+import { footworkKind, type Footwork } from '../../measures/stance/footwork';
+import { spanAt } from '../../spans';
+import type { Evidence } from '../evidence';
+import { postureFinding, type Classed } from './posture';
+
+export const footworkRows = (evidence: Evidence): Classed<Footwork>[] =>
+    evidence
+        .rows(footworkKind)
+        .filter(({ tSec }) => !spanAt(evidence.slowMotion, tSec))
+        .map((row) => ({ ...row, kind: row.value }));
+
+export const footwork = postureFinding({
+    name: 'footwork',
+    title: 'Footwork',
+    needs: 'spells between strikes with both feet in view',
+    outOf: 'spells between strikes',
+    rows: footworkRows,
+    classes: {
+        bouncing: {
+            label: 'Bouncing',
+            habit: 'Bounces in a rhythm',
+            importance: 0.45,
+            idea: 'Time the bounce and attack on the way up.',
+        },
+        stepping: { label: 'Stepping', habit: 'Steps, without a steady bounce', importance: 0.1 },
+        planted: {
+            label: 'Planted',
+            habit: 'Stands with the feet planted',
+            importance: 0.45,
+            idea: 'Change the angle so that the feet have to reset.',
+        },
+    },
+});
