@@ -21,6 +21,7 @@ const trueStrikes = (script: BoutScript, who: Who, shot: Shot): Strike[] =>
             family: strike === 'jab' || strike === 'cross' ? 'straight' : strike,
             aim,
             confidence: 1,
+            familyConfidence: 1,
         }));
 
 /** Scenes that hold the script's own strikes, to test a measure apart from the finding of strikes. */
@@ -32,11 +33,12 @@ export const scenesOf = (
     return shots.map((shot) => {
         const footage = { ...shot, aspectRatio, rules: DISCIPLINES[discipline] };
         const strikes = trueStrikes(script, 'target', shot);
+        const opponentStrikes = trueStrikes(script, 'opponent', shot);
         return {
             ...footage,
             strikes,
-            opponentStrikes: trueStrikes(script, 'opponent', shot),
-            stances: readStances(footage, strikes),
+            opponentStrikes,
+            stances: readStances([{ ...footage, strikes, opponentStrikes }], 'target')[0],
             guards: readGuards(footage, strikes),
         };
     });

@@ -12,9 +12,6 @@ import type { Who } from '../bouts/motion';
 
 export { expect } from '@playwright/test';
 
-/** The first test to ask for a clip waits for the pose models. */
-const ANALYSIS_TIMEOUT_MS = 6 * 60_000;
-
 type Choices = Partial<Pick<FileJob, 'discipline' | 'mirrored'>> & { who?: Who };
 
 interface Fixtures {
@@ -30,7 +27,6 @@ export const test = base.extend<object, Fixtures>({
             const analyser = await openAnalyser();
             const tracks = process.env.POSE_TRACKS ?? path.join(project.outputDir, 'pose-tracks');
             await provide((clip, { who, ...choices } = {}) => {
-                base.info().setTimeout(ANALYSIS_TIMEOUT_MS);
                 const { tSec, x, y } = tapOn(clip, who);
                 return analyseFile(analyser, {
                     video: clip.path,
@@ -42,6 +38,6 @@ export const test = base.extend<object, Fixtures>({
             });
             await analyser.close();
         },
-        { scope: 'worker', timeout: ANALYSIS_TIMEOUT_MS },
+        { scope: 'worker' },
     ],
 });
