@@ -20,15 +20,23 @@ const WEB_PORT = 8081;
 const startExpo = (env: Environment, webPort: number, apiPort: number) =>
     spawn(
         process.execPath,
-        [require.resolve('expo/bin/cli'), 'start', '--web', '--port', String(webPort)],
+        [
+            require.resolve('expo/bin/cli'),
+            'start',
+            '--web',
+            '--dev-client',
+            '--port',
+            String(webPort),
+        ],
         {
             cwd: __dirname,
             stdio: 'inherit',
             env: {
                 ...process.env,
-                // Nothing here needs Expo's hosted services.
+                // Nothing here needs Expo's hosted services, or the debugger that it would download.
                 EXPO_OFFLINE: '1',
                 EXPO_NO_TELEMETRY: '1',
+                EXPO_UNSTABLE_HEADLESS: '1',
                 // On the usual port, the app finds this machine by itself, also from a phone.
                 ...(apiPort !== API_PORT && { EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}` }),
                 ...env,

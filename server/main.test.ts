@@ -2,7 +2,7 @@ import { Client } from 'pg';
 
 import { createClient, pollUntil } from '~/dev/server/client';
 import { makeFakeReceipt } from '~/dev/server/fake-receipt';
-import { makeUpload, newNote, TAGGED_CLIP } from '~/test/server/fixtures';
+import { listFiles, makeUpload, newNote, TAGGED_CLIP } from '~/test/server/fixtures';
 import { prepareProduction } from '~/test/server/production';
 
 import { RATE_LIMITS } from './rate-limits';
@@ -75,10 +75,10 @@ test('two processes take turns at one user’s whole flow, and log none of its s
     const link = new URL(share.url).pathname;
     for (const { url } of [first, second]) {
         expect(await (await fetch(url + link)).text()).toContain('drops right after jab');
-        const statuses = [`${link}/video`, `${link}/nothing`, '/health'].map(
+        const statuses = [`${link}/video`, `${link}/nothing`, `${link}%E0`, '/health'].map(
             async (path) => (await fetch(url + path)).status,
         );
-        expect(await Promise.all(statuses)).toEqual([200, 404, 200]);
+        expect(await Promise.all(statuses)).toEqual([200, 404, 400, 200]);
     }
 
     // A query that fails is where a note's text would most easily reach the log.
@@ -97,6 +97,20 @@ test('two processes take turns at one user’s whole flow, and log none of its s
     expect(log).not.toMatch(new RegExp(`(?<![\\d.])${user.code}\\b`));
     for (const secret of [user.token, link.slice(3), 'drops right', 'coach@'])
         expect(log).not.toContain(secret);
+});
+
+test('the daily job is scheduled, and deletes expired videos when its time comes', async () => {
+    const user = await production.signUp([first.url], 'sharer@tapework.test');
+    const { id } = await user.shareVideo((await user.analyse(upload)).id, TAGGED_CLIP);
+    expect(await listFiles(production.dataDir, id)).toEqual(['video.mp4']);
+    await database.query('update shares set video_expires_at = created_at');
+    await database.query(
+        'select graphile_worker.add_job(identifier) from graphile_worker._private_known_crontabs',
+    );
+    await pollUntil(
+        () => listFiles(production.dataDir, id),
+        (files) => files.length === 0,
+    );
 });
 
 test('sign-in limits hold across processes', async () => {

@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 
 import closeWithGrace from 'close-with-grace';
 
@@ -8,15 +6,13 @@ import { noStore } from './account/receipts';
 import { buildApi } from './api';
 import { readConfig } from './config';
 import { migrateDatabase } from './db/database';
+import { superviseJobs } from './jobs/supervisor';
 import { RATE_LIMITS } from './rate-limits';
 import { openServices, systemClock } from './services';
 
 const SHUTDOWN_MS = 25_000;
 /** A paused video holds its connection for ever. Its browser will ask again. */
 const DRAIN_MS = 15_000;
-
-/** Enough for the index of a three-hour video. A small heap is also collected sooner. */
-const JOBS_HEAP = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 };
 
 const main = async () => {
     const config = readConfig(process.env);
@@ -25,20 +21,13 @@ const main = async () => {
     await migrateDatabase(db, log);
 
     const api = await buildApi({ ...services, verifyReceipt: noStore, rateLimits: RATE_LIMITS });
-    // Jobs have a thread of their own, so that making a report never holds up a request.
-    const jobs = new Worker(path.join(__dirname, 'jobs-thread.js'), {
-        workerData: config,
-        resourceLimits: JOBS_HEAP,
-    });
-    const jobsEnded = new Promise((resolve) => jobs.once('exit', resolve));
-    await once(jobs, 'message');
+    const jobs = await superviseJobs(path.join(__dirname, 'jobs-thread.js'), services);
 
     closeWithGrace({ delay: SHUTDOWN_MS, logger: log }, async ({ err, signal }) => {
         if (err) log.fatal({ err }, 'stopping');
         else log.info({ signal }, 'stopping');
-        jobs.postMessage('stop');
         setTimeout(() => api.server.closeAllConnections(), DRAIN_MS);
-        await Promise.all([api.close(), jobsEnded]);
+        await Promise.all([api.close(), jobs.stop()]);
         await db.$client.end();
     });
     await api.listen({ host: config.host, port: config.port });

@@ -18,10 +18,15 @@ export interface FrameImage {
     src: string;
 }
 
+export interface Example {
+    tSec: number;
+    caption?: string;
+}
+
 /** What differs between the shared page and the PDF. */
 export interface Medium {
     chip(tSec: number): Markup;
-    /** The times of a finding that come after its first few. */
-    moreChips(times: readonly number[]): Markup;
+    /** Those of a finding that come after its first few, in the order of the video. */
+    moreExamples(examples: readonly Example[]): Markup;
     imageLoading: 'lazy' | 'eager';
 }

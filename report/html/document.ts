@@ -7,6 +7,7 @@ import { BANNER } from '../labels';
 import { LOGO } from '../logo';
 import { PALETTES } from '../tokens';
 import type { ReportContent } from './content';
+import { badge } from './findings';
 import { html, type Content, type Markup } from './markup';
 
 export const logo = (): Markup =>
@@ -36,6 +37,10 @@ export const masthead = (
         <div>
             <h1><bdi>${opponentName}</bdi></h1>
             <p class="facts">${facts.filter(Boolean).join(' · ')}</p>
+        </div>
+        <div class="overall">
+            ${badge(report.reliability)}
+            <p class="facts">${report.reliabilityReason}</p>
         </div>
         <p class="banner">${BANNER}</p>
         ${extra}

@@ -4,8 +4,11 @@ import { formatClock } from '~/contract/time';
 
 import { FIRST_CHIPS } from '../arrange';
 import { RELIABILITY, RELIABILITY_BARS, WORDS } from '../labels';
-import type { FrameImage, Medium } from './content';
+import { splitClaim } from '../top-habits';
+import type { Example, FrameImage, Medium } from './content';
 import { html, type Markup } from './markup';
+
+const HABIT_CHIPS = 3;
 
 export const badge = (reliability: Reliability): Markup => {
     const { phrase, bars } = RELIABILITY[reliability];
@@ -27,11 +30,18 @@ export const frameImage = ({ src, tSec }: FrameImage, { imageLoading }: Medium):
 export const plainChip = (tSec: number): Markup =>
     html`<span class="chip">${formatClock(tSec)}</span>`;
 
-const chips = (times: readonly number[], medium: Medium): Markup =>
-    html`<div class="chips">
-        ${times.slice(0, FIRST_CHIPS).map(medium.chip)}
-        ${times.length > FIRST_CHIPS && medium.moreChips(times.slice(FIRST_CHIPS))}
+/** A chip, or with a caption a row of its own. */
+export const example = ({ tSec, caption }: Example, chip: Medium['chip']): Markup =>
+    caption ? html`<p class="captioned">${chip(tSec)} ${caption}</p>` : chip(tSec);
+
+const examples = ({ timestamps, captions }: Finding, medium: Medium): Markup => {
+    const all = timestamps.map((tSec, index) => ({ tSec, caption: captions?.[index] }));
+    const more = all.slice(FIRST_CHIPS).sort((a, b) => a.tSec - b.tSec);
+    return html`<div class="chips">
+        ${all.slice(0, FIRST_CHIPS).map((each) => example(each, medium.chip))}
+        ${more.length > 0 && medium.moreExamples(more)}
     </div>`;
+};
 
 const figures = ({ figures: all }: Finding) =>
     all.length > 0 &&
@@ -43,15 +53,19 @@ const aside = (label: string, text?: string) =>
     text && html`<p class="aside"><b>${label}</b> ${text}</p>`;
 
 /** The short form, for the summary. */
-export const habitCard = (finding: Finding, place: number, medium: Medium): Markup =>
-    html`<article class="card ${place === 0 && 'top'}">
+export const habitCard = (finding: Finding, isTop: boolean, medium: Medium): Markup => {
+    const { headline, evidence } = splitClaim(finding.text);
+    return html`<article class="card ${isTop && 'top'}">
         <header>
-            <h3>Habit ${place + 1} · ${ASPECT_LABELS[finding.aspect]}</h3>
+            <h3>${ASPECT_LABELS[finding.aspect]}</h3>
             ${badge(finding.reliability)}
         </header>
-        <p class="claim">${finding.text}</p>
-        ${aside(WORDS.idea, finding.idea)} ${chips(finding.timestamps.slice(0, 3), medium)}
+        <p class="claim">${headline}</p>
+        <p class="facts">${evidence}</p>
+        ${aside(WORDS.idea, finding.idea)}
+        <div class="chips">${finding.timestamps.slice(0, HABIT_CHIPS).map(medium.chip)}</div>
     </article>`;
+};
 
 const findingBody = (finding: Finding, medium: Medium): Markup =>
     html`<header>
@@ -59,7 +73,7 @@ const findingBody = (finding: Finding, medium: Medium): Markup =>
             ${badge(finding.reliability)}
         </header>
         <p class="claim">${finding.text}</p>
-        ${figures(finding)} ${aside(WORDS.idea, finding.idea)} ${chips(finding.timestamps, medium)}
+        ${figures(finding)} ${aside(WORDS.idea, finding.idea)} ${examples(finding, medium)}
         <p class="quiet">${finding.reliabilityReason}</p>`;
 
 export const findingCard = (finding: Finding, medium: Medium): Markup =>

@@ -5,7 +5,7 @@ import { chipStartSec, formatClock } from '~/contract/time';
 import { FIRST_CHIPS } from '../arrange';
 import type { FrameImage, Medium, ReportContent } from './content';
 import { brand, logo, masthead, renderDocument } from './document';
-import { plainChip } from './findings';
+import { example, plainChip } from './findings';
 import { section } from './layout';
 import { html, inlineCode, type Markup } from './markup';
 import { PAGE_SCRIPT } from './page-script';
@@ -71,10 +71,10 @@ const playingChip = (tSec: number): Markup =>
 
 const screen = (chip: Medium['chip']): Medium => ({
     chip,
-    moreChips: (times) =>
+    moreExamples: (examples) =>
         html`<details>
-            <summary>Show all ${FIRST_CHIPS + times.length}</summary>
-            <div class="chips">${[...times].sort((a, b) => a - b).map(chip)}</div>
+            <summary>Show all ${FIRST_CHIPS + examples.length}</summary>
+            <div class="chips">${examples.map((each) => example(each, chip))}</div>
         </details>`,
     imageLoading: 'lazy',
 });

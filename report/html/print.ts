@@ -4,7 +4,7 @@ import { BANNER } from '../labels';
 import { PALETTES } from '../tokens';
 import type { Medium, ReportContent } from './content';
 import { masthead, renderDocument } from './document';
-import { plainChip } from './findings';
+import { example, plainChip } from './findings';
 import { section } from './layout';
 import { html, inlineCode } from './markup';
 import { reportSections } from './sections';
@@ -13,21 +13,24 @@ import { colours, REPORT_STYLES, WIDE_STYLES } from './styles';
 /** Inter's TrueType files, in base64. */
 type PrintFonts = readonly { weight: number; base64: string }[];
 
-/** Past these, a finding's further times are only counted. */
+/** Past these, a finding's further times are only counted, so that its card fits a page. */
 const MORE_TIMES = 24;
+const MORE_CAPTIONS = 8;
 
 const PAPER: Medium = {
     chip: plainChip,
-    moreChips: (times) =>
-        html`<span class="quiet">
-            Also
-            ${times
-                .slice(0, MORE_TIMES)
-                .sort((a, b) => a - b)
-                .map(formatClock)
-                .join(', ')}
-            ${times.length > MORE_TIMES && `and ${times.length - MORE_TIMES} more`}
-        </span>`,
+    moreExamples: (examples) => {
+        const captioned = examples.some(({ caption }) => caption);
+        const listed = examples.slice(0, captioned ? MORE_CAPTIONS : MORE_TIMES);
+        const rest =
+            examples.length > listed.length && `and ${examples.length - listed.length} more`;
+        return captioned
+            ? html`${listed.map((each) => example(each, plainChip))}
+                  <span class="quiet">${rest}</span>`
+            : html`<span class="quiet"
+                  >Also ${listed.map(({ tSec }) => formatClock(tSec)).join(', ')} ${rest}</span
+              >`;
+    },
     imageLoading: 'eager',
 };
 

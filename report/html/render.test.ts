@@ -41,7 +41,7 @@ describe.each([
     test('has the summary, then every tab, then the notes in order', () => {
         const text = textOf(render());
         expect(text).toMatch(
-            /1 Mar 2026.* Summary .* Stance .* Hands .* Punches .* Movement .* Pressure .* 0:01 Early note 1:03 Note/,
+            /1 Mar 2026.* Top habits .* Stance .* Hands .* Punches .* Movement .* Pressure .* 0:01 Early note 1:03 Note/,
         );
         expect(text).toContain(BANNER);
         for (const finding of report.findings) {
@@ -57,6 +57,15 @@ describe.each([
         expect(textOf(html)).toContain(` ${TYPED} Scouting report`);
         expect(textOf(html)).toContain(`Note ${TYPED}`);
         expect(html).not.toContain('<img src=x');
+    });
+
+    test('puts each caption beside its own time', () => {
+        const timestamps = [70, 60, 50, 40, 30, 20, 10, 5];
+        const captions = timestamps.map((tSec) => `Switch at ${tSec} s.`);
+        const findings = [{ ...shown, timestamps, captions }];
+        const text = textOf(render({ report: { ...report, findings } }));
+        for (const tSec of timestamps)
+            expect(text).toContain(`${formatClock(tSec)} Switch at ${tSec} s.`);
     });
 
     test('leaves out hidden findings and their frames', () => {

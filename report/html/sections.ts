@@ -2,7 +2,7 @@ import { arrangeReport, keyFrameOf, type TabContent } from '../arrange';
 import { TAB_STATE_LABELS, WORDS } from '../labels';
 import { viewsStrip } from '../pictures/strips';
 import type { FrameImage, Medium, ReportContent } from './content';
-import { badge, findingCard, frameImage, habitCard, leadCard, notAssessedCard } from './findings';
+import { findingCard, frameImage, habitCard, leadCard, notAssessedCard } from './findings';
 import { inGroupsOf, rows, type Section } from './layout';
 import { html, type Content } from './markup';
 import { pictureCard } from './pictures';
@@ -68,21 +68,14 @@ export const reportSections = (content: ReportContent<FrameImage>, medium: Mediu
     const { report, hiddenFindingIds, keyFrames, notes } = content;
     const { habits, tabs } = arrangeReport(report, hiddenFindingIds);
     const [topHabit, ...otherHabits] = habits.map((habit, place) =>
-        habitCard(habit, place, medium),
+        habitCard(habit, place === 0, medium),
     );
-    const overall = html`<article class="card ${report.reliability === 'not_assessed' && 'unseen'}">
-        <header>
-            <h3>This analysis</h3>
-            ${badge(report.reliability)}
-        </header>
-        <p>${report.reliabilityReason}</p>
-    </article>`;
 
     const sections = [
         {
             id: 'summary',
-            title: 'Summary',
-            blocks: [topHabit, ...rows(otherHabits), overall, pictureCard(viewsStrip(report))],
+            title: topHabit ? WORDS.topHabits : 'Summary',
+            blocks: [topHabit, ...rows(otherHabits), pictureCard(viewsStrip(report))],
         },
         ...tabs.map((each) => ({
             id: each.tab.aspect,

@@ -71,6 +71,7 @@ ${paints}
 .figures b { ${font('figure')} display: block; }
 
 .badge { ${font('caption')} flex: none; font-weight: 600; }
+.overall .badge, .badge:first-child { ${font('label')} }
 .bars { margin-right: 0.25rem; }
 .bars i { display: inline-block; width: 3px; height: 0.375rem; margin-right: 2px; border-radius: 1px; background: var(--line); }
 .bars i + i { height: 0.5625rem; }
@@ -78,6 +79,7 @@ ${paints}
 .bars .lit { background: var(--text); }
 
 .chips { display: flex; flex-wrap: wrap; align-items: center; gap: 0.5rem; }
+.captioned { ${font('small')} display: flex; flex-basis: 100%; align-items: center; gap: 0.75rem; }
 .chip {
     font-family: inherit; ${font('label')} display: inline-block; flex: none; padding: 0.25rem 0.75rem;
     border: 0; border-radius: ${RADIUS.pill}px; background: var(--accentSoft); color: var(--accentText);

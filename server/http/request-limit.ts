@@ -9,8 +9,8 @@ import { countUse } from '../rate-limits';
 import type { ApiServices } from '../services';
 import { rateLimited } from './api-error';
 
-/** The caller's IPv4 address, or the IPv6 network that is all theirs. */
-export const networkOf = (request: FastifyRequest): string => normalizeIP(request.ip);
+/** The caller's IPv4 address, or the IPv6 network that is all theirs. One who hung up has none. */
+export const networkOf = (request: FastifyRequest): string => normalizeIP(request.ip ?? '');
 
 /** The limit that every route shares. */
 export const requestLimit = (services: ApiServices): RateLimitPluginOptions => ({

@@ -29,6 +29,7 @@ const describeVideo = async (file) => {
             await track.getRotation(),
         ],
         sound: (await input.getAudioTracks()).length,
+        firstFrameSec: Math.max(0, await track.getFirstTimestamp()),
         times: times.filter((tSec) => tSec >= 0).sort((a, b) => a - b),
     };
 };
@@ -38,10 +39,11 @@ test.each(FORMS.map(({ file }) => file))(
     async (file) => {
         const upload = path.join(folder, 'upload');
         await copyFile(path.join(__dirname, '../../test/video/clips', file), upload);
-        const { times, ...rest } = await describeVideo(upload);
+        const { times, firstFrameSec, ...rest } = await describeVideo(upload);
         expect(await describeVideo(path.join(folder, await remux(upload)))).toEqual({
             ...rest,
-            times: times.map((tSec) => expect.closeTo(tSec - times[0], 2)),
+            firstFrameSec: 0,
+            times: times.map((tSec) => expect.closeTo(tSec - firstFrameSec, 2)),
         });
     },
 );

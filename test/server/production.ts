@@ -18,6 +18,7 @@ export const prepareProduction = async () => {
     const folder = await mkdtemp(path.join(ROOT, '.cache/server-'));
     const sources = await buildServer(path.join(folder, 'build'));
     const [database, mail] = [await createScratchDatabase(), await startMailCatcher()];
+    const dataDir = path.join(folder, 'data');
     const stops: ((signal: NodeJS.Signals) => Promise<unknown>)[] = [];
 
     /** Rejects with the process's output if it ends before it listens. */
@@ -31,7 +32,7 @@ export const prepareProduction = async () => {
                 PORT: String(port),
                 PUBLIC_URL: url,
                 DATABASE_URL: database.url,
-                DATA_DIR: path.join(folder, 'data'),
+                DATA_DIR: dataDir,
                 SMTP_URL: mail.url,
                 MAIL_FROM: 'sign-in@tapework.test',
                 ...settings,
@@ -73,5 +74,5 @@ export const prepareProduction = async () => {
         await Promise.all(stops.map((stop) => stop('SIGKILL')));
         await Promise.all([mail.close(), database.drop(), rm(folder, { recursive: true })]);
     };
-    return { sources, databaseUrl: database.url, start, signUp, close };
+    return { sources, databaseUrl: database.url, dataDir, start, signUp, close };
 };
