@@ -3,15 +3,25 @@ export interface InputSize {
     height: number;
 }
 
-/** Sides are multiples of 32. */
-export const MOVENET_SIZE: InputSize = { width: 256, height: 160 };
+/** MoveNet is converted for two input sizes, which share their weights. Sides are multiples of 32. */
+export const MOVENET_SIZES = {
+    moveNetWide: { width: 256, height: 160 },
+    moveNetSquare: { width: 160, height: 160 },
+} satisfies Record<string, InputSize>;
 
-export const MODEL_NAMES = ['moveNet', 'blazePose'] as const;
-export type ModelName = (typeof MODEL_NAMES)[number];
-export type ModelFiles = Record<ModelName, Pick<Blob, 'arrayBuffer'>>;
+export type ModelName = keyof typeof MOVENET_SIZES | 'blazePose';
+
+export const MODEL_FILE_NAMES = [
+    'moveNetWide',
+    'moveNetSquare',
+    'moveNetWeights',
+    'blazePose',
+] as const;
+export type ModelFileName = (typeof MODEL_FILE_NAMES)[number];
+export type ModelFiles = Record<ModelFileName, Pick<Blob, 'arrayBuffer'>>;
 
 /** `fast` needs relaxed SIMD, which WebKit lacks. */
-export type RuntimeBuild = 'fast' | 'compat';
+type RuntimeBuild = 'fast' | 'compat';
 
 /** What the build packs into the page, each gzipped in an element with its name as id. */
-export type AssetName = ModelName | `litert-${RuntimeBuild}-${'js' | 'wasm'}` | 'worker';
+export type AssetName = ModelFileName | `litert-${RuntimeBuild}-${'js' | 'wasm'}` | 'worker';

@@ -9,15 +9,26 @@ import { findPeople } from './find-people';
 import { lookClosely } from './look-closely';
 import { loadNetwork, type Network } from './network';
 
-/** Each network is compiled when it is first needed, so Fighter pick waits for only one. */
+/** For one look at a time. A network is compiled when it is first needed. */
 export const createModels = (files: ModelFiles, accelerator: Accelerator): PoseModels => {
-    const networks: Partial<Record<ModelName, Promise<Network>>> = {};
-    const network = (name: ModelName) => (networks[name] ??= loadNetwork(files, name, accelerator));
+    // A network holds 50 MB, and a pass uses only one size of MoveNet, so the sizes share a slot.
+    const createSlot = () => {
+        let held: { name: ModelName; network: Network } | undefined;
+        return async (name: ModelName) => {
+            if (held?.name !== name) {
+                held?.network.release();
+                held = { name, network: await loadNetwork(files, name, accelerator) };
+            }
+            return held.network;
+        };
+    };
+    const [finder, refiner] = [createSlot(), createSlot()];
     return {
-        findPeople: (picture, window, effort) => {
-            const look = async (part: Box) => findPeople(await network('moveNet'), picture, part);
-            return effort === 'quick' ? look(window) : findEveryone(look, window);
+        findPeople: async (picture, window, effort) => {
+            const network = await finder(effort === 'pair' ? 'moveNetSquare' : 'moveNetWide');
+            const look = (part: Box) => findPeople(network, picture, part);
+            return effort === 'thorough' ? findEveryone(look, window) : look(window);
         },
-        refine: async (picture, rough) => lookClosely(await network('blazePose'), picture, rough),
+        refine: async (picture, rough) => lookClosely(await refiner('blazePose'), picture, rough),
     };
 };

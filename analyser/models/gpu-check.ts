@@ -2,7 +2,7 @@ import type { Accelerator } from '@litertjs/core';
 
 import type { Picture } from '~/engine/pose/models';
 
-import { MODEL_NAMES, type ModelName } from './assets';
+import type { ModelName } from './assets';
 import type { Network } from './network';
 
 /** All workers share the one GPU, while each has a core to itself. */
@@ -10,6 +10,7 @@ const LEAST_SPEED_UP = 2;
 /** Of a value's own size, or of 1 for a small value. */
 const TOLERANCE = 0.02;
 const RUNS = 3;
+const CHECKED: ModelName[] = ['moveNetWide', 'blazePose'];
 
 const SIDE_PX = 64;
 const WHOLE = { centre: { x: 0.5, y: 0.5 }, width: 1, height: 1, turn: 0 };
@@ -41,7 +42,7 @@ const agree = (expected: Float32Array, found: Float32Array) =>
 export const gpuPays = async (
     load: (name: ModelName, accelerator: Accelerator) => Promise<Network>,
 ): Promise<boolean> => {
-    for (const name of MODEL_NAMES) {
+    for (const name of CHECKED) {
         const gpu = await tryOut(await load(name, 'webgpu'));
         const wasm = await tryOut(await load(name, 'wasm'));
         const agrees = wasm.outputs.every((output, index) => agree(output, gpu.outputs[index]));

@@ -14,22 +14,32 @@ export interface Network extends InputSize {
         region: Region,
         decode: (outputs: Float32Array[]) => Result,
     ): Promise<Result>;
+    release(): void;
 }
 
-/** MoveNet takes values from -1 to 1, and BlazePose from 0 to 1. */
-const BLACK: Record<ModelName, number> = { moveNet: -1, blazePose: 0 };
+const readModel = async (files: ModelFiles, name: ModelName): Promise<Uint8Array> => {
+    const graph = new Uint8Array(await files[name].arrayBuffer());
+    if (name === 'blazePose') return graph;
+    const weights = new Uint8Array(await files.moveNetWeights.arrayBuffer());
+    const whole = new Uint8Array(graph.length + weights.length);
+    whole.set(graph);
+    whole.set(weights, graph.length);
+    discard(weights);
+    return whole;
+};
 
 export const loadNetwork = async (
     files: ModelFiles,
     name: ModelName,
     accelerator: Accelerator,
 ): Promise<Network> => {
-    const bytes = new Uint8Array(await files[name].arrayBuffer());
+    const bytes = await readModel(files, name);
     const model = await loadAndCompile(bytes, { accelerator });
     discard(bytes);
     const [{ shape }] = model.getInputDetails();
     const size = { width: shape[2], height: shape[1] };
-    const input = createInput(size, BLACK[name]);
+    // BlazePose takes values from 0 to 1, and MoveNet from -1 to 1.
+    const input = createInput(size, name === 'blazePose' ? 0 : -1);
     return {
         ...size,
         run: async (picture, region, decode) => {
@@ -42,5 +52,6 @@ export const loadNetwork = async (
             outputs.forEach(discard);
             return decoded;
         },
+        release: () => model.delete(),
     };
 };

@@ -1,7 +1,7 @@
 import { supportsFeature } from '@litertjs/core';
 import { toUint8Array } from 'js-base64';
 
-import { MODEL_NAMES, type AssetName, type ModelName } from '../models/assets';
+import { MODEL_FILE_NAMES, type AssetName, type ModelFileName } from '../models/assets';
 import { discard } from '../models/discard';
 
 /** All that a worker is made from. */
@@ -10,7 +10,7 @@ export interface WorkerKit {
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
     /** Not Blobs, because in WebKit a worker of a local page can read none. */
-    models: Record<ModelName, ArrayBuffer>;
+    models: Record<ModelFileName, ArrayBuffer>;
 }
 
 /** Takes an asset out of the page, which frees the memory of its text. */
@@ -30,7 +30,7 @@ export const unpackWorkerKit = async (): Promise<WorkerKit> => {
         unpack(`litert-${build}-js`),
         unpack('worker'),
         unpack(`litert-${build}-wasm`).then((wasm) => WebAssembly.compile(wasm)),
-        Promise.all(MODEL_NAMES.map(async (name) => [name, await unpack(name)])),
+        Promise.all(MODEL_FILE_NAMES.map(async (name) => [name, await unpack(name)])),
     ]);
     const script = new Blob([loader, '\n;', worker], { type: 'text/javascript' });
     return { scriptUrl: URL.createObjectURL(script), runtime, models: Object.fromEntries(models) };

@@ -26,8 +26,15 @@ export interface FrameSource {
 }
 
 export interface PoseModels {
-    /** Everyone inside a window of the picture. A thorough look costs about three quick ones. */
-    findPeople(picture: Picture, window: Box, effort: 'quick' | 'thorough'): Promise<Detection[]>;
+    /**
+     * Everyone inside a window of the picture. A thorough look costs five quick ones. `pair` is for
+     * a window tight around two people, and costs two thirds of one.
+     */
+    findPeople(
+        picture: Picture,
+        window: Box,
+        effort: 'pair' | 'quick' | 'thorough',
+    ): Promise<Detection[]>;
     /** A close look at the person who stands roughly in this pose. */
     refine(picture: Picture, rough: Skeleton): Promise<FinePose | null>;
 }

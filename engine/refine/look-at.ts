@@ -6,7 +6,7 @@ import { findAgain, isSamePerson } from './match';
 import type { Visit } from './schedule';
 
 /** Room for a limb that leaves the box, as a share of the fighters' height. */
-const WINDOW_MARGIN = 0.15;
+const WINDOW_MARGIN = 0.1;
 
 export interface Sight extends Visit {
     picture: Picture;
@@ -34,7 +34,7 @@ const ifSeen = (person: Detection | null) => (person && person.score > 0 ? perso
 const findFighters = async (sight: Sight, models: PoseModels) => {
     const { target, opponent } = sight;
     if (sight.isStep) return { target: ifSeen(target), opponent: ifSeen(opponent) };
-    const people = await models.findPeople(sight.picture, windowOn(sight), 'quick');
+    const people = await models.findPeople(sight.picture, windowOn(sight), 'pair');
     return {
         target: findAgain(people, target, opponent),
         opponent: opponent && findAgain(people, opponent, target),

@@ -33,16 +33,27 @@ const createWriter = (builder: Builder) => {
     };
 };
 
-export const writeTflite = (input: GraphTensor, outputs: GraphTensor[]): Uint8Array => {
+/**
+ * A .tflite file in two parts, to be joined in this order. `weights` does not depend on the size
+ * of the input, so several sizes of one model can share it.
+ */
+export const writeTflite = (
+    input: GraphTensor,
+    outputs: GraphTensor[],
+): { graph: Uint8Array; weights: Uint8Array } => {
     const builder = new Builder();
     const { ints, tables, bytes, table } = createWriter(builder);
     const tensors = listTensors(outputs);
     const indexes = (some: GraphTensor[]) => ints(some.map((tensor) => tensors.indexOf(tensor)));
     const writeBuffer = ({ data }: GraphTensor) => table(data ? [[0, 'offset', bytes(data)]] : []);
 
-    const constants = tensors.filter(({ data }) => data);
-    // The first buffer stays empty, and stands for "no data".
-    const buffers = [table([]), ...constants.map(writeBuffer)];
+    // A FlatBuffer is written from its end, so the weights go first.
+    const weights = tensors.filter(({ type }) => type === 'float16');
+    const buffers = [table([]), ...weights.map(writeBuffer)];
+    const weightsLength = builder.offset();
+    const sizes = tensors.filter(({ type }) => type === 'int32');
+    buffers.push(...sizes.map(writeBuffer));
+    const constants = [...weights, ...sizes];
 
     const tensorTables = tensors.map((tensor, index) =>
         table([
@@ -84,5 +95,6 @@ export const writeTflite = (input: GraphTensor, outputs: GraphTensor[]): Uint8Ar
         [4, 'offset', tables(buffers)],
     ]);
     builder.finish(model, 'TFL3');
-    return builder.asUint8Array();
+    const file = builder.asUint8Array();
+    return { graph: file.subarray(0, -weightsLength), weights: file.subarray(-weightsLength) };
 };
