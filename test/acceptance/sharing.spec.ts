@@ -60,8 +60,13 @@ test('check 10: the PDF has every tab, the badges and the notes with their times
     sample: { page, context, client, id },
 }) => {
     const { report } = await client.call('getAnalysis', { params: { id } });
+    // An installed app has its fonts. A tab fetches them as it starts.
+    const lastFont = page.waitForEvent(
+        'requestfinished',
+        (request) => request.resourceType() === 'fetch' && request.url().includes('ExtraBold'),
+    );
     await addNoteAt(page, id, 63, 'drops right after jab');
-    await page.waitForLoadState('networkidle');
+    await lastFont;
     await context.setOffline(true);
 
     const text = await textOfPdf(await exportPdf(page));
