@@ -1,13 +1,13 @@
 import { greatest, groups } from 'd3-array';
 
+import { PAUSE_SEC } from '../../measures/movement/attacks';
+import { between, joinSpans, TOUCHING_SEC } from '../../spans';
 import { meanConfidence } from '../assess-finding';
 import type { Evidence } from '../evidence';
 import { defineFinding, type Observation } from '../rule';
 import { isUsual, times } from '../words';
 import { HIDES_STRIKES, liveStrikes, type StrikeRow } from './strikes';
 
-/** A longer pause ends a combination. */
-const PAUSE_SEC = 1;
 const LEAST_REPEATS = 3;
 
 const GYM_NAMES: Record<string, string> = {
@@ -23,18 +23,12 @@ interface Attack extends Observation {
 }
 
 const listAttacks = (evidence: Evidence): Attack[] => {
-    const attacks: StrikeRow[][] = [];
-    let lastSec = -Infinity;
-    for (const strike of liveStrikes(evidence)) {
-        if (strike.tSec - lastSec > PAUSE_SEC) attacks.push([]);
-        attacks[attacks.length - 1].push(strike);
-        lastSec = strike.tSec;
-    }
-    return attacks.map((strikes) => ({
-        tSec: strikes[0].tSec,
-        confidence: meanConfidence(strikes),
-        strikes,
-    }));
+    const live = liveStrikes(evidence);
+    const moments = live.map(({ tSec }) => ({ startSec: tSec, endSec: tSec }));
+    return joinSpans(moments, PAUSE_SEC).map(({ startSec, endSec }) => {
+        const strikes = between(live, startSec, endSec + TOUCHING_SEC);
+        return { tSec: startSec, confidence: meanConfidence(strikes), strikes };
+    });
 };
 
 const commonest = (combinations: Attack[]): { name: string; thrown: Attack[] } | null => {

@@ -7,13 +7,13 @@ export const targetStrikes: Measure = (scene) =>
     scene.strikes
         .filter((strike) => isCounted(strike, scene.rules))
         .map((strike) => {
-            const { tSec, side, aim, confidence } = strike;
+            const { tSec, side, aim, confidence, familyConfidence } = strike;
             const limb = limbOf(scene, strike);
             const otherHand = otherHandAt(scene, strike)?.guard ?? null;
             return strikeKind.write({
                 tSec,
                 value: typeOf(strike, limb),
-                confidence,
+                confidence: confidence * familyConfidence,
                 detail: { side, limb, aim, otherHand },
             });
         });
