@@ -20,7 +20,7 @@ it('needs five windows in contact', () => {
 it('keeps an unclear position out of both sides of the share', () => {
     const { finding } = reportOn(ground({ top: 2, bottom: 8, unclear: 5 }), 'bjj');
     expect(finding('clinch_ground.ground_time').text).toBe(
-        'Was on the ground for 30 s of the 1:00 on camera (50%).',
+        'Was seen on the ground for 30 s of the 1:00 on camera (50%).',
     );
     expect(finding('clinch_ground.ground_position').text).toBe(
         'Underneath for 16 s of the 20 s on the ground in which the position was clear. For another 10 s it could not be told.',

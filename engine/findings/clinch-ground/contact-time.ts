@@ -27,7 +27,7 @@ const stateTime = (
     const seconds = secondsIn(windows);
     const share = shareOfFight(seconds, evidence);
     return {
-        text: `Was ${where} for ${duration(seconds)} of the ${duration(evidence.trackedSec)} on camera (${percent(share)}).`,
+        text: `Was seen ${where} for ${duration(seconds)} of the ${duration(evidence.trackedSec)} on camera (${percent(share)}).`,
         examples,
         confidence: meanConfidence(examples),
         importance: share < WORTH_PLANNING_FOR ? 0 : 0.3 + 0.4 * share,

@@ -12,7 +12,7 @@ export const groundPosition = defineFinding({
     name: 'ground_position',
     title: 'Top or bottom',
     focus: 'fighter',
-    needs: 'moments on the ground with one fighter clearly on top',
+    needs: 'moments on the ground in which both bodies could be read, one above the other',
     blockedBy: [],
     applies: (evidence) => mostlyHeld(groundWindows(evidence)).length > 0,
     chances: (evidence) =>

@@ -22,8 +22,8 @@ export type Choices<Value extends string> = Record<Value, Choice>;
 
 type Chosen<Value> = Observation & { value: Value };
 
-/** A habit is done at least half the time, and this many times as often as anything else. */
-const HABIT = { leastCount: 4, leastShare: 0.5, lead: 1.5 };
+/** A habit is also done this many times as often as anything else. */
+const CLEAR_LEAD = 1.5;
 
 const LOW_CAMERA = 'No sideways move was seen at all, and a low camera can hide them.';
 
@@ -54,12 +54,11 @@ export const stateChoice = <Value extends string>(
     const outOf = `${most.count} of ${rows.length}`;
     const others = listed(rest.map(({ does, count }) => `${does} (${count})`));
     const isHabit =
-        most.count >= HABIT.leastCount &&
-        share >= HABIT.leastShare &&
-        most.count >= HABIT.lead * (rest.at(0)?.count ?? 0);
+        isStrongHabit(most.count, rows.length) &&
+        most.count >= CLEAR_LEAD * (rest.at(0)?.count ?? 0);
     if (!isHabit) {
         return {
-            text: `${situation}, shows no one habit: ${most.does} (${outOf} ${unit}), but also ${others}.`,
+            text: `${situation}, shows no clear habit: ${most.does} (${outOf} ${unit}), but also ${others}.`,
             examples: most.examples,
             importance: 0,
         };
@@ -72,8 +71,7 @@ export const stateChoice = <Value extends string>(
         importance: doubted ? 0 : most.importance * share,
         figures: [{ value: outOf, label: most.label }],
         // The ideas are about striking.
-        idea:
-            hasStrikes(evidence) && isStrongHabit(most.count, rows.length) ? most.idea : undefined,
+        idea: hasStrikes(evidence) ? most.idea : undefined,
     };
 };
 

@@ -1,11 +1,12 @@
 import { otherSide } from '../../pose/skeleton';
-import { isStrongHabit } from '../hands/habit';
 import { defineFinding } from '../rule';
 import { isUsual } from '../words';
 import { hasStrikes, HIDES_TRAVEL, sidewaysMoves } from './needs';
 
-/** With only two ways to go, a small majority is chance. */
-const ONE_SIDED = 0.75;
+const ONE_SIDED = 0.65;
+
+/** A tossed coin gives so large a lead about one time in twenty. */
+const isBeyondChance = (count: number, outOf: number) => 2 * count - outOf >= 2 * Math.sqrt(outOf);
 
 export const circling = defineFinding({
     name: 'circling',
@@ -20,21 +21,22 @@ export const circling = defineFinding({
         const examples = moves.filter(({ value }) => value === side);
         const share = examples.length / moves.length;
         const outOf = `${examples.length} of ${moves.length}`;
-        if (share < ONE_SIDED) {
+        if (share < ONE_SIDED || !isBeyondChance(examples.length, moves.length)) {
             return {
-                text: `Circles both ways: ${outOf} sideways moves went to the fighter’s own ${side}.`,
+                text: `Favours neither side clearly: ${outOf} sideways moves went to the fighter’s own ${side}.`,
                 examples,
                 importance: 0,
             };
         }
         const circles = isUsual(examples.length, moves.length) ? 'Usually circles' : 'Circles';
-        const usable = hasStrikes(evidence) && isStrongHabit(examples.length, moves.length);
         return {
             text: `${circles} to the fighter’s own ${side}: ${outOf} sideways moves.`,
             examples,
             importance: 0.5 * share,
             figures: [{ value: outOf, label: `To the ${side}` }],
-            idea: usable ? `That path leads onto your ${otherSide(side)} hand.` : undefined,
+            idea: hasStrikes(evidence)
+                ? `That path leads onto your ${otherSide(side)} hand.`
+                : undefined,
         };
     },
 });

@@ -21,15 +21,18 @@ it('calls an even mix no habit, and offers no idea for it', () => {
     const finding = reportOn(rowsOf(moveKind, { forward: 6, back: 5 })).finding(
         'movement.direction',
     );
-    expect(finding).toMatchObject({ text: expect.stringContaining('no one habit'), importance: 0 });
+    expect(finding).toMatchObject({
+        text: expect.stringContaining('no clear habit'),
+        importance: 0,
+    });
     expect(finding.idea).toBeUndefined();
 });
 
 it.each([
-    [{ left: 2, right: 8 }, 'Usually circles to the fighter’s own right: 8 of 10 sideways moves.'],
+    [{ left: 1, right: 9 }, 'Usually circles to the fighter’s own right: 9 of 10 sideways moves.'],
     [
-        { left: 6, right: 4 },
-        'Circles both ways: 6 of 10 sideways moves went to the fighter’s own left.',
+        { left: 7, right: 3 },
+        'Favours neither side clearly: 7 of 10 sideways moves went to the fighter’s own left.',
     ],
 ])('words circling of %j', (counts, text) => {
     expect(reportOn(rowsOf(moveKind, counts)).finding('movement.circling').text).toBe(text);

@@ -1,6 +1,6 @@
 import type { Measure } from '../scene';
 import { moveKind } from './kinds';
-import { findJourneys, readSteps } from './travel';
+import { findJourneys, readSteps, type Travel } from './travel';
 
 /** In torso lengths, about 40 cm. Less is shuffling on the spot. */
 export const LEAST_MOVE = 0.8;
@@ -15,6 +15,12 @@ const DIRECTIONS = [
     { value: 'left', axis: 'rightward', sign: -1 },
 ] as const;
 
+/** A camera that looks down steeply stretches sideways travel, so it must lead by this much. */
+const SIDEWAYS_LEAD = 1.5;
+
+const mainAxisOf = ({ forward, rightward }: Travel) =>
+    Math.abs(rightward) > SIDEWAYS_LEAD * Math.abs(forward) ? 'rightward' : 'forward';
+
 /** The shortest moves are the likeliest to be scatter, so the longest make the first chips. */
 const beyondDoubt = (length: number) => 1 - 0.15 * (LEAST_MOVE / length) ** 2;
 
@@ -22,10 +28,7 @@ export const moves: Measure = (scene) => {
     const steps = readSteps(scene);
     return DIRECTIONS.flatMap(({ value, axis, sign }) =>
         findJourneys(steps, axis, sign, LEAST_MOVE)
-            .filter(
-                (move) =>
-                    sign * move[axis] >= Math.max(Math.abs(move.forward), Math.abs(move.rightward)),
-            )
+            .filter((move) => mainAxisOf(move) === axis)
             .map((move) =>
                 moveKind.write({
                     tSec: move.startSec,
