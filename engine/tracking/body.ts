@@ -79,13 +79,17 @@ export const ramp = (value: number, zeroAt: number, oneAt: number): number =>
 export const describeBody = (person: Detection, content: Box): Body => {
     const { box, joints, score } = person;
     const [neck, hips, size] = [shoulderCentre(joints), hipCentre(joints), sizeOf(person)];
-    const wrists = [joints.leftWrist, joints.rightWrist].filter((wrist) => wrist.score >= FOUND);
-    const leanDeg = (Math.abs(Math.atan2(neck.x - hips.x, hips.y - neck.y)) * 180) / Math.PI;
+    const wrists = [joints.leftWrist, joints.rightWrist].filter(
+        (wrist) => wrist.score >= FOUND && wrist.y < content.bottom - AT_EDGE,
+    );
+    // In a close-up the box ends at the picture's edge, not at the floor, and the hips may be a guess.
+    const showsFloor = box.bottom < content.bottom - AT_EDGE;
+    const showsHips = showsFloor || Math.max(joints.leftHip.score, joints.rightHip.score) >= FOUND;
+    const lean = showsHips ? Math.abs(Math.atan2(neck.x - hips.x, hips.y - neck.y)) : 0;
+    const leanDeg = (lean * 180) / Math.PI;
     const raised = mean(wrists, ({ y }) => ramp((hips.y - y) / size, ...WRIST_OVER_HIPS));
     const low = ramp((box.bottom - hips.y) / size, ...HIPS_OVER_FLOOR);
     const squat = ramp((box.right - box.left) / (box.bottom - box.top), ...WIDTH_OVER_HEIGHT);
-    // In a close-up the box ends at the picture's edge, not at the floor.
-    const showsFloor = box.bottom < content.bottom - AT_EDGE;
     return {
         box,
         score,

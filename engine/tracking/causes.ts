@@ -3,7 +3,7 @@ import { max, mean } from 'd3-array';
 import { isAtSide } from './carry';
 import type { Gap } from './fight';
 import { seenFighters, type FollowedStep } from './following';
-import { looksLikeAFight } from './likely-fighters';
+import { isSquaredUp, looksLikeAFight } from './likely-fighters';
 import { nearbyMeans, stretchesWhere } from './nearby';
 import type { Figure } from './summary';
 
@@ -22,6 +22,10 @@ const secondsOf = (steps: readonly FollowedStep[]) =>
 const exclude = (step: FollowedStep, cause: Gap['cause']) =>
     Object.assign(step, { target: null, opponent: null, contact: 'apart', cause });
 
+const facesAStranger = ({ opponent, figures }: FollowedStep) =>
+    opponent !== null &&
+    figures.some((figure, person) => person !== opponent.person && isSquaredUp(figure, opponent));
+
 /** Says why the target is missing from each step of a take, where doubt has not said so already. */
 export const explainAbsences = (take: readonly FollowedStep[]): void => {
     for (const [start, end] of stretchesWhere(take, ({ target }) => !target)) {
@@ -29,8 +33,9 @@ export const explainAbsences = (take: readonly FollowedStep[]): void => {
         const leftThePicture =
             sightings.length === 0 ||
             sightings.some(({ target, content }) => target && isAtSide(target, content));
-        for (const step of leftThePicture ? take.slice(start, end) : []) {
-            if (step.cause === 'hidden') step.cause = 'off_frame';
+        for (const step of take.slice(start, end)) {
+            if (facesAStranger(step)) step.cause = 'identity_doubtful';
+            if (leftThePicture && step.cause === 'hidden') step.cause = 'off_frame';
         }
     }
     for (const [start, end] of stretchesWhere(take, (step) => !step.target && !step.opponent)) {
@@ -60,7 +65,7 @@ export const excludeUnreadable = (take: readonly FollowedStep[], aspectRatio: nu
         if (secondsOf(steps) >= FROZEN_SEC) steps.forEach((step) => exclude(step, 'no_fight'));
     }
     const poised = nearbyMeans(take, FIGHTING.nearbySec, (step) =>
-        step.contact === 'apart' ? (max(seenFighters(step), (body) => body.poised) ?? null) : 1,
+        step.contact !== 'ground' ? (max(seenFighters(step), (body) => body.poised) ?? null) : 1,
     );
     const sizes = nearbyMeans(take, SMALL.nearbySec, ({ target }) => target?.size ?? null);
     take.forEach((step, index) => {

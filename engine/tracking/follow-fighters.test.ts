@@ -59,6 +59,14 @@ describe('who is who', () => {
         expect([target(4.2, 8.8), target(9)]).toEqual([['hidden'], [0]]);
     });
 
+    it('is not the opponent, when the scan found only them where the user tapped', () => {
+        const change = (frame) => ({
+            ...frame,
+            people: frame.people.slice(frame.tSec < 2 ? 1 : 0),
+        });
+        expect(follow([red(), blue(slide(0.72, 1.1, 2, 3))], { change }).target(3)).toEqual([0]);
+    });
+
     it('takes the other fighter as the opponent, though the referee stands nearer', () => {
         const { opponent } = follow([
             red(),

@@ -2,10 +2,12 @@ import { greatest, max } from 'd3-array';
 
 import { boxOverlap } from '../pose/geometry';
 import { seenFighters, type FollowedStep } from './following';
+import { CLEAR_PERSON } from './likely-fighters';
 import { steadiest, stretchesWhere } from './nearby';
 import type { Figure } from './summary';
 
 const SAME_HEAP_OVERLAP = 0.25;
+const TOUCHING_OVERLAP = 0.1;
 /** How long tangled bodies are taken to lie where they were when no one at all is found. */
 const LONGEST_UNSEEN_SEC = 5;
 /** In steps of plain evidence, so that a duck or a kick is not the ground. */
@@ -44,13 +46,18 @@ export const markGround = (take: readonly FollowedStep[]): void => {
         if (heap.ageSec > 0) return 0;
         const { figures, target, opponent } = take[index];
         // A fighter who lies under the other is seldom recognised, so whoever is there counts.
-        const touching = figures.filter(({ box }) => boxOverlap(box, heap.figure.box) > 0.1);
+        const touching = figures.filter(
+            ({ box }) => boxOverlap(box, heap.figure.box) > TOUCHING_OVERLAP,
+        );
         const bodies = target && opponent ? [heap.figure] : touching;
         return 2 * (max(bodies, ({ grounded }) => grounded) ?? 0) - 1;
     });
     const grounded = steadiest(evidence, () => CHANGE_COST);
     for (const [start, end] of stretchesWhere(grounded, (isDown) => isDown)) {
-        if (end - start < SHORTEST_STEPS) continue;
+        const isReal = heaps
+            .slice(start, end)
+            .some((heap) => (heap?.figure.score ?? 0) >= CLEAR_PERSON);
+        if (end - start < SHORTEST_STEPS || !isReal) continue;
         take.slice(start, end).forEach((step, at) => {
             const heap = heaps[start + at];
             if (!heap) return;

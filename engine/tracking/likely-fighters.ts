@@ -5,6 +5,8 @@ import type { Body, Place } from './body';
 
 /** Gym equipment scores up to here, so a detection this strong is a person. */
 export const SURE_PERSON = 0.25;
+/** Weaker detections are often two people in one, or a lamp. */
+export const CLEAR_PERSON = 0.18;
 
 /** How well two people fit as opponents, 0 to 1: near each other, and of like size. */
 export const pairFit = (a: Place, b: Place): number => {
@@ -24,8 +26,11 @@ export const rankAsFighters = <Someone extends Body>(people: readonly Someone[])
     return [...new Set([...best, ...ranked])];
 };
 
+export const isSquaredUp = (body: Body, to: Place): boolean =>
+    body.score >= CLEAR_PERSON && pairFit(body, to) * body.poised >= 0.5;
+
 /** Whether two people, whoever they are, stand to each other as fighters do. */
 export const looksLikeAFight = (people: readonly Body[]): boolean => {
     const [a, b] = rankAsFighters(people.filter(({ score }) => score >= SURE_PERSON));
-    return b !== undefined && pairFit(a, b) * Math.max(a.poised, b.poised) >= 0.5;
+    return b !== undefined && isSquaredUp(a, b);
 };

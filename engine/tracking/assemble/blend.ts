@@ -10,12 +10,11 @@ import {
 import type { SeenPose } from '../../refine/detail';
 import { isInside, isSound, isSoundJoint, pointBetween, ramp, sizeOf } from '../body';
 import type { Fighter } from '../fight';
+import { viewOf } from './in-view';
 import { ARMS, gainFromSwap, LEGS, swapSides } from './sides';
 
 /** In torso lengths: two answers this near are the same joint, or the same person. */
 const SAME = { joint: 0.3, person: 0.5 };
-/** The finding model pins a joint that is outside the picture to its edge. */
-const EDGE = 0.012;
 
 /** One model alone is right at most this often. */
 const BEST_CHANCE = 0.85;
@@ -66,17 +65,12 @@ export const blendPose = (seen: SeenPose, expected: Detection, content: Box): Fi
             coarse = swapSides(coarse, pairs);
         }
     }
-    const inView = {
-        left: content.left + EDGE,
-        top: content.top + EDGE,
-        right: content.right - EDGE,
-        bottom: content.bottom - EDGE,
-    };
+    const shows = viewOf(rough, content);
     const joints = mapJoints((name): Joint => {
         const [a, b] = [coarse?.[name], fine?.joints[name]];
         const one = b ? fromFine(b) : a && fromCoarse(a);
         const joint = a && b ? fromBoth(a, b, size) : one;
-        const isInView = joint && isInside(joint, inView) && isInside(b ?? joint, content);
+        const isInView = joint && shows(name, joint) && isInside(b ?? joint, content);
         return isInView ? joint : { ...(joint ?? rough.joints[name]), score: 0 };
     });
     return { box: rough.box, joints, coarse, fine, torso: size };

@@ -22,6 +22,10 @@ const CLEAR_MATCH = { distance: 0.085, lead: 1.4 };
 /** Between these distances of their mean looks, two fighters go from alike to plainly different. */
 const TELLING = { none: 0.02, full: 0.05 };
 
+/** Someone with their hands down can be the opponent, but only if they stay within reach. */
+const HANDS_DOWN_MERIT = 0.15;
+const ENGAGED = 0.12;
+
 /** How the people in a video look. */
 export interface Cast {
     target: Look[];
@@ -80,7 +84,7 @@ const likeliestOpponent = (trails: readonly Trail[], target: Map<number, Figure>
             look: meanLook(trail.looks),
             merit: sum(trail.figures, (figure, at) => {
                 const facing = target.get(trail.first + at);
-                return facing ? pairFit(facing, figure) * (0.15 + figure.poised) : 0;
+                return facing ? pairFit(facing, figure) * (HANDS_DOWN_MERIT + figure.poised) : 0;
             }),
         }),
     );
@@ -88,7 +92,10 @@ const likeliestOpponent = (trails: readonly Trail[], target: Map<number, Figure>
         sum(rivals, (rival) =>
             lookDistance(look, rival.look) <= CLEAR_MATCH.distance ? rival.merit : 0,
         );
-    return greatest(rivals, ({ look, merit }) => support(look) + merit)?.trail;
+    const engaged = rivals.filter(
+        ({ trail, merit }) => merit >= ENGAGED * stepsShared(trail, target),
+    );
+    return greatest(engaged, ({ look, merit }) => support(look) + merit)?.trail;
 };
 
 const compare = (target: Look[], opponent: Look[]): Pick<Cast, 'weights' | 'telling'> => {

@@ -1,7 +1,7 @@
 import type { Setup } from '~/contract/setup';
 
-import { clamp } from '../../pose/geometry';
-import { pairFit, SURE_PERSON } from '../likely-fighters';
+import { clamp, sharedArea } from '../../pose/geometry';
+import { CLEAR_PERSON, pairFit, SURE_PERSON } from '../likely-fighters';
 import { linkFit } from '../links';
 import type { Figure, Step } from '../summary';
 import { learnCast, type Cast } from './cast';
@@ -11,13 +11,22 @@ import { pointedAt, shadowOf } from './pointed';
 import { findTrails } from './trails';
 
 /** How strongly one sighting counts. Successive sightings repeat each other's errors, so these are low. */
-const WEIGHT = { asFighter: 2.5, whichFighter: 3, score: 0.5 };
+const WEIGHT = { asFighter: 2.5, whichFighter: 3, score: 0.5, scoreAlone: 1.5 };
 /** The odds that someone of doubtful look, with their hands down, is a fighter. */
 const BYSTANDER_ODDS = 0.7;
 const PAIR_ODDS = { apart: 0.5, squaredUp: 1.5 };
 const PICKED_ODDS = 1e12;
 
-const oddsOf = ({ look, score, poised }: Figure, cast: Cast) => {
+/** A faint detection beside a clear one is someone half hidden. One on its own is seldom anyone. */
+const realness = ({ box, score }: Figure, everyone: readonly Figure[]) => {
+    const isCovered = everyone.some(
+        (other) => other.score >= CLEAR_PERSON && sharedArea(box, other.box) > 0,
+    );
+    return clamp(score / SURE_PERSON) ** (isCovered ? WEIGHT.score : WEIGHT.scoreAlone);
+};
+
+const oddsOf = (figure: Figure, everyone: readonly Figure[], cast: Cast) => {
+    const { look, poised } = figure;
     const [target, opponent, others] = [cast.target, cast.opponent, cast.others].map((known) =>
         nearestDistance(look, known, cast.weights),
     );
@@ -26,7 +35,7 @@ const oddsOf = ({ look, score, poised }: Figure, cast: Cast) => {
         BYSTANDER_ODDS *
         (Math.min(others, STRANGER_DISTANCE) / nearest) ** WEIGHT.asFighter *
         (1 + poised) *
-        clamp(score / SURE_PERSON) ** WEIGHT.score;
+        realness(figure, everyone);
     const as = (own: number) => asFighter * (nearest / own) ** (WEIGHT.whichFighter * cast.telling);
     return { target: as(target), opponent: as(opponent) };
 };
@@ -68,7 +77,9 @@ export const identify = (
     const choices = chains.flatMap((chain) =>
         chain.map(({ figures }, index): Choice => {
             const odds = figures.map((figure) =>
-                figure === picked ? { target: PICKED_ODDS, opponent: 0 } : oddsOf(figure, cast),
+                figure === picked
+                    ? { target: PICKED_ODDS, opponent: 0 }
+                    : oddsOf(figure, figures, cast),
             );
             const before = chain[index - 1];
             const fits = (figure: Figure) =>

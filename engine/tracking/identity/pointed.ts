@@ -6,6 +6,7 @@ import { boxOverlap, fromPictureBox } from '../../pose/geometry';
 import { indexesBetween } from '../../spans';
 import { linkFit } from '../links';
 import type { Figure, Step } from '../summary';
+import { lookDistance, STRANGER_DISTANCE } from './looks';
 
 /** A box that the user pointed at means the person who fills this much of it, this near in time. */
 const POINTED = { overlap: 0.3, reachSec: 0.5 };
@@ -18,9 +19,10 @@ export interface Pointed {
     figure: Figure;
 }
 
+/** Given a look, it must fit too: if the scan missed the fighter, their opponent may fill the box. */
 export const pointedAt = (
     takes: readonly Step[][],
-    { tSec, box }: Sighting,
+    { tSec, box, look }: Sighting & { look?: number[] },
     aspectRatio: number,
 ): Pointed | null => {
     const wanted = fromPictureBox(box, aspectRatio);
@@ -30,7 +32,9 @@ export const pointedAt = (
     );
     const fit = ({ index, figure }: Pointed) =>
         boxOverlap(figure.box, wanted) - Math.abs(take[index].tSec - tSec) / 2;
-    const best = greatest(near, fit);
+    const isAlike = ({ figure }: Pointed) =>
+        !look || lookDistance(Uint8Array.from(look), figure.look) <= STRANGER_DISTANCE;
+    const best = greatest(near.filter(isAlike), fit);
     return best && fit(best) >= POINTED.overlap ? best : null;
 };
 

@@ -1,11 +1,10 @@
 import { range } from 'd3-array';
 
+import { CLEAR_PERSON } from '../likely-fighters';
 import { certainLinks } from '../links';
 import type { Figure, Step } from '../summary';
 import { lookDistance, meanLook, type Look } from './looks';
 
-/** Weaker detections are often two people in one, and would lead a trail from one to the other. */
-const CLEAR_PERSON = 0.18;
 /** A look that changes by more than this in one step may be someone else's. */
 const STEADY_LOOK = 0.13;
 const SIGHTINGS_PER_LOOK = 8;
