@@ -2,6 +2,7 @@ import type { Analysis } from '@/crud/records';
 import type { Correction, Setup } from '~/contract/setup';
 
 import { useRevise } from './use-revise';
+import { useSaving } from './use-saving';
 import { useVideo } from './use-video';
 
 export interface Corrections {
@@ -13,10 +14,12 @@ export interface Corrections {
 
 /** `null` where a report cannot be corrected: on another device, or with its video gone. */
 export const useCorrections = (analysis: Analysis): Corrections | null => {
-    const revise = useRevise(analysis);
+    const queueRevision = useRevise(analysis);
+    const save = useSaving();
     const { revisable } = useVideo(analysis);
     const { setup } = analysis;
     if (!setup || !revisable) return null;
+    const revise = (change: Partial<Setup>) => save(() => queueRevision(change));
     return {
         setup,
         revise,

@@ -35,6 +35,7 @@ test('check 4: a time chip seeks to 2 s before its time and plays at 0.25×', as
         page.getByText('Rear hand down', { exact: true }).filter({ visible: true }),
     ).toBeVisible();
 
+    await waitForVideo(page);
     await button(page, 'Next example').click();
     await button(page, `Freeze at ${formatClock(second)}`).click();
     await expect.poll(() => timeOf(page)).toBeCloseTo(second, 1);

@@ -29,6 +29,7 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: theme.space(2),
+        flexShrink: 1,
         maxWidth: '100%',
         minHeight: small ? theme.size.touch : theme.size.control,
         paddingHorizontal: theme.space(small ? 4 : 6),

@@ -17,7 +17,7 @@ interface HeaderProps {
 
 const styles = StyleSheet.create((theme) => ({
     header: { minHeight: theme.space(16), paddingHorizontal: theme.space(4) },
-    side: { minWidth: theme.size.touch },
+    side: { flexShrink: 1, minWidth: theme.size.touch },
 }));
 
 export const Header = ({ title, onBack, onClose, actions }: HeaderProps) => {

@@ -34,7 +34,6 @@ export const Picture = ({ uri, focus = WHOLE, style }: PictureProps) => (
     <View aria-hidden style={[styles.tile, style]}>
         {uri ? (
             <Image
-                alt=""
                 source={{ uri }}
                 recyclingKey={uri}
                 contentPosition={{

@@ -4,6 +4,7 @@ export const components = {
     cancel: 'Cancel',
     loading: 'Loading',
     failed: 'Something went wrong',
+    notSaved: 'The change could not be saved on this device. Free some space and try again.',
     retry: 'Try again',
     stepDown: '{{label}}: less',
     stepUp: '{{label}}: more',

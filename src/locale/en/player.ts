@@ -48,7 +48,6 @@ export const player = {
         edit: 'Edit the note at {{time}}',
         save: 'Save note',
         saved: 'Note saved at {{time}}',
-        notSaved: 'The change could not be saved on this device. Free some space and try again.',
         full: 'A fight holds at most {{max}} notes. Delete one first.',
         delete: 'Delete note',
         deleteTitle: 'Delete this note?',

@@ -30,7 +30,7 @@ const formSchema = z.object({ text: noteTextSchema });
 
 /** Opens as it mounts, and serves one draft. */
 export const NoteSheet = ({ analysis, draft, onType, onDone }: NoteSheetProps) => {
-    const { t } = useTranslation('player');
+    const { t } = useTranslation(['player', 'components']);
     const { notes, add, edit, remove } = useNotes(analysis);
     const confirm = useConfirm();
     const toast = useToast();
@@ -42,7 +42,9 @@ export const NoteSheet = ({ analysis, draft, onType, onDone }: NoteSheetProps) =
     const note = notes.find(({ id }) => id === draft.noteId);
     const time = formatClock(draft.tSec);
     const full = !note && notes.length >= NOTES_PER_ANALYSIS;
-    const whyNotSaved = full ? t('note.full', { max: NOTES_PER_ANALYSIS }) : t('note.notSaved');
+    const whyNotSaved = full
+        ? t('note.full', { max: NOTES_PER_ANALYSIS })
+        : t('components:notSaved');
 
     const finish = (change?: () => void) => {
         // A second tap can land while the sheet slides away.

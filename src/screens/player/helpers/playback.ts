@@ -27,7 +27,8 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
         const tSec = clamp(toSec, 0, lastFrameSec);
         state.setState({ tSec });
         if (!loaded) return;
-        const [target, { duration }] = [toPlayerSec(tSec, facts), player];
+        const target = toPlayerSec(tSec, facts);
+        const duration = facts.firstFrameSec > 0 ? player.duration : Infinity;
         cutShort = target > duration ? { tSec, duration } : null;
         player.currentTime = target;
     };
@@ -58,14 +59,19 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
         if (!playing) player.pause();
     };
 
+    // Playing comes before seeking: a browser rejects a play that is paused while it waits on a seek.
+    const cue = ({ tSec, rate, playing }: { tSec: number; rate: number; playing: boolean }) => {
+        state.setState({ playing });
+        setRate(rate);
+        if (playing) play();
+        seek(tSec);
+    };
+
     const onStatus = (status: VideoPlayerStatus) => {
         if (status === 'error') state.setState({ failed: true, playing: false });
         if (status !== 'readyToPlay' || loaded) return;
         loaded = true;
-        const { tSec, rate, playing } = state.getState();
-        seek(tSec);
-        setRate(rate);
-        if (playing) play();
+        cue(state.getState());
     };
 
     return {
@@ -83,12 +89,8 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
             pause();
             seek(tSec);
         },
-        playChip: (tSec: number) => {
-            seek(chipStartSec(tSec));
-            state.setState({ playing: true });
-            setRate(CHIP_PLAYBACK.rate);
-            play();
-        },
+        playChip: (tSec: number) =>
+            cue({ tSec: chipStartSec(tSec), rate: CHIP_PLAYBACK.rate, playing: true }),
         /** Starts following the player, and returns the function that stops. */
         attach: () => {
             const listeners = [

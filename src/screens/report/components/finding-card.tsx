@@ -9,7 +9,7 @@ import { Row, Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { ReliabilityBadge } from '@/components/report/reliability-badge';
 import { useHiddenFindings } from '@/hooks/use-hidden-findings';
-import { useToast } from '@/hooks/use-toast';
+import { useSaving } from '@/hooks/use-saving';
 import type { Finding } from '~/contract/report';
 import { keyFrameOf } from '~/report/arrange';
 
@@ -37,7 +37,7 @@ export const FindingCard = ({ finding, leads }: FindingCardProps) => {
     const { t } = useTranslation('report');
     const { analysis, keyFrames } = useOpenReport();
     const { hide } = useHiddenFindings(analysis);
-    const toast = useToast();
+    const save = useSaving();
     const still = leads && keyFrameOf(finding, keyFrames);
     return (
         <Card role="article" aria-label={finding.title}>
@@ -65,10 +65,7 @@ export const FindingCard = ({ finding, leads }: FindingCardProps) => {
                     icon={EyeOff}
                     label={t('hide', { title: finding.title })}
                     style={styles.hide}
-                    onPress={() => {
-                        hide(finding.id);
-                        toast(t('hiddenToast'));
-                    }}
+                    onPress={() => save(() => hide(finding.id), t('hiddenToast'))}
                 />
             </Row>
         </Card>

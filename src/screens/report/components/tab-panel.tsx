@@ -7,6 +7,7 @@ import { ListRow, RowGroup } from '@/components/layout/list-row';
 import { Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { useHiddenFindings } from '@/hooks/use-hidden-findings';
+import { useSaving } from '@/hooks/use-saving';
 import type { TabContent } from '~/report/arrange';
 import { TAB_STATE_LABELS } from '~/report/labels';
 
@@ -21,6 +22,7 @@ export const TabPanel = ({ content }: { content: TabContent }) => {
     const { tab, label, lead, pictures, table, others, withheld, hidden } = content;
     const { t } = useTranslation('report');
     const { analysis, corrections } = useOpenReport();
+    const save = useSaving();
     const { restore } = useHiddenFindings(analysis);
     return (
         <Stack role="tabpanel" aria-label={label} gap={3}>
@@ -58,7 +60,7 @@ export const TabPanel = ({ content }: { content: TabContent }) => {
                                     size="small"
                                     label={t('bringBack')}
                                     aria-label={t('bringBackNamed', { title })}
-                                    onPress={() => restore(id)}
+                                    onPress={() => save(() => restore(id))}
                                 />
                             }
                         />
