@@ -14,7 +14,7 @@ export interface Judged extends Candidate, Answers<typeof NAMING> {
 const WORTH_NAMING = 0.05;
 
 /** On real footage a limb that plainly shot out is better evidence than the simulation suggests. */
-export const RISE = { even: 0.5, most: 1, weight: 4 };
+const RISE = { even: 0.5, most: 1, weight: 4 };
 
 const oddsFromRise = ({ rise }: Candidate): number =>
     Math.exp(RISE.weight * (Math.min(rise, RISE.most) - RISE.even));
