@@ -1,5 +1,5 @@
 import { expect, test } from './harness/fixtures';
-import { button, openTab, shownText, UNTIL_ANALYSED } from './harness/steps';
+import { button, openTab, UNTIL_ANALYSED } from './harness/steps';
 
 test('a part that is left out stays out after a reload, until it is undone', async ({
     sample: { page },
@@ -16,6 +16,7 @@ test('a part that is left out stays out after a reload, until it is undone', asy
     await expect(strip).toContainText('Left out0:10');
     await button(page, /^Undo: Left out/).click();
     await expect(strip).not.toContainText('Left out', UNTIL_ANALYSED);
+    await expect(page.getByRole('status')).toHaveCount(0);
 });
 
 test('“Video is mirrored” flips the stance, and back', async ({ sample: { page } }) => {
@@ -26,5 +27,5 @@ test('“Video is mirrored” flips the stance, and back', async ({ sample: { pa
     await expect(answer).toHaveAccessibleName(/^Right foot forward/, UNTIL_ANALYSED);
     await mirrored.click();
     await expect(answer).toHaveAccessibleName(/^Left foot forward/, UNTIL_ANALYSED);
-    await expect(shownText(page, 'Updating the report')).toBeHidden();
+    await expect(page.getByRole('status')).toHaveCount(0);
 });
