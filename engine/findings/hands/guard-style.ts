@@ -1,5 +1,4 @@
-import { greatest, groups } from 'd3-array';
-
+import { commonest } from '../../commonest';
 import { guardStyleKind, type GuardStyle } from '../../measures/hands/guard-style';
 import { defineFinding } from '../rule';
 import { isUsual } from '../words';
@@ -30,12 +29,9 @@ export const guardStyle = defineFinding({
     needs: 'moments with both hands in view',
     blockedBy: HAND_BLOCKERS,
     state: (rows) => {
-        const commonest = greatest(
-            groups(rows, ({ value }) => value),
-            ([, same]) => same.length,
-        );
-        if (!commonest || commonest[1].length * 2 <= rows.length) return null;
-        const [style, examples] = commonest;
+        const usual = commonest(rows, ({ value }) => value);
+        if (!usual || usual.items.length * 2 <= rows.length) return null;
+        const { value: style, items: examples } = usual;
         const { name, habit, idea } = STYLES[style];
         return {
             text: `${habit}: ${examples.length} of the ${rows.length} times that both were in clear view.`,

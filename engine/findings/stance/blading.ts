@@ -2,7 +2,7 @@ import { bladingKind } from '../../measures/stance/blading';
 import { classify, postureFinding } from './posture';
 
 /** Of the shoulders' width. */
-const ANGLED = [0.35, 0.8] as const;
+const ANGLED = [0.32, 0.8] as const;
 
 export const blading = postureFinding({
     name: 'blading',
@@ -16,7 +16,11 @@ export const blading = postureFinding({
             importance: 0.3,
             idea: 'Attack straight down the middle.',
         },
-        angled: { label: 'Angled', habit: 'Holds the shoulders half turned', importance: 0.05 },
+        angled: {
+            label: 'Angled',
+            habit: 'Is neither clearly bladed nor square-on',
+            importance: 0.05,
+        },
         bladed: {
             label: 'Bladed',
             habit: 'Stands bladed, with the lead shoulder pointing forward',

@@ -8,8 +8,9 @@ import { otherSide } from '../../pose/skeleton';
 import { indexesBetween } from '../../spans';
 import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
-import { isCounted, limbOf, typeOf } from '../strikes/strike-type';
+import { limbOf, typeOf } from '../strikes/strike-type';
 import { isDown } from './height-scale';
+import { isSureStrike } from './sure-strike';
 import { typicalReading } from './typical-reading';
 
 const AROUND_EXTENSION_SEC = 0.1;
@@ -55,7 +56,7 @@ const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeo
 export const otherHand: Measure = (scene) =>
     scene.strikes.flatMap((strike) => {
         const [limb, hand] = [limbOf(scene, strike), otherHandAt(scene, strike)];
-        if (!limb || !hand?.guard || !isCounted(strike, scene.rules)) return [];
+        if (!limb || !hand?.guard || !isSureStrike(strike, scene)) return [];
         return otherHandKind.write({
             tSec: strike.tSec,
             value: stateOf(scene, strike, hand),

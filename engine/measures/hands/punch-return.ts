@@ -6,8 +6,9 @@ import { roleSchema, sideSchema } from '~/contract/charts';
 import { between, indexesBetween } from '../../spans';
 import { defineKind } from '../kind';
 import type { Measure, Scene, Strike } from '../scene';
-import { isCounted, limbOf } from '../strikes/strike-type';
+import { limbOf } from '../strikes/strike-type';
 import { isDown } from './height-scale';
+import { isSureStrike } from './sure-strike';
 
 const SEEN_SCORE = 0.5;
 /** The way back is watched for this long after full extension. */
@@ -50,7 +51,7 @@ export const punchReturn: Measure = (scene) =>
         const { startSec, tSec, family, aim, side } = strike;
         const role = limbOf(scene, strike);
         const judged = (family === 'straight' || family === 'hook') && aim === 'head';
-        if (!role || !judged || !isCounted(strike, scene.rules)) return [];
+        if (!role || !judged || !isSureStrike(strike, scene)) return [];
         if (!endsItsCombination(strike, scene.strikes[index + 1])) return [];
 
         const left = median(heightsBetween(scene, strike, startSec - BEFORE_SEC, startSec));

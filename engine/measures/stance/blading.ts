@@ -7,8 +7,8 @@ import { postureWindows } from './posture';
 
 /** In torso lengths. */
 const SHOULDER_WIDTH = 0.75;
-/** The far shoulder is mostly out of sight. */
-const CLARITY = 0.8;
+/** The far shoulder is mostly out of sight, and a camera a little off side on shifts the reading. */
+const CLARITY = 0.7;
 
 /** How much of the shoulders' width points at the opponent: 0 is square-on and 1 fully bladed. */
 export const bladingKind = defineKind('blading', z.number(), {});

@@ -2,18 +2,17 @@ import { deviation, mean, pairs } from 'd3-array';
 import { z } from 'zod';
 
 import { midpoint, type Point } from '../../pose/geometry';
-import { torsoCentre, type Skeleton } from '../../pose/skeleton';
+import { shoulderCentre, type Skeleton } from '../../pose/skeleton';
 import type { FightFrame } from '../../tracking/fight';
-import { nearbyMeans } from '../../tracking/nearby';
 import { defineKind } from '../kind';
 import { findWindows, LOOK_SEC } from '../runs';
 import type { Measure } from '../scene';
 import { seesBoth } from './forward';
+import { findRhythm } from './rhythm';
 
-const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
 const LEAST_SEEN_SEC = 1.6;
-/** The trunk's rise and fall about its running mean, in torso lengths and turns a second. */
-const BOUNCE = { reachSec: 0.25, size: 0.03, leastHertz: 1.5, mostHertz: 3.5 };
+/** Of the head and shoulders; the size is in torso lengths. Between the two regularities it is unknown. */
+const BOUNCE = { size: 0.045, regular: 0.65, irregular: 0.5 };
 /** The scatter of the feet's place, in torso lengths. */
 const PLANTED_WITHIN = 0.045;
 /** The classes shade into each other. */
@@ -43,26 +42,15 @@ const pathOf = (frames: FightFrame[], pointOf: (joints: Skeleton) => Point) => {
 };
 
 const classify = (frames: FightFrame[], seenSec: number): Footwork | null => {
-    const trunk = pathOf(frames, torsoCentre);
+    const neck = pathOf(frames, (joints) =>
+        midpoint(shoulderCentre(joints), midpoint(joints.leftEar, joints.rightEar)),
+    );
     const feet = pathOf(frames, (joints) => midpoint(joints.leftAnkle, joints.rightAnkle));
-    if (!trunk || !feet) return null;
-    const levels = nearbyMeans(trunk, BOUNCE.reachSec, ({ y }) => y);
-    const swings = trunk
-        .map(({ y }, index) => y - (levels[index] ?? y))
-        .filter((swing) => Math.abs(swing) >= BOUNCE.size);
-    const hertz = pairs(swings).filter(([a, b]) => a * b < 0).length / 2 / seenSec;
-    if (P.dbg)
-        console.log(
-            frames[0].tSec.toFixed(0),
-            frames.length,
-            'hz',
-            hertz.toFixed(1),
-            'sd',
-            deviation(trunk.map(({ y }, index) => y - (levels[index] ?? y)))?.toFixed(3),
-            'feet',
-            deviation(feet, ({ x }) => x)?.toFixed(3),
-        );
-    if (hertz >= BOUNCE.leastHertz && hertz <= BOUNCE.mostHertz) return 'bouncing';
+    if (!neck || !feet) return null;
+    const { size, regularity } = findRhythm(neck);
+    if (size >= BOUNCE.size && regularity >= BOUNCE.irregular) {
+        return regularity >= BOUNCE.regular ? 'bouncing' : null;
+    }
     return (deviation(feet, ({ x }) => x) ?? 0) < PLANTED_WITHIN ? 'planted' : 'stepping';
 };
 

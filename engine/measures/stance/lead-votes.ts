@@ -1,5 +1,6 @@
 import type { Span } from '~/contract/time';
 
+import type { FinePose } from '../../pose/skeleton';
 import { spanAt } from '../../spans';
 import type { Fighter, FightFrame } from '../../tracking/fight';
 import { forwardOf, leftAhead, seesBoth } from './forward';
@@ -21,9 +22,16 @@ export interface LeadVote {
     weight: number;
     /** The feet front to back, in torso lengths, where both were seen. */
     feetApart: number | null;
+    /** The ankles are well apart in some direction, so they were not both put on one leg. */
+    twoLegs: boolean;
 }
 
-const NO_VOTE: LeadVote = { left: 0, weight: 0, feetApart: null };
+const NO_VOTE: LeadVote = { left: 0, weight: 0, feetApart: null, twoLegs: false };
+
+const TWO_LEGS_METRES = 0.35;
+
+const metresBetweenFeet = ({ world: { leftAnkle, rightAnkle } }: FinePose) =>
+    Math.hypot(leftAnkle.x - rightAnkle.x, leftAnkle.z - rightAnkle.z);
 
 const voteOf = (self: Fighter | null, other: Fighter | null): LeadVote => {
     const forward = self && forwardOf(self, other);
@@ -35,6 +43,7 @@ const voteOf = (self: Fighter | null, other: Fighter | null): LeadVote => {
         left: Math.tanh(ahead / CLEAR_LEAD[part]),
         weight: weight * trust,
         feetApart: part === 'Ankle' ? Math.abs(ahead) : null,
+        twoLegs: !!self.fine && metresBetweenFeet(self.fine) >= TWO_LEGS_METRES,
     };
 };
 

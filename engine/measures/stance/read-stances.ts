@@ -17,14 +17,14 @@ const UNKNOWN: StanceReading = { stance: null, leadSide: null, confidence: 0, pl
 /** Net seconds of clear votes that a reading needs nearby, and that make it near certain. */
 const SUPPORT = { reachSec: 4, least: 0.3, ample: 1.2 };
 /** A reading is withheld where the votes right around it lean this far the other way. */
-const DISSENT = { reachSec: 0.75, lean: 0.5 };
+const DISSENT = { reachSec: 0.75, lean: 0.4 };
 const FEET_REACH_SEC = 0.75;
 /** Feet this nearly level, in torso lengths, for this long are square. */
 const SQUARE = { feetApart: 0.16, reachSec: 0.25, holdSec: 0.9 };
 
 const findSquare = (frames: readonly FightFrame[], votes: readonly LeadVote[]): Set<number> => {
     const apart = nearbyMeans(frames, SQUARE.reachSec, (frame, index) =>
-        facingOf(frame)?.sideOn ? votes[index].feetApart : null,
+        facingOf(frame)?.sideOn && votes[index].twoLegs ? votes[index].feetApart : null,
     );
     return new Set(
         findRuns(frames, (_, index) => (apart[index] ?? Infinity) < SQUARE.feetApart || null)
@@ -43,6 +43,7 @@ const readShot = (
         ({ left, weight }, index) => (leftLeads[index] ? left : -left) * weight,
     );
     const closeBy = nearbyMeans(frames, DISSENT.reachSec, (_, index) => agreement[index]);
+    const heard = nearbyMeans(frames, DISSENT.reachSec, (_, index) => votes[index].weight);
     const feetSeen = nearbyMeans(frames, FEET_REACH_SEC, (_, index) => votes[index].feetApart);
 
     return frames.map(({ tSec, contact }, index) => {
@@ -54,7 +55,8 @@ const readShot = (
         if (contact !== 'apart' || support < SUPPORT.least) return UNKNOWN;
         const leadSide = leftLeads[index] ? 'left' : 'right';
         const confidence = 0.98 - 0.4 * Math.exp(-support / SUPPORT.ample);
-        if (feetSeen[index] === null || (closeBy[index] ?? 0) < -DISSENT.lean) {
+        const disputed = (closeBy[index] ?? 0) < -DISSENT.lean * (heard[index] ?? 0);
+        if (feetSeen[index] === null || disputed) {
             return { stance: null, leadSide, confidence, plainness: 0 };
         }
         const staggered = leadSide === 'left' ? 'orthodox' : 'southpaw';
