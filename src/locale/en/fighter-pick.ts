@@ -7,6 +7,7 @@ export const fighterPick = {
     people: 'People in the frame',
     person: 'Person {{place}} of {{total}}, from the left',
     frame: 'Frame',
+    picture: 'A frame of the video',
     frameFailed: 'This frame could not be read',
     retry: 'Try again',
     otherVideo: 'Choose a video',

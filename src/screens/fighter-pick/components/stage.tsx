@@ -105,7 +105,12 @@ export const Stage = ({ frame, shape, pick, onPick }: StageProps) => {
     return (
         <View style={styles.stage(shape.width / shape.height)}>
             {uri ? (
-                <Image alt="" source={{ uri }} cachePolicy="none" style={FILL} />
+                <Image
+                    accessibilityLabel={t('picture')}
+                    source={{ uri }}
+                    cachePolicy="none"
+                    style={FILL}
+                />
             ) : (
                 frame.searching && <Spinner />
             )}
