@@ -40,7 +40,14 @@ const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>) 
         scan: (request) => run('scan', request, request),
         refine: (plan) => run('refine', plan, plan),
     };
-    return { tracker, measureElsewhere: (part: PartToMeasure) => run('measure', part), stageSec };
+    let measuring = false;
+    const measureElsewhere = (part: PartToMeasure) => {
+        // The models are done with, and measuring needs their memory.
+        if (!measuring) pool.release();
+        measuring = true;
+        return run('measure', part);
+    };
+    return { tracker, measureElsewhere, stageSec };
 };
 
 /** Starts again on the part before any damage, which costs little since its chunks were kept. */
@@ -69,7 +76,7 @@ export const analyseVideo = async (
 ): Promise<AnalysisResult> => {
     const { durationSec } = await inspectVideo(video, true);
     const { stageSec, ...workers } = workInPool(pool, { video, accelerator, signal });
-    const progressOf = createProgress(() => performance.now() / 1000);
+    const progressOf = createProgress(pool.size, () => performance.now() / 1000);
     const { keyFrameTimes, ...analysis } = await analyseUndamaged({
         durationSec,
         setup,
@@ -79,6 +86,7 @@ export const analyseVideo = async (
         signal,
         onWork: (workload) => onProgress(progressOf(workload)),
     });
+    pool.release();
     const keyFrames = await takeStills(video, keyFrameTimes, KEY_FRAME_LIMITS.longSidePx);
     return { ...analysis, keyFrames, stageSec };
 };

@@ -18,7 +18,7 @@ export const createAnalyser = (
         inspect: (video, options) => inspectVideo(video, options?.anyLength ?? false),
         pickFrame: async (video, tSec) => {
             const { result } = await pool.run({ name: 'pickFrame', input: tSec ?? null, video });
-            return { people: result.people, still: await toStill(result.picture, result.tSec) };
+            return { people: result.people, still: toStill(result.picture, result.tSec) };
         },
         survey: async (video, discipline) =>
             (await pool.run({ name: 'survey', input: discipline, video })).result,

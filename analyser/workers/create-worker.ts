@@ -28,7 +28,8 @@ export const createWorker = (files: ModelFiles) => {
         gpuPays: () => gpuPays((name, accelerator) => loadNetwork(files, name, accelerator)),
         open: async (port: MessagePort) => {
             video?.close();
-            video = await borrowVideo(port);
+            const borrowed = await borrowVideo(port);
+            video = { ...borrowed, ...discardingPictures(borrowed) };
         },
         run: async <Name extends TaskName>(
             name: Name,
@@ -37,7 +38,7 @@ export const createWorker = (files: ModelFiles) => {
         ) => {
             if (!video) throw new Error('No video is open.');
             const { seconds, start, timeModels, timeSource } = createStopwatch();
-            const source = { ...video.facts, ...timeSource(discardingPictures(video)) };
+            const source = { ...video.facts, ...timeSource(video) };
             const timed = timeModels((models[accelerator] ??= createModels(files, accelerator)));
             const stop = start('all');
             return { result: await TASKS[name](input, source, timed).finally(stop), seconds };

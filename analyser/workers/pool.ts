@@ -13,6 +13,8 @@ export interface Pool {
     size: number;
     /** `span` is the part of the video that the task decodes, where that is known. */
     run<Name extends TaskName>(task: Task<Name>, span?: Span): Promise<Outcome<Name>>;
+    /** Ends the idle workers, which frees their models and decoders. */
+    release(): void;
 }
 
 interface IdleLane {
@@ -34,13 +36,22 @@ export const createPool = (size: number, openLane: () => Promise<Lane>): Pool =>
         clearTimeout(best.timer);
         return best.lane;
     };
+    const retire = (waiting: IdleLane) => {
+        idle.delete(waiting);
+        clearTimeout(waiting.timer);
+        waiting.lane.close();
+    };
     const giveBack = (lane: Lane, atSec: number) => {
-        const retire = () => idle.delete(waiting) && lane.close();
-        const waiting: IdleLane = { lane, atSec, timer: setTimeout(retire, IDLE_MS) };
+        const waiting: IdleLane = {
+            lane,
+            atSec,
+            timer: setTimeout(() => retire(waiting), IDLE_MS),
+        };
         idle.add(waiting);
     };
     return {
         size,
+        release: () => idle.forEach(retire),
         run: (task, span) =>
             limit(async () => {
                 const lane = await take(span?.startSec ?? 0);

@@ -6,13 +6,14 @@ import { findPeopleToPick, findPickTime, scanChunk, surveyVideo } from '~/engine
 
 import type { Survey } from '../protocol/analyser';
 import { refuse } from '../protocol/refusal';
+import { upToDamage } from '../video/up-to-damage';
 
 const PICK_STILL_PX = 1280;
 
 type Video = FrameSource & { durationSec: number };
 
 const pickFrame = async (askedSec: number | null, video: Video, models: PoseModels) => {
-    const tSec = askedSec ?? (await findPickTime(video.durationSec, video, models));
+    const tSec = askedSec ?? (await findPickTime(video.durationSec, upToDamage(video), models));
     for await (const frame of video.framesAt([tSec])) {
         const people = await findPeopleToPick(frame, video.aspectRatio, models);
         return { people, picture: frame.read(PICK_STILL_PX), tSec: frame.tSec };
@@ -21,7 +22,7 @@ const pickFrame = async (askedSec: number | null, video: Video, models: PoseMode
 };
 
 const survey = (discipline: Discipline, video: Video, models: PoseModels): Promise<Survey> =>
-    surveyVideo(video.durationSec, discipline, video, models);
+    surveyVideo(video.durationSec, discipline, upToDamage(video), models);
 
 const measure = async (part: PartToMeasure) => measurePart(part);
 

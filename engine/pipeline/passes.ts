@@ -24,7 +24,7 @@ export const createPasses = (tracker: PoseTracker, track: TrackStore, meter: Wor
                 return summariseScan(chunk);
             }),
         refine: (requests: ScanRequest[], following: Following) => {
-            meter.willRefine(requests);
+            meter.willRefine(requests, following);
             return mapInLanes(requests, tracker.lanes, async (request) => {
                 const plan = planRefinement((await scanOf(request)).chunk, following);
                 const name = (detailNames[request.startSec] = pieceName('detail', plan));

@@ -1,10 +1,10 @@
-import { sum } from 'd3-array';
+import { greatest, mean, pairs, sum } from 'd3-array';
 
-import { boxArea } from '../pose/geometry';
-import type { RefinePlan } from '../refine/detail';
-import { scheduleVisits } from '../refine/schedule';
-import { lengthOf } from '../spans';
-import type { ScanChunk, ScanRequest } from '../tracking/scan';
+import { boxArea, clamp, distance } from '../pose/geometry';
+import { torsoLength, type JointName } from '../pose/skeleton';
+import { between, lengthOf } from '../spans';
+import type { Following } from '../tracking';
+import type { ScanChunk, ScanFrame, ScanRequest } from '../tracking/scan';
 
 /** Work is counted in the time that the first pass takes over one second of video. */
 export interface Workload {
@@ -16,28 +16,28 @@ export interface Workload {
     left: number;
 }
 
-const STEP_WORK = 0.14;
-const DENSE_FRAME_WORK = 0.28;
+/** What the second pass takes over a second of video, and how much more when it is all dense. */
+const REFINE_WORK = { steps: 0.9, dense: 1.9 };
 
-const workOf = (plan: RefinePlan): number =>
-    sum(scheduleVisits(plan), ({ isStep }) => (isStep ? STEP_WORK : DENSE_FRAME_WORK));
+/** The share of dense frames rises with how far these joints move in a step, in torso lengths. */
+const LIVELY: JointName[] = ['nose', 'leftElbow', 'rightElbow', 'leftWrist', 'rightWrist'];
+const DENSE = { fromTorsos: 0.15, perTorso: 2.5, most: 0.8 };
 
-/** Until it is known who is who, the two most prominent people stand in for the fighters. */
-const guessPlan = ({ startSec, endSec, frames }: ScanChunk): RefinePlan => ({
-    startSec,
-    endSec,
-    steps: frames.map(({ tSec, people }) => {
-        const [target = null, opponent = null] = [...people].sort(
-            (a, b) => b.score * boxArea(b.box) - a.score * boxArea(a.box),
-        );
-        return { tSec, target, opponent, afterCut: false, contact: 'apart' };
-    }),
-});
+/** Until it is known who is who, the most prominent person stands in for the target. */
+const guessRefineWork = (before: ScanFrame, { people }: ScanFrame): number => {
+    const now = greatest(people, ({ score, box }) => score * boxArea(box));
+    if (!now) return 0;
+    const then = before.people.find(({ trackId }) => trackId === now.trackId);
+    const moved = then && mean(LIVELY, (name) => distance(now.joints[name], then.joints[name]));
+    const torsos = (moved ?? Infinity) / torsoLength(now.joints);
+    const share = clamp((torsos - DENSE.fromTorsos) * DENSE.perTorso, 0, DENSE.most);
+    return REFINE_WORK.steps + REFINE_WORK.dense * share;
+};
 
 export const createWorkMeter = (requests: ScanRequest[], report: (workload: Workload) => void) => {
     const done = { made: 0, kept: 0 };
     const totalSec = sum(requests, lengthOf);
-    const refineWork = new Map<ScanRequest, number>();
+    const refineWork: Record<number, number> = {};
     let [scannedSec, refineLeft] = [0, 0];
     const add = (work: number, made: boolean) => {
         done[made ? 'made' : 'kept'] += work;
@@ -46,20 +46,29 @@ export const createWorkMeter = (requests: ScanRequest[], report: (workload: Work
         report({ ...done, left: Math.max(0, left) });
     };
     return {
-        scanned: (request: ScanRequest, scan: ScanChunk, made: boolean) => {
-            const work = workOf(guessPlan(scan));
-            refineWork.set(request, work);
+        scanned: (request: ScanRequest, { frames }: ScanChunk, made: boolean) => {
+            const work = lengthOf(request) * (mean(pairs(frames, guessRefineWork)) ?? 0);
+            refineWork[request.startSec] = work;
             refineLeft += work;
             scannedSec += lengthOf(request);
             add(lengthOf(request), made);
         },
-        willRefine: (needed: ScanRequest[]) => {
-            refineLeft = sum(needed, (request) => refineWork.get(request));
+        /** Now it is known where the target stands, and only there is anything to refine. */
+        willRefine: (needed: ScanRequest[], { steps }: Following) => {
+            for (const { startSec, endSec } of needed) {
+                const peopled = between(steps, startSec, endSec).filter(
+                    ({ figures }) => figures.length > 0,
+                );
+                refineWork[startSec] *=
+                    mean(peopled, ({ target, contact }) =>
+                        target && contact !== 'ground' ? 1 : 0,
+                    ) ?? 0;
+            }
+            refineLeft = sum(needed, ({ startSec }) => refineWork[startSec]);
         },
-        refined: (request: ScanRequest, made: boolean) => {
-            const work = refineWork.get(request) ?? 0;
-            refineLeft -= work;
-            add(work, made);
+        refined: ({ startSec }: ScanRequest, made: boolean) => {
+            refineLeft -= refineWork[startSec];
+            add(refineWork[startSec], made);
         },
     };
 };

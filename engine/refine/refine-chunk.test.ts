@@ -4,17 +4,20 @@ import { between } from '../spans';
 import { followFighters, planRefinement, summariseScan } from '../tracking';
 import { refineChunk } from './refine-chunk';
 
-const { source, models, tracker, setUp } = scriptVideo({
-    durationSec: 4,
-    target: [
-        { at: 0, footwork: 'planted' },
-        { at: 0.7, strike: 'cross' },
-    ],
-    opponent: [
-        { at: 0, footwork: 'planted' },
-        { at: 3.1, strike: 'cross' },
-    ],
-});
+const { source, models, tracker, setUp } = scriptVideo(
+    {
+        durationSec: 4,
+        target: [
+            { at: 0, footwork: 'planted' },
+            { at: 0.7, strike: 'cross' },
+        ],
+        opponent: [
+            { at: 0, footwork: 'planted' },
+            { at: 3.1, strike: 'cross' },
+        ],
+    },
+    { noise: 0 },
+);
 
 let plan;
 beforeAll(async () => {

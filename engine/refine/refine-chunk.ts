@@ -10,10 +10,10 @@ import { fastMotionNear } from './motion';
 import { scheduleVisits, type Visit } from './schedule';
 
 /**
- * With this much fast motion a fighter may be striking. In real bouts the target passes half of
- * the time, and during 19 strikes in 20.
+ * With this much fast motion a fighter may be striking. In real bouts each shows it half of
+ * the time, and during over nine strikes in ten.
  */
-const STRIKING_MOTION = { target: 0.7, opponent: 0.8 };
+const STRIKING_MOTION = 0.7;
 
 /** Kept times are rounded, so ask a little late to be sure of the same frame. */
 const LATE_SEC = 0.002;
@@ -34,10 +34,9 @@ const refineStep = async (sights: Sight[], next: Sight | null, models: PoseModel
     if (sights.length === 0) return [];
     const [{ target, opponent }] = sights;
     const pictures = [...sights, next].flatMap((sight) => sight?.picture ?? []);
-    const targetMoves = fastMotionNear(pictures, target, opponent) >= STRIKING_MOTION.target;
+    const targetMoves = fastMotionNear(pictures, target, opponent) >= STRIKING_MOTION;
     const dense =
-        targetMoves ||
-        (opponent && fastMotionNear(pictures, opponent, target) >= STRIKING_MOTION.opponent);
+        targetMoves || (opponent && fastMotionNear(pictures, opponent, target) >= STRIKING_MOTION);
 
     const frames: DetailFrame[] = [];
     for (const sight of dense ? sights : sights.slice(0, 1)) {
