@@ -8,7 +8,7 @@ const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
 type Body = Pick<Fighter, 'joints' | 'torso'>;
 
 /** In torso lengths: how wide a back is, and how far the upper arms hide things beside it. */
-const BACK = { width: 0.4, arm: 0.2 };
+const BACK = { width: 0.4, arm: 0.15 };
 const CROSSING = { elbowsWithin: 0.15, wristsBeyond: 0.4 };
 
 /** The back is to the camera, and the hand is somewhere in front of the chest. */

@@ -3,44 +3,45 @@ import type { HandReading } from '../scene';
 import { bandOf, isDown } from './height-scale';
 import type { WristSighting } from './wrist-sighting';
 
-const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
-
 /** A glove reaches higher than usual from a steep forearm, by this share of the extra rise. */
-const FOREARM = { usualRise: 0.15, gloveShare: 0.25, fullLength: 0.35 };
-const CLEAR_VISIBILITY = 0.6;
-const COARSE_SCORE = { guessing: 0.15, clear: 0.3 };
-/** How much it counts against "down" that one model puts the wrist higher. */
-const DISSENT = 0.3;
-/** In torso lengths, after discounting for doubt: a hand nearer the line is not called. */
-const LEAST_MARGIN = 0.01;
-const LEAST_CLARITY = 0.15;
+const FOREARM = { usualRise: 0.15, gloveShare: 0.3 };
+
+/** For each sign of a wrist truly seen: the value of a guess, and of a clear view. */
+const SIGNS = {
+    coarseScore: [0.2, 0.3],
+    visibility: [0.33, 0.7],
+    forearmLength: [0.21, 0.35],
+} as const;
+
+/** The chance of being right, at the line and far from it; the margin is in torso lengths. */
+const CHANCE = { atLine: 0.65, most: 0.97, margin: 0.12 };
 
 /**
  * When they cannot find a raised glove, both models leave the wrist low, by the elbow or on the
  * other hand. So "down" needs a wrist in plain view at the end of a whole forearm.
  */
 const clarityOf = (sighting: WristSighting): number => {
-    const { height, coarseScore = COARSE_SCORE.clear, visibility = 0, forearmLength } = sighting;
-    const { guessing, clear } = COARSE_SCORE;
-    const found =
-        clamp((coarseScore - guessing) / (clear - guessing)) *
-        clamp(1 - 2 * sighting.armsConfusable);
-    if (!isDown(height)) return found;
-    const whole = clamp(visibility / CLEAR_VISIBILITY) * clamp(forearmLength / FOREARM.fullLength);
-    return found * whole ** 2 * clamp(1 - 2 * sighting.behindBody);
+    const sign = (name: keyof typeof SIGNS) => {
+        const [guess, clear] = SIGNS[name];
+        return clamp(((sighting[name] ?? 0) - guess) / (clear - guess));
+    };
+    if (sighting.armsConfusable >= 0.5) return 0;
+    if (!isDown(sighting.height)) return sign('coarseScore');
+    if (sighting.behindBody >= 0.5) return 0;
+    return Math.min(sign('coarseScore'), sign('visibility'), sign('forearmLength'));
 };
 
 export const judgeHand = (sighting: WristSighting): HandReading | null => {
-    const { height, highest, forearmRise } = sighting;
+    const { height, forearmRise } = sighting;
     const clarity = clarityOf(sighting);
-    if (clarity < (P.lc ?? LEAST_CLARITY)) return null;
+    if (clarity === 0) return null;
     const glove = height + FOREARM.gloveShare * (forearmRise - FOREARM.usualRise);
-    const margin = clarity * (isDown(height) ? -glove - DISSENT * (highest - height) : glove);
+    const margin = isDown(glove) === isDown(height) ? Math.abs(glove) * Math.sqrt(clarity) : 0;
     const call = isDown(height) ? 'down' : 'up';
     return {
         height,
         band: bandOf(height),
-        guard: margin < (P.m ?? LEAST_MARGIN) ? null : call,
-        confidence: 0.97 - 0.37 * Math.exp(-Math.max(0, margin) / 0.12),
+        guard: margin > 0 ? call : null,
+        confidence: CHANCE.most - (CHANCE.most - CHANCE.atLine) * Math.exp(-margin / CHANCE.margin),
     };
 };

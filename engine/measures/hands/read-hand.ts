@@ -12,8 +12,8 @@ import { sightWrist, steadySighting } from './wrist-sighting';
 
 const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
 
-/** How long an arm stays busy after full extension when its return was not seen. */
-const USUAL_RETURN_SEC = 0.3;
+/** After this, a hand that is not back up counts as down, not as still punching. */
+const RETURN_SEC = 0.3;
 /** The arm swings before the leg leaves the floor and after it lands. */
 const KICK_MARGIN_SEC = 0.2;
 
@@ -35,7 +35,10 @@ const busySpans = (strikes: readonly Strike[], side: Side): Span[] =>
             .filter((strike) => strike.side === side)
             .map((strike) => {
                 const margin = isLegStrike(strike) ? KICK_MARGIN_SEC : 0;
-                const endSec = strike.returnSec ?? strike.tSec + USUAL_RETURN_SEC;
+                const endSec = Math.min(
+                    strike.returnSec ?? Infinity,
+                    strike.tSec + RETURN_SEC + margin,
+                );
                 return { startSec: strike.startSec - margin, endSec: endSec + margin };
             }),
     );

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { Side } from '~/contract/charts';
 
 import { clamp, distance } from '../../pose/geometry';
@@ -15,8 +17,6 @@ const LEAST_TRUST = 0.02;
 export interface WristSighting {
     /** Above the "down" line, in torso lengths, as are the other lengths. */
     height: number;
-    /** The higher of the two models' answers. */
-    highest: number;
     trust: number;
     coarseScore?: number;
     visibility?: number;
@@ -30,7 +30,6 @@ export interface WristSighting {
 
 const FIELDS = [
     'height',
-    'highest',
     'trust',
     'coarseScore',
     'visibility',
@@ -57,10 +56,12 @@ export const sightWrist = (
         ...(close ? [answer(close, close.score)] : []),
     ];
     if (answers.length === 0 || wrist.score === 0) return null;
-    const trust = answers.reduce((total, each) => total + each.trust, 0);
+    const trust = sum(answers, (each) => each.trust);
+    const average = sum(answers, (each) => each.height * each.trust) / trust;
+    const highest = Math.max(...answers.map(({ height }) => height));
     return {
-        height: answers.reduce((total, each) => total + each.height * each.trust, 0) / trust,
-        highest: Math.max(...answers.map(({ height }) => height)),
+        // A model that misses a gloved wrist puts it too low, hardly ever too high.
+        height: (average + highest) / 2,
         trust,
         coarseScore: rough?.score,
         visibility: close?.score,

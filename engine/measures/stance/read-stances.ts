@@ -18,6 +18,8 @@ const UNKNOWN: StanceReading = { stance: null, leadSide: null, confidence: 0, pl
 const SUPPORT = { reachSec: 4, least: 0.3, ample: 1.2 };
 /** A reading is withheld where the votes right around it lean this far the other way. */
 const DISSENT = { reachSec: 0.75, lean: 0.4 };
+/** Where little can be read, the lead side, but not the stance, is kept from the time around. */
+const CARRIED = { reachSec: 9, lean: 0.1 };
 const FEET_REACH_SEC = 0.75;
 /** Feet this nearly level, in torso lengths, for this long are square. */
 const SQUARE = { feetApart: 0.16, reachSec: 0.25, holdSec: 0.9 };
@@ -37,6 +39,7 @@ const readShot = (
     frames: readonly FightFrame[],
     votes: readonly LeadVote[],
     leftLeads: readonly boolean[],
+    wideLeans: readonly (number | null)[],
 ): StanceReading[] => {
     const square = findSquare(frames, votes);
     const agreement = votes.map(
@@ -52,11 +55,14 @@ const readShot = (
             (near) =>
                 leftLeads[near] === leftLeads[index] ? agreement[near] * frames[near].spanSec : 0,
         );
-        if (contact !== 'apart' || support < SUPPORT.least) return UNKNOWN;
+        const wideLean = (wideLeans[index] ?? 0) * (leftLeads[index] ? 1 : -1);
+        const supported = support >= SUPPORT.least;
+        const carried = support > -SUPPORT.least && wideLean >= CARRIED.lean;
+        if (contact !== 'apart' || !(supported || carried)) return UNKNOWN;
         const leadSide = leftLeads[index] ? 'left' : 'right';
-        const confidence = 0.98 - 0.4 * Math.exp(-support / SUPPORT.ample);
+        const confidence = 0.98 - 0.4 * Math.exp(-Math.max(0, support) / SUPPORT.ample);
         const disputed = (closeBy[index] ?? 0) < -DISSENT.lean * (heard[index] ?? 0);
-        if (feetSeen[index] === null || disputed) {
+        if (!supported || feetSeen[index] === null || disputed) {
             return { stance: null, leadSide, confidence, plainness: 0 };
         }
         const staggered = leadSide === 'left' ? 'orthodox' : 'southpaw';
@@ -81,11 +87,19 @@ export const readStances = (
         return castVotes(frames, who, joinSpans(kicks.map(unsettledBy)));
     });
     // One path through all shots, so that a brief shot with mistaken legs shows no other stance.
-    const leftLeads = findLeadPath(
-        shots.flatMap(({ frames }) => frames),
-        votes.flat(),
+    const [allFrames, allVotes] = [shots.flatMap(({ frames }) => frames), votes.flat()];
+    const leftLeads = findLeadPath(allFrames, allVotes);
+    const wideLeans = nearbyMeans(
+        allFrames,
+        CARRIED.reachSec,
+        (_, index) => allVotes[index].left * allVotes[index].weight,
     );
     return shots.map(({ frames }, shot) =>
-        readShot(frames, votes[shot], leftLeads.splice(0, frames.length)),
+        readShot(
+            frames,
+            votes[shot],
+            leftLeads.splice(0, frames.length),
+            wideLeans.splice(0, frames.length),
+        ),
     );
 };
