@@ -3,7 +3,7 @@ import { max, mean } from 'd3-array';
 import { isAtSide } from './carry';
 import type { Gap } from './fight';
 import { seenFighters, type FollowedStep } from './following';
-import { isSquaredUp, looksLikeAFight } from './likely-fighters';
+import { CLEAR_PERSON, isSquaredUp, looksLikeAFight } from './likely-fighters';
 import { nearbyMeans, stretchesWhere } from './nearby';
 import type { Figure } from './summary';
 
@@ -58,15 +58,18 @@ export const excludeRefused = (take: readonly FollowedStep[], refused: ReadonlyS
         )
         .forEach((step) => exclude(step, 'identity_doubtful'));
 
+const poiseOf = (step: FollowedStep): number | null => {
+    const clear = seenFighters(step).filter(({ score }) => score >= CLEAR_PERSON);
+    return step.contact === 'ground' ? 1 : (max(clear, ({ poised }) => poised) ?? null);
+};
+
 /** Takes out what shows the target but cannot be read: frozen frames, specks, and people at rest. */
 export const excludeUnreadable = (take: readonly FollowedStep[], aspectRatio: number): void => {
     for (const [start, end] of stretchesWhere(take, ({ still }) => still)) {
         const steps = take.slice(start, end);
         if (secondsOf(steps) >= FROZEN_SEC) steps.forEach((step) => exclude(step, 'no_fight'));
     }
-    const poised = nearbyMeans(take, FIGHTING.nearbySec, (step) =>
-        step.contact !== 'ground' ? (max(seenFighters(step), (body) => body.poised) ?? null) : 1,
-    );
+    const poised = nearbyMeans(take, FIGHTING.nearbySec, poiseOf);
     const sizes = nearbyMeans(take, SMALL.nearbySec, ({ target }) => target?.size ?? null);
     take.forEach((step, index) => {
         const torso = (sizes[index] ?? Infinity) / Math.max(1, aspectRatio);

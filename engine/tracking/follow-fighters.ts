@@ -57,7 +57,7 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
         scanned,
     );
     const takes = splitIntoTakes(scanned, cuts);
-    const { beliefs, picked, denied } = identify(takes, setup, aspectRatio);
+    const { beliefs, picked, refused } = identify(takes, setup, aspectRatio);
     const steps = takes.flatMap((scannedTake) => {
         const take = scannedTake.map((step, index): FollowedStep => {
             const { target = [], opponent = [] } = beliefs.get(step) ?? {};
@@ -74,7 +74,7 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
         markGround(take);
         markClinches(take);
         explainAbsences(take);
-        excludeRefused(take, denied);
+        excludeRefused(take, refused);
         excludeUnreadable(take, aspectRatio);
         return take;
     });

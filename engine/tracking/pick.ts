@@ -1,6 +1,6 @@
 import type { FighterPick } from '~/contract/setup';
 
-import { boxOverlap, toPictureBox, type Box } from '../pose/geometry';
+import { distance, toPictureBox, type Box } from '../pose/geometry';
 import type { DecodedFrame, Picture, PoseModels } from '../pose/models';
 import type { Detection } from '../pose/skeleton';
 import { describeBody, isSound, type Body } from './body';
@@ -11,8 +11,9 @@ import { PICTURE_PX, THUMBNAIL_PX } from './scan-chunk';
 import { closerWindow } from './window';
 
 /** Lower than a sure person: a needless box costs less than a fighter who cannot be tapped. */
-const WORTH_A_BOX = 0.12;
-const SAME_PERSON_OVERLAP = 0.5;
+const WORTH_A_BOX = 0.1;
+/** In torso lengths. Boxes cannot tell: those of two people side by side overlap as much. */
+const SAME_PERSON = 0.35;
 
 export interface Viewed {
     picture: Picture;
@@ -37,14 +38,14 @@ export const viewFrame = async (
     const wide = await look(content, effort);
     const window = closerWindow(wide, content);
     const close = window ? await look(window, 'quick') : [];
-    const unbeaten = (people: typeof wide, rivals: typeof wide) =>
-        people.filter(({ box, score }) =>
-            rivals.every(
-                (rival) => rival.score < score || boxOverlap(rival.box, box) < SAME_PERSON_OVERLAP,
-            ),
+    const people: typeof wide = [];
+    for (const person of [...wide, ...close].sort((a, b) => b.score - a.score)) {
+        const isNew = people.every(
+            ({ centre, size }) => distance(centre, person.centre) > SAME_PERSON * size,
         );
-    const kept = unbeaten(wide, close);
-    return { picture, content, people: rankAsFighters([...kept, ...unbeaten(close, kept)]) };
+        if (isNew) people.push(person);
+    }
+    return { picture, content, people: rankAsFighters(people) };
 };
 
 /** The people that Fighter pick boxes on a frame, the likeliest fighters first. */

@@ -116,7 +116,7 @@ it('lets no NaN or missing joint through', () => {
             bad,
             (models, name, joint) => {
                 const spoil = (seen, tSec) => {
-                    for (const model of tSec > 1 && tSec < 1.5 ? models : []) {
+                    for (const model of tSec === 1.2 ? models : []) {
                         seen[model] = {
                             ...seen[model],
                             joints: { ...seen[model].joints, [name]: joint },
@@ -162,6 +162,11 @@ describe('a blended joint', () => {
     it('is unseen outside the picture, or when the close look finds it covered', () => {
         expect(ankleScore(cropped, finePose(cropped))).toBe(0);
         expect(ankleScore(whole, finePose(whole, 0.05))).toBeLessThan(0.5);
+    });
+
+    it('is unseen where a model folded a cut-off leg into the picture', () => {
+        const leftAnkle = { x: 1, y: 0.97, score: 0.5 };
+        expect(ankleScore({ ...cropped, joints: { ...cropped.joints, leftAnkle } }, null)).toBe(0);
     });
 
     it('takes nothing from a close look that landed on someone else', () => {

@@ -10,7 +10,7 @@ import { swapFighterSides, WHOLE_BODY } from './sides';
 import { steadyFighter } from './steady';
 
 /** A target whom neither model sees still counts as tracked for this long, and for any time in a hold. */
-const LONGEST_UNSEEN_SEC = 0.9;
+const LONGEST_UNSEEN_SEC = 0.25;
 
 const withoutLostTime = (frames: readonly FightFrame[]): FightFrame[] => {
     const unseen = stretchesWhere(

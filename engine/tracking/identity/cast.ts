@@ -36,6 +36,8 @@ export interface Cast {
     weights: readonly number[];
     /** How far looks can tell the two apart, 0 to 1. */
     telling: number;
+    /** How much of the time the target stands like a fighter. */
+    poised: number;
 }
 
 const spread = <Item>(items: readonly Item[]): Item[] => {
@@ -120,7 +122,7 @@ export const learnCast = (allTrails: readonly Trail[], picked: Trail, refused: T
     const strangers = typical(looksOf(refused)).filter(
         (look) => nearestDistance(look, picked.looks) > TELLING.full,
     );
-    let cast: Cast = { target: [], opponent: [], others: [], ...compare([], []) };
+    let cast: Cast = { target: [], opponent: [], others: [], poised: 1, ...compare([], []) };
     let opponents: Trail[] = [];
     for (let round = 0; round < ROUNDS; round++) {
         const notTarget = [...cast.opponent, ...cast.others, ...strangers];
@@ -148,6 +150,7 @@ export const learnCast = (allTrails: readonly Trail[], picked: Trail, refused: T
                 ...typicalLooks(looksOf(others), MOST_LOOKS.others),
                 ...strangers.filter((look) => nearestDistance(look, opponent) > TELLING.full),
             ],
+            poised: mean(targetSteps.values(), (figure) => figure.poised) ?? 1,
             ...compare(looksOf(targets), looksOf(opponents)),
         };
     }

@@ -5,8 +5,8 @@ export interface Choice {
     asOpponent: number[];
     /** How much likelier two people are the pair for standing as they do. */
     together(a: number, b: number): number;
-    /** For each person, how well each person of the choice before fits as them. `null` after a cut. */
-    links: number[][] | null;
+    /** For each person, how well each person of the choice before fits as them. */
+    links: number[][];
 }
 
 /** For each person, the chance that they are that fighter. */
@@ -34,7 +34,6 @@ const evidenceOf = ({ asTarget, asOpponent, together }: Choice) => {
 };
 
 const moveWeight = ({ links, asTarget }: Choice, before: Choice, from: number, to: number) => {
-    if (!links) return 1;
     const [wasSeen, isSeen] = [from < before.asTarget.length, to < asTarget.length];
     if (wasSeen && isSeen) return MOVE.inPlace * links[to][from] + MOVE.anywhere;
     return wasSeen ? MOVE.vanish : isSeen ? MOVE.appear : 1;
@@ -70,7 +69,7 @@ const times = (a: Table, b: Table): Table => {
     return a.map((weight, cell) => (weight * b[cell]) / total);
 };
 
-/** Weighs every way the two fighters could have gone through all the steps (forward-backward). */
+/** Weighs every way the two fighters could have gone through a take (forward-backward). */
 export const weighWithHindsight = (choices: readonly Choice[]): Belief[] => {
     const evidence = choices.map(evidenceOf);
     const forward: Table[] = [];

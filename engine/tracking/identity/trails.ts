@@ -48,3 +48,6 @@ export const findTrails = (takes: readonly Step[][]): Trail[] => {
         return { first, figures, looks };
     });
 };
+
+export const trailOf = (trails: readonly Trail[], figure: Figure | undefined): Trail | undefined =>
+    figure && trails.find(({ figures }) => figures.includes(figure));
