@@ -17,6 +17,7 @@ export const report = {
     moreRounds: 'Scroll sideways for more rounds.',
     barelySeen:
         'A grey bar was seen for under half its length, so the real pace was probably higher.',
+    alsoMeasured: 'Also measured',
     showAll: 'Show all',
     showFewer: 'Show fewer',
     hide: 'Hide {{title}}',

@@ -18,12 +18,20 @@ import { PaceChart } from './pace-chart';
 import { PictureCard } from './picture-card';
 import { StrikeTable } from './strike-table';
 
+/** After the lead, these get cards with figures, and the rest share one list. */
+const FEWEST_MAJOR = 2;
+const MAJOR_IMPORTANCE = 0.4;
+
 export const TabPanel = ({ content }: { content: TabContent }) => {
     const { tab, label, lead, pictures, table, others, withheld, hidden } = content;
     const { t } = useTranslation('report');
     const { analysis, corrections } = useOpenReport();
     const save = useSaving();
     const { restore } = useHiddenFindings(analysis);
+    const major = others.filter(
+        ({ importance }, place) => place < FEWEST_MAJOR || importance >= MAJOR_IMPORTANCE,
+    );
+    const minor = others.filter((finding) => !major.includes(finding));
     return (
         <Stack role="tabpanel" aria-label={label} gap={3}>
             {tab.state === 'not_assessed' && <NotAssessed gaps={[tab]} />}
@@ -33,15 +41,27 @@ export const TabPanel = ({ content }: { content: TabContent }) => {
                     <Text tone="muted">{tab.reason}</Text>
                 </Stack>
             )}
-            {lead && <FindingCard key={lead.id} finding={lead} leads />}
+            {lead && <FindingCard key={lead.id} finding={lead} rank="lead" />}
             {table && <PaceChart columns={table.columns} />}
             {table && <StrikeTable table={table} />}
             {pictures.map((picture) => (
                 <PictureCard key={picture.title} picture={picture} />
             ))}
-            {others.map((finding) => (
-                <FindingCard key={finding.id} finding={finding} />
+            {major.map((finding) => (
+                <FindingCard key={finding.id} finding={finding} rank="major" />
             ))}
+            {minor.length > 0 && (
+                <>
+                    <Text role="heading" variant="label" tone="muted">
+                        {t('alsoMeasured')}
+                    </Text>
+                    <RowGroup>
+                        {minor.map((finding) => (
+                            <FindingCard key={finding.id} finding={finding} rank="minor" />
+                        ))}
+                    </RowGroup>
+                </>
+            )}
             {withheld.length > 0 && (
                 <NotAssessed
                     gaps={withheld.map((claim) => ({ ...claim, reason: claim.reliabilityReason }))}
