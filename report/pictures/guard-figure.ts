@@ -17,7 +17,7 @@ const BANDS = guardBandSchema.options;
 /** Distance from the middle, and height. */
 const SHOULDER = [34, 120];
 const ARMS: Record<GuardBand, { elbow: number[]; glove: number[] }> = {
-    high: { elbow: [54, 116], glove: [35, 66] },
+    high: { elbow: [40, 140], glove: [27, 70] },
     chin: { elbow: [50, 160], glove: [20, 103] },
     chest: { elbow: [55, 164], glove: [24, 148] },
     low: { elbow: [51, 154], glove: [47, 190] },
