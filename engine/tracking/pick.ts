@@ -14,6 +14,9 @@ import { closerWindow } from './window';
 const WORTH_A_BOX = 0.1;
 /** In torso lengths. Boxes cannot tell: those of two people side by side overlap as much. */
 const SAME_PERSON = 0.35;
+/** A bottle can pass for someone standing, so unless a person is plain the close look must agree. */
+const PLAINLY = { score: 0.42, poised: 0.3 };
+const CONFIRMED = 0.35;
 
 export interface Viewed {
     picture: Picture;
@@ -55,7 +58,13 @@ export const findPeopleToPick = async (
     models: PoseModels,
 ): Promise<FighterPick[]> => {
     const { picture, content, people } = await viewFrame(frame, aspectRatio, models, 'thorough');
-    return people.map((person) => ({
+    const confirmed: Detection[] = [];
+    for (const person of people) {
+        const isPlain = person.score >= PLAINLY.score || person.poised >= PLAINLY.poised;
+        const closeScore = isPlain ? 1 : (await models.refine(picture, person.joints))?.score;
+        if ((closeScore ?? 0) >= CONFIRMED) confirmed.push(person);
+    }
+    return confirmed.map((person) => ({
         tSec: frame.tSec,
         box: toPictureBox(person.box, aspectRatio),
         look: readLook(picture, content, person),

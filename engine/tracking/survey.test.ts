@@ -82,6 +82,15 @@ describe('a pick frame', () => {
         expect(middles).toEqual(['0.80', '0.92', '0.30']);
     });
 
+    it.each([
+        [null, 0],
+        [{ score: 0.9 }, 1],
+    ])('boxes a faint, upright shape only if the close look agrees: %j', async (fine, boxes) => {
+        const shape = { ...standAt({ x: 1, pose: 'hands_down' }), score: 0.3 };
+        const unsure = { findPeople: async () => [shape], refine: async () => fine };
+        expect(await findPeopleToPick(frameAt(3), STAGE_RATIO, unsure)).toHaveLength(boxes);
+    });
+
     it('gives a tap to the nearest chest, or to nobody', async () => {
         const people = await find();
         const tapped = [0.85, 0.87, 1.03, 1.5].map((x) =>

@@ -6,7 +6,8 @@ import { EVIDENCE_FLOOR } from '~/contract/limits';
 import { boxOverlap, clamp } from '../pose/geometry';
 import type { FrameSource, PoseModels } from '../pose/models';
 import type { JointName } from '../pose/skeleton';
-import { pairFit, SURE_PERSON } from './likely-fighters';
+import { viewOf } from './assemble/in-view';
+import { CLEAR_PERSON, pairFit, SURE_PERSON } from './likely-fighters';
 import { viewFrame, type Viewed } from './pick';
 
 const SURVEY_FRAMES = 10;
@@ -14,7 +15,6 @@ const SEARCH_FRAMES = 5;
 /** A frame this good ends the search for one to pick on. */
 const GOOD_ENOUGH = 0.5;
 const SEEN_JOINT = 0.2;
-const EDGE = 0.02;
 /** What shows on fewer of the samples than this is unlikely to give five chances to observe. */
 const OFTEN_ENOUGH = 0.25;
 
@@ -53,12 +53,12 @@ const judge = (tSec: number, { people, content }: Viewed): Sample => {
     const pair = people.slice(0, 2);
     const [a, b] = pair;
     const shows = (...names: JointName[]) =>
-        pair.some(({ joints }) =>
-            names.every(
-                (name) =>
-                    joints[name].score >= SEEN_JOINT && joints[name].y < content.bottom - EDGE,
-            ),
-        );
+        pair.some((person) => {
+            const [{ joints }, isInView] = [person, viewOf(person, content)];
+            return names.every(
+                (name) => joints[name].score >= SEEN_JOINT && isInView(name, joints[name]),
+            );
+        });
     const clear = pair.reduce(
         (merit, { score, poised }) => merit * clamp(score / SURE_PERSON / 1.5) * (0.5 + poised / 2),
         1,
@@ -66,7 +66,10 @@ const judge = (tSec: number, { people, content }: Viewed): Sample => {
     return {
         tSec,
         merit: b ? clear * pairFit(a, b) * (1 - boxOverlap(a.box, b.box)) ** 2 : pair.length / 1000,
-        fighter: pair.some(({ poised, grounded }) => Math.max(poised, grounded) >= 0.5),
+        fighter: pair.some(
+            ({ score, poised, grounded }) =>
+                score >= CLEAR_PERSON && Math.max(poised, grounded) >= 0.5,
+        ),
         standing: pair.length > 0 && pair.every(({ grounded }) => grounded < 0.5),
         pair: pair.length === 2,
         feet: shows('leftAnkle', 'rightAnkle'),

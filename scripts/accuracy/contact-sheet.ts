@@ -7,7 +7,7 @@ const COLUMNS = 4;
 const LIMB_COLOURS = { left: '#00e5ff', right: '#ff9100' } as const;
 const LIMB = ['Wrist', 'Elbow', 'Shoulder', 'Hip', 'Knee', 'Ankle'] as const;
 
-export interface Tile {
+interface Tile {
     still: Still;
     caption: string;
     moment: Moment | undefined;

@@ -18,7 +18,7 @@ const STILLS_PIECE = 'stills';
 const MUST_ANSWER: Subject[] = ['fighter', 'cut', 'strike'];
 const NOT_PICTURED: Subject[] = ['random strike', 'main stance'];
 
-export interface ScoredRun {
+interface ScoredRun {
     video: string;
     track: TrackStore;
     labels: Labels;

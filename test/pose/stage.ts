@@ -16,7 +16,7 @@ export const KITS = {
     white: [235, 235, 235],
 };
 
-export interface Spot {
+interface Spot {
     x: number;
     floor?: number;
     torso?: number;
@@ -26,7 +26,7 @@ export interface Spot {
 }
 
 /** Someone as the finding model reports them: `at` gives nothing while they are not found. */
-export interface Actor {
+interface Actor {
     kit: number[];
     at(tSec: number): Spot | null;
 }

@@ -10,7 +10,7 @@ const SEEN = 0.5;
 /** Each frame takes the view of most of this time on either side, so that flicker makes no rows. */
 const STEADY_SEC = 0.5;
 
-export interface ViewSpan extends Span {
+interface ViewSpan extends Span {
     view: View;
 }
 

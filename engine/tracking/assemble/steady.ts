@@ -15,7 +15,7 @@ const CONTINUOUS_SEC = 0.25;
  */
 const OVERRULE_COST = { arms: 16, legs: 2 };
 
-export interface Sighted {
+interface Sighted {
     tSec: number;
     spanSec: number;
     fighter: Fighter;
