@@ -9,7 +9,8 @@ export const startRuntime = (runtime: WebAssembly.Module): Promise<unknown> =>
         Object.assign(self, {
             importScripts: () => {},
             Module: {
-                printErr: (line: string) => /^(INFO|WARNING)/.test(line) || console.error(line),
+                printErr: (line: string) =>
+                    /^(INFO|WARNING|[IW]\d{4} )/.test(line) || console.error(line),
                 instantiateWasm: (
                     imports: WebAssembly.Imports,
                     done: (instance: WebAssembly.Instance) => void,

@@ -122,6 +122,7 @@ describe('analyseFight', () => {
             const { starts, report } = await measuredBy({ setup: { ...setup, corrections } });
             expect(starts).toEqual([0]);
             expect(report.viewSec.left_out).toBeCloseTo(3);
+            expect(report).toEqual((await analyse({ setup: { ...setup, corrections } })).report);
         });
 
         it('measures everything again in a new edition of the engine', async () => {

@@ -5,10 +5,14 @@ import type { Setup, Sighting } from '~/contract/setup';
 import { buildReport } from '../findings';
 import { chooseKeyFrameTimes } from '../findings/key-frames';
 import type { PoseTracker } from '../pose/tracker';
+import { fingerprint } from '../track/fingerprint';
 import type { TrackStore } from '../track/store';
-import { followFighters, scanRequests } from '../tracking';
+import { followFighters, scanRequests, type Following, type ScanSummary } from '../tracking';
 import type { Fight } from '../tracking/fight';
+import type { ScanRequest } from '../tracking/scan';
+import { chooseSightings } from '../tracking/sightings';
 import { mapInLanes } from './in-lanes';
+import { keptFollowing } from './kept-following';
 import { basisOf, keptParts, type PartBasis } from './kept-parts';
 import { measurePart, type MeasuredPart, type PartToMeasure } from './measure-part';
 import { joinParts, PART_SEC, splitIntoParts } from './parts';
@@ -51,13 +55,34 @@ const stoppable = ({ track, signal }: FightJob): TrackStore => {
     };
 };
 
+/** Mirroring and leaving a part out do not change who is who, so they find it kept. */
+const follow = async (
+    { setup, edition }: FightJob,
+    track: TrackStore,
+    requests: ScanRequest[],
+    scan: (requests: ScanRequest[]) => Promise<ScanSummary[]>,
+): Promise<Following> => {
+    const corrections = setup.corrections.filter(({ kind }) => kind !== 'leave_out');
+    const identity = { ...setup, corrections, mirrored: false };
+    const kept = edition ? keptFollowing(track, fingerprint([edition, requests, identity])) : null;
+    let following = await kept?.read();
+    if (!following) {
+        following = followFighters(await scan(requests), identity);
+        await kept?.write(following);
+    }
+    return {
+        ...following,
+        followed: chooseSightings(following.steps, setup, following.aspectRatio),
+    };
+};
+
 /** From a video's poses to its report. Resuming and correcting are this same call. */
 export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     const { setup, tracker, partSec = PART_SEC, onWork = () => {} } = job;
     const track = stoppable(job);
     const requests = scanRequests(job, setup);
     const passes = createPasses(tracker, track, createWorkMeter(requests, onWork));
-    const following = followFighters(await passes.scan(requests), setup);
+    const following = await follow(job, track, requests, passes.scan);
 
     const kept = keptParts(track, job.edition);
     const parts = await mapInLanes(splitIntoParts(setup.stretch, partSec), 1, async (part) => {

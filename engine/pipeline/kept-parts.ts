@@ -48,10 +48,10 @@ interface KeptPart {
 /** Measured parts in the pose track. Only the same `edition` of the engine reads one back. */
 export const keptParts = (track: TrackStore, edition: string | undefined) => {
     const nameOf = ({ part }: PartBasis) => `part-${part.index}`;
-    const keyOf = ({ following, ...basis }: PartBasis) => {
+    const keyOf = ({ following: { steps, ...following }, ...basis }: PartBasis) => {
         // These two are bulky, and follow from the requests.
-        const steps = following.steps.map((step) => ({ ...step, figures: 0, signature: 0 }));
-        return fingerprint([edition, basis, { ...following, steps }]);
+        const slim = steps.map((step) => ({ ...step, figures: 0, signature: 0 }));
+        return fingerprint([edition, basis, following, slim]);
     };
     return {
         read: async (basis: PartBasis): Promise<Measurement[] | null> => {

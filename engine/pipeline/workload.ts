@@ -64,6 +64,7 @@ export const createWorkMeter = (requests: ScanRequest[], report: (workload: Work
                         target && contact !== 'ground' ? 1 : 0,
                     ) ?? 0;
             }
+            scannedSec = totalSec;
             refineLeft = sum(needed, ({ startSec }) => refineWork[startSec]);
         },
         refined: ({ startSec }: ScanRequest, made: boolean) => {

@@ -1,0 +1,54 @@
+import { range } from 'd3-array';
+
+import { keepPiece, readPiece } from '../track/keep';
+import type { TrackStore } from '../track/store';
+import type { Following } from '../tracking';
+
+const STEPS_PER_PIECE = 1000;
+
+interface Head extends Omit<Following, 'steps'> {
+    key: string;
+    pieces: number;
+}
+
+/** Looks and signatures serve only to decide who is who, so they are not kept. */
+const NO_PIXELS = new Uint8Array();
+
+const withoutPixels = (steps: Following['steps']): Following['steps'] =>
+    steps.map((step) => ({
+        ...step,
+        signature: NO_PIXELS,
+        figures: step.figures.map((figure) => ({ ...figure, look: NO_PIXELS })),
+    }));
+
+/** Who is who, kept so that a correction which cannot change it need not read every scan. */
+export const keptFollowing = (track: TrackStore, key: string) => {
+    // As text, which the codec does not round: plans are named after these exact numbers.
+    const write = (name: string | number, piece: unknown) =>
+        keepPiece(track, `following-${name}`, JSON.stringify(piece));
+    const read = async <Piece>(name: string | number): Promise<Piece | null> =>
+        JSON.parse((await readPiece<string>(track, `following-${name}`)) ?? 'null');
+
+    return {
+        read: async (): Promise<Following | null> => {
+            const head = await read<Head>('head');
+            if (!head) return null;
+            const { key: keptKey, pieces, ...rest } = head;
+            if (keptKey !== key) return null;
+            const steps: Following['steps'] = [];
+            for (const index of range(pieces)) {
+                const piece = await read<Following['steps']>(index);
+                if (!piece) return null;
+                steps.push(...withoutPixels(piece));
+            }
+            return { ...rest, steps };
+        },
+        write: async ({ steps, ...rest }: Following) => {
+            const firsts = range(0, steps.length, STEPS_PER_PIECE);
+            await write('head', null);
+            for (const [index, first] of firsts.entries())
+                await write(index, withoutPixels(steps.slice(first, first + STEPS_PER_PIECE)));
+            await write('head', { ...rest, key, pieces: firsts.length } satisfies Head);
+        },
+    };
+};
