@@ -31,7 +31,6 @@ export const answersFor = (script: BoutScript, who: Who = 'target') => {
     return {
         postures,
         strikes,
-        postureAt: (tSec: number) => postureAt(postures, tSec),
         /** The time spent in postures that pass the test. */
         secondsWhen: (test: (posture: HeldPosture) => boolean) =>
             sum(postures.filter(test), lengthOf),

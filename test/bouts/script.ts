@@ -16,7 +16,7 @@ export interface Posture {
 }
 
 /** The figure is halfway into the new posture at `at`, and keeps it. At 0 it starts in it. */
-export interface PostureMove extends Partial<Posture> {
+interface PostureMove extends Partial<Posture> {
     at: number;
 }
 
@@ -46,7 +46,7 @@ export interface CrossFeetMove {
 }
 
 /** The figure closes in and has hold from `at`. It lands a takedown on top, a pull underneath. */
-export interface GrappleMove {
+interface GrappleMove {
     at: number;
     grapple: 'clinch' | 'takedown' | 'pull_down';
     sec: number;

@@ -28,7 +28,7 @@ export const describeStrike = (move: StrikeMove) => {
     };
 };
 
-export type DescribedStrike = ReturnType<typeof describeStrike>;
+type DescribedStrike = ReturnType<typeof describeStrike>;
 
 export const isUnderWay = ({ startSec, returnSec }: DescribedStrike, tSec: number): boolean =>
     tSec > startSec - DROP.edgeSec && tSec < returnSec + DROP.edgeSec;
