@@ -1,4 +1,4 @@
-import { truncate } from 'node:fs/promises';
+import { readFile, truncate, writeFile } from 'node:fs/promises';
 
 import { max, sum } from 'd3-array';
 
@@ -13,6 +13,7 @@ import { clipPath } from '../video/forms';
 import { openChromiumPhone } from './chromium-phone';
 import { numbersIn } from './numbers-in';
 import { writePaddedVideo } from './padded-video';
+import { openWebBuild } from './web-build';
 
 const test = scripted.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -57,6 +58,19 @@ test('over strings alone, and through a crash, a bout gives the findings that a 
     expect(report.findings).toEqual(expected.findings);
 });
 
+test('workers have a decoder of their own, on a phone and in the web build', async ({
+    phone,
+    browser,
+}) => {
+    expect((await phone.host.pickFrame(MUAY_THAI_CLIP.path, 1)).people).toHaveLength(2);
+    expect(await phone.context.pages()[0].locator('video').count()).toBe(0);
+
+    const web = await openWebBuild(browser, MUAY_THAI_CLIP.path);
+    expect((await web.evaluate('host.pickFrame("clip", 1)')).people).toHaveLength(2);
+    expect(await web.frameLocator('iframe').locator('video').count()).toBe(0);
+    await web.close();
+});
+
 test('workers get their frames from the video element when there is no decoder', async ({
     phone,
 }) => {
@@ -66,6 +80,30 @@ test('workers get their frames from the video element when there is no decoder',
 
     const { still } = await phone.host.pickFrame(clipPath('rotated-90.mp4'), 0.9);
     expect(await numbersIn([still])).toEqual([27]);
+});
+
+test('a file that breaks part-way is surveyed and analysed up to the damage', async ({ phone }) => {
+    const video = test.info().outputPath('cut-short.mp4');
+    const whole = await readFile(clipPath('20-s.mp4'));
+    await writeFile(video, whole.subarray(0, Math.round(whole.length * 0.4)));
+
+    const { bestSec } = await phone.host.survey(video, 'boxing');
+    const { brokeAtSec, report } = await phone.host.analyse(video, {
+        setup: {
+            discipline: 'boxing',
+            stretch: { startSec: 0, endSec: 20 },
+            rounds: null,
+            pick: { tSec: bestSec, box: [0, 0, 1, 1], look: [] },
+            mirrored: false,
+            corrections: [],
+        },
+        track: memoryTrack(),
+        signal: new AbortController().signal,
+        onProgress: () => {},
+    });
+    expect(brokeAtSec).toBeGreaterThan(Math.max(2, bestSec));
+    expect(brokeAtSec).toBeLessThan(6);
+    expect(report.viewSec.left_out).toBeGreaterThanOrEqual(20 - brokeAtSec);
 });
 
 test('a 4 GB file is read in a few ranges, and one byte more is refused unread', async ({

@@ -1,13 +1,8 @@
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-
 import { type Browser, expect, test } from '@playwright/test';
 import { mean } from 'd3-array';
 
 import { VideoBroke } from '~/analyser/protocol/video-broke';
 import { analyseFile, type FileAnalysis, type FileJob } from '~/scripts/analyse/analyse-file';
-import { buildAnalyser } from '~/scripts/build-analyser/build-analyser';
-import { bundle } from '~/scripts/build-analyser/bundle';
 
 import { tapOn } from '../bouts/clips/clip';
 import { MUAY_THAI_CLIP } from '../bouts/clips/muay-thai';
@@ -15,6 +10,7 @@ import { DECODER_FAULTS, inPageAndWorkers } from '../video/faults';
 import { clipPath, FORMS, scatteredFrames } from '../video/forms';
 import { openChromiumPhone } from './chromium-phone';
 import { numbersIn } from './numbers-in';
+import { openWebBuild } from './web-build';
 import { openWebKitPhone } from './webkit-phone';
 
 /** The least share that must agree with the web build. Engines round the models' sums differently. */
@@ -25,12 +21,10 @@ const { tSec, x, y } = tapOn(MUAY_THAI_CLIP);
 const JOB: FileJob = { video: MUAY_THAI_CLIP.path, discipline: 'muay_thai', pick: [tSec, x, y] };
 
 const analyseAsWebBuild = async (browser: Browser): Promise<FileAnalysis> => {
-    const tab = await browser.newPage();
-    await tab.addInitScript(await bundle(path.join(__dirname, 'web-build.ts')));
-    await tab.goto(pathToFileURL(path.join(__dirname, '../video/blank.html')).href);
-    await tab.setContent('<input id="chosen" type="file" multiple>');
-    await tab.setInputFiles('#chosen', [await buildAnalyser(), JOB.video]);
-    return tab.evaluate(`analyseAsWebBuild(chosen.files, ${JSON.stringify(JOB)})`);
+    const tab = await openWebBuild(browser, JOB.video);
+    return tab
+        .evaluate<FileAnalysis>(`analyseFile(host, ${JSON.stringify(JOB)})`)
+        .finally(() => tab.close());
 };
 
 /** The share of both lists that has a match in the other. */

@@ -1,16 +1,21 @@
-// Runs in the browser: the analyser as the web build hosts it, in an iframe that is handed a Blob.
-import { iframeCarrier } from '@/services/web/iframe';
-import { createAnalyserHost } from '~/analyser/protocol/host';
-import { analyseFile, type FileJob } from '~/scripts/analyse/analyse-file';
+import path from 'node:path';
 
-Object.assign(window, {
-    analyseAsWebBuild: ([page, video]: File[], job: FileJob) => {
-        const host = createAnalyserHost(
-            iframeCarrier(
-                async () => page,
-                async () => video,
-            ),
-        );
-        return analyseFile(host, job).finally(host.close);
-    },
-});
+import type { Browser, Page } from '@playwright/test';
+
+import { buildAnalyser } from '~/scripts/build-analyser/build-analyser';
+import { bundle } from '~/scripts/build-analyser/bundle';
+
+/** Answered by Playwright. It only has to be an origin that browsers count as secure. */
+const ADDRESS = 'https://tapework.test/';
+
+/** A tab whose `host` is the web build's analyser, with this video. */
+export const openWebBuild = async (browser: Browser, video: string): Promise<Page> => {
+    const tab = await browser.newPage();
+    const body = '<input id="chosen" type="file" multiple>';
+    await tab.route(`${ADDRESS}**`, (route) => route.fulfill({ body, contentType: 'text/html' }));
+    await tab.goto(ADDRESS);
+    await tab.addScriptTag({ content: await bundle(path.join(__dirname, 'web-page.ts')) });
+    await tab.setInputFiles('#chosen', [await buildAnalyser(), video]);
+    await tab.evaluate('void (window.host = hostOf(chosen.files))');
+    return tab;
+};

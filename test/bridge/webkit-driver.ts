@@ -21,7 +21,11 @@ export const startWebKitDriver = async () => {
         detached: true,
     });
     await once(server, 'spawn');
-    const stop = () => void (server.pid && server.exitCode === null && process.kill(-server.pid));
+    const stop = () => {
+        process.off('exit', stop);
+        if (server.pid && server.exitCode === null) process.kill(-server.pid);
+    };
+    process.on('exit', stop);
 
     const command = async <T>(method: string, route: string, body?: object): Promise<T> => {
         const response = await fetch(`http://127.0.0.1:${port}${route}`, {

@@ -1,13 +1,12 @@
 import type { Carrier } from '~/analyser/protocol/carrier';
 import type { VideoHandOver } from '~/analyser/protocol/messages';
 
-/** The sandbox gives the page a process of its own, so the app stays responsive while it measures. */
+/** The frame has no sandbox, because the workers of a sandboxed one are given no WebCodecs. */
 export const iframeCarrier =
     (loadPage: () => Promise<Blob>, blobOf: (name: string) => Promise<Blob>): Carrier =>
     async ({ receive }) => {
         const url = URL.createObjectURL(new Blob([await loadPage()], { type: 'text/html' }));
         const frame = document.createElement('iframe');
-        frame.sandbox.add('allow-scripts');
         Object.assign(frame, { src: url, title: 'Analyser', inert: true, ariaHidden: 'true' });
         // A frame that is not displayed gets less of the processor.
         frame.style.cssText =
