@@ -45,7 +45,7 @@ const PRINT_STYLES = `
 :root { ${colours(PALETTES.light)} font-size: 12.5px; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 .opening, .row, .card, .frames, .note { break-inside: avoid; page-break-inside: avoid; }
 /* Inter's raised colon between digits has no Unicode value, so times could not be searched or copied. */
-body { font-feature-settings: 'calt' 0; }
+body { font-feature-settings: 'calt' 0; padding: 0 2px; }
 bdi, [dir] { font-feature-settings: normal; }
 `;
 
