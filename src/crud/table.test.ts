@@ -23,5 +23,6 @@ test('a record that could not be saved is not shown', () => {
     const table = openTable(full.openStore('account'), 'row', schema);
 
     expect(() => table.put({ id: 'new', text: 'lost' })).toThrow('No room');
+    expect(() => table.put({ id: 'unreadable', text: 1 })).toThrow('expected string');
     expect(table.all()).toEqual([]);
 });

@@ -22,12 +22,12 @@ export const openTable = <Row extends { id: string }>(
 
     const get = (id: string) => rows.getState().get(id);
 
-    // The store comes first, so that a screen never shows what was not saved.
+    // Checked and stored first, so that a screen never shows what would be gone after a restart.
     const put = (...changed: Row[]) => {
         if (changed.length === 0) return;
         const next = new Map(rows.getState());
         for (const row of changed) {
-            store.set(prefix + row.id, pack(row));
+            store.set(prefix + row.id, pack(schema.parse(row)));
             next.set(row.id, row);
         }
         rows.setState(next, true);

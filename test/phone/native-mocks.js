@@ -49,3 +49,10 @@ jest.mock('expo-video', () => {
         useVideoPlayer: (_source, setUp) => useState(() => createPlayer(setUp))[0],
     };
 });
+
+// Its Android module looks for native code as it loads.
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: require('react-native').View,
+    DateTimePickerAndroid: { open: () => {} },
+}));

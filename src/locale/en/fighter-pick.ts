@@ -16,11 +16,7 @@ export const fighterPick = {
         alone: 'Only one person found',
         message: 'Move to a moment where both fighters stand apart and in full view.',
     },
-    short: {
-        title: 'Nothing can be assessed',
-        message:
-            'A finding needs the fighter in view for {{needed}} seconds, and this is only {{seconds}}. You can go on, but every aspect will read “not assessed”.',
-    },
+    short: 'Nothing can be assessed in {{seconds}} s. A finding needs at least {{needed}}.',
     outlook: {
         title: 'What this video can show',
         checking: 'Sampling the video',

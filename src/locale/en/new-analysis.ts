@@ -10,7 +10,7 @@ export const newAnalysis = {
         unnamed: 'Fight video',
         change: 'Choose another video',
         needed: 'Choose a video first.',
-        refused: 'This video cannot be used',
+        refused: 'That video was not added',
     },
     denied: {
         title: 'Tapework cannot see your videos',

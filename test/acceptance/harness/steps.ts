@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { type Discipline, DISCIPLINES } from '~/contract/disciplines';
-import { type Clip, tapOn } from '~/test/bouts/clips/clip';
+import type { Clip } from '~/test/bouts/clips/clip';
 import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
 
 /** For whatever waits on the pose models. Only the test's own limit ends it. */
@@ -56,10 +56,8 @@ export const describeFight = async (page: Page, fight: Fight) => {
 export const startAnalysis = async (page: Page, fight: Fight): Promise<string> => {
     await describeFight(page, fight);
     const stage = page.getByRole('radiogroup', { name: 'People in the frame' });
-    const { width, height } = await stage.evaluate((view) => view.getBoundingClientRect());
-    const tSec = await page.getByRole('slider', { name: 'Frame' }).getAttribute('aria-valuenow');
-    const { x, y } = tapOn(fight.clip, 'target', Number(tSec));
-    await stage.click({ position: { x: x * width, y: y * height } });
+    // In every clip the target is on the left.
+    await stage.getByRole('radio', { name: /^Person 1/ }).click(UNTIL_ANALYSED);
 
     const id = new URL(page.url()).pathname.split('/')[2];
     await button(page, 'Start').click();

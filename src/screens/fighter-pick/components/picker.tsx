@@ -62,8 +62,7 @@ export const Picker = ({ analysis, videoName }: { analysis: Analysis; videoName:
             {fightSec < EVIDENCE_FLOOR.trackedSec && (
                 <Notice
                     kind="warning"
-                    title={t('short.title')}
-                    message={t('short.message', {
+                    message={t('short', {
                         needed: EVIDENCE_FLOOR.trackedSec,
                         seconds: fightSec,
                     })}

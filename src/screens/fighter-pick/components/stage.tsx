@@ -24,7 +24,7 @@ interface StageProps {
 export const PEOPLE_NEEDED = 2;
 
 /** Of the window's height, so that the scrubber shows under an upright video. */
-const TALLEST = 0.52;
+const TALLEST = 0.5;
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
