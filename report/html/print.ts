@@ -14,14 +14,13 @@ import { colours, REPORT_STYLES, WIDE_STYLES } from './styles';
 type PrintFonts = readonly { weight: number; base64: string }[];
 
 /** Past these, a finding's further times are only counted, so that its card fits a page. */
-const MORE_TIMES = 24;
-const MORE_CAPTIONS = 8;
+const MORE_TIMES = 6;
 
 const PAPER: Medium = {
     chip: plainChip,
     moreExamples: (examples) => {
         const captioned = examples.some(({ caption }) => caption);
-        const listed = examples.slice(0, captioned ? MORE_CAPTIONS : MORE_TIMES);
+        const listed = examples.slice(0, MORE_TIMES);
         const rest =
             examples.length > listed.length && `and ${examples.length - listed.length} more`;
         return captioned

@@ -47,7 +47,7 @@ describe.each([
         for (const finding of report.findings) {
             expect(text).toContain(finding.reliabilityReason);
             if (finding.reliability !== 'not_assessed') expect(text).toContain(finding.text);
-            for (const tSec of finding.timestamps.slice(0, 30))
+            for (const tSec of finding.timestamps.slice(0, 6))
                 expect(text).toContain(formatClock(tSec));
         }
     });
