@@ -17,6 +17,14 @@ test('another tab comes before a second habit of about the same weight', () => {
     expect(idsOf(findings)).toEqual(['hands.a', 'pressure.a', 'hands.b']);
 });
 
+test('an opening with an idea comes before a plain fact of about the same weight', () => {
+    const findings = [
+        aFinding('stance.a', { importance: 0.9 }),
+        aFinding('hands.a', { importance: 0.8, idea: 'Hook.' }),
+    ];
+    expect(idsOf(findings)).toEqual(['hands.a', 'stance.a']);
+});
+
 test('small habits fill three places and no more, and big ones up to five', () => {
     const all = (importance) => aspectSchema.options.map((tab) => aFinding(tab, { importance }));
     expect(idsOf(all(0.39))).toHaveLength(3);

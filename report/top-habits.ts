@@ -7,6 +7,8 @@ const MOST = 5;
 /** Past the first three, a habit must matter this much to earn a place. */
 const WORTH_A_PLACE = 0.4;
 const MEDIUM_WEIGHT = 0.85;
+/** A habit that can be drilled against comes before a plain fact. */
+const NO_IDEA_WEIGHT = 0.75;
 /** Each habit already taken from a tab discounts that tab's next one. */
 const REPEAT_WEIGHT = 0.65;
 
@@ -14,9 +16,9 @@ const isHabit = ({ reliability, importance, timestamps }: Finding) =>
     reliability !== 'not_assessed' && importance > 0 && timestamps.length > 0;
 
 /** At most 1 for a Low finding, and over 1 for any other. */
-const standing = ({ aspect, importance, reliability }: Finding, chosen: Finding[]) => {
+const standing = ({ aspect, importance, reliability, idea }: Finding, chosen: Finding[]) => {
     const repeats = chosen.filter((habit) => habit.aspect === aspect).length;
-    const worth = importance * REPEAT_WEIGHT ** repeats;
+    const worth = importance * (idea ? 1 : NO_IDEA_WEIGHT) * REPEAT_WEIGHT ** repeats;
     return reliability === 'low' ? worth : 1 + worth * (reliability === 'high' ? 1 : MEDIUM_WEIGHT);
 };
 
