@@ -10,8 +10,8 @@ import type { Evidence } from '../evidence';
 
 export type HeightRow = RowOf<typeof guardHeightKind>;
 
-export const heightsOf = (evidence: Evidence, role: Role): HeightRow[] =>
-    evidence.rows(guardHeightKind).filter(({ detail }) => detail.role === role);
+/** Such glimpses are mostly guesses, and no fair sample of where the hand lives. */
+const GLIMPSED = { share: 0.2, seconds: 30 };
 
 export const seenSecOf = (rows: readonly { detail: { seenSec: number } }[]): number =>
     sum(rows, ({ detail }) => detail.seenSec);
@@ -19,6 +19,14 @@ export const seenSecOf = (rows: readonly { detail: { seenSec: number } }[]): num
 /** Of the time that the fighter was tracked and standing apart. */
 export const seenShareOf = (rows: HeightRow[], { trackedSec, viewSec }: Evidence): number =>
     clamp(seenSecOf(rows) / (trackedSec - viewSec.clinch_ground));
+
+/** Empty for a hand that was only glimpsed. */
+export const heightsOf = (evidence: Evidence, role: Role): HeightRow[] => {
+    const rows = evidence.rows(guardHeightKind).filter(({ detail }) => detail.role === role);
+    const glimpsed =
+        seenShareOf(rows, evidence) < GLIMPSED.share && seenSecOf(rows) < GLIMPSED.seconds;
+    return glimpsed ? [] : rows;
+};
 
 export const inBand = (rows: HeightRow[], band: GuardBand): HeightRow[] =>
     rows.filter(({ value }) => bandOf(value) === band);

@@ -1,13 +1,19 @@
 import { sum } from 'd3-array';
 
+import { roleSchema } from '~/contract/charts';
+
 import type { Hands } from '../../measures/hands/by-role';
 import { guardTimeKind } from '../../measures/hands/guard-down';
 import type { Evidence } from '../evidence';
-import { seenSecOf } from './carry';
+import { heightsOf, seenSecOf } from './carry';
 
 /** Time with a hand down, out of the time in which it was seen to be up or down. */
 export const downTimeOf = (evidence: Evidence, hands: Hands) => {
-    const rows = evidence.rows(guardTimeKind).filter(({ detail }) => detail.hands === hands);
+    const roles = hands === 'both' ? roleSchema.options : [hands];
+    const seen = roles.every((role) => heightsOf(evidence, role).length > 0);
+    const rows = evidence
+        .rows(guardTimeKind)
+        .filter(({ detail }) => seen && detail.hands === hands);
     const [seenSec, downSec] = [seenSecOf(rows), sum(rows, ({ value }) => value)];
     return {
         rows,

@@ -58,12 +58,13 @@ export const mainStance = defineFinding({
             otherSec / readSec >= SWITCH_HITTER.share && switches >= SWITCH_HITTER.switches;
         const rest = [
             (switches > 0 || otherSec / readSec >= WORTH_TELLING) &&
-                `, ${other} for ${percent(otherSec / readSec)}`,
-            squareSec / readSec >= WORTH_TELLING && `, square for ${percent(squareSec / readSec)}`,
+                `${capitalised(other)} for ${percent(otherSec / readSec)}.`,
+            squareSec / readSec >= WORTH_TELLING && `Square for ${percent(squareSec / readSec)}.`,
         ].filter(Boolean);
-        const shares = `${main} for ${percent(mainSec / readSec)} of the ${duration(readSec)} in which the feet could be read${rest.join('')}.`;
+        const answer = both ? `Fights from both stances: ${main} for` : `${capitalised(main)}:`;
+        const share = `${percent(mainSec / readSec)} of the ${duration(readSec)} in which the feet could be read.`;
         return {
-            text: both ? `Fights from both stances: ${shares}` : capitalised(shares),
+            text: [answer, share, ...rest].join(' '),
             examples: windows.filter(({ value }) => value === main),
             figures: [
                 { value: both ? 'Switch-hitter' : capitalised(main), label: 'stance' },
