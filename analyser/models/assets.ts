@@ -3,18 +3,21 @@ export interface InputSize {
     height: number;
 }
 
-/** MoveNet is converted for two input sizes, which share their weights. Sides are multiples of 32. */
+/** MultiPose is converted for two input sizes, which share their weights. Sides are multiples of 32. */
 export const MOVENET_SIZES = {
     moveNetWide: { width: 256, height: 160 },
     moveNetSquare: { width: 160, height: 160 },
 } satisfies Record<string, InputSize>;
 
-export type ModelName = keyof typeof MOVENET_SIZES | 'blazePose';
+export const THUNDER_SIZE: InputSize = { width: 192, height: 192 };
+
+export type ModelName = keyof typeof MOVENET_SIZES | 'thunder' | 'blazePose';
 
 export const MODEL_FILE_NAMES = [
     'moveNetWide',
     'moveNetSquare',
     'moveNetWeights',
+    'thunder',
     'blazePose',
 ] as const;
 export type ModelFileName = (typeof MODEL_FILE_NAMES)[number];

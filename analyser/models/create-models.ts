@@ -8,10 +8,11 @@ import { findEveryone } from './find-everyone';
 import { findPeople } from './find-people';
 import { lookClosely } from './look-closely';
 import { loadNetwork, type Network } from './network';
+import { readOnePerson } from './read-one-person';
 
 /** For one look at a time. A network is compiled when it is first needed. */
 export const createModels = (files: ModelFiles, accelerator: Accelerator): PoseModels => {
-    // A network holds 50 MB, and a pass uses only one size of MoveNet, so the sizes share a slot.
+    // A network holds over 50 MB, and the MoveNets are used in turns, so they share a slot.
     const createSlot = () => {
         let held: { name: ModelName; network: Network } | undefined;
         return async (name: ModelName) => {
@@ -30,5 +31,6 @@ export const createModels = (files: ModelFiles, accelerator: Accelerator): PoseM
             return effort === 'thorough' ? findEveryone(look, window) : look(window);
         },
         refine: async (picture, rough) => lookClosely(await refiner('blazePose'), picture, rough),
+        readArms: async (square) => readOnePerson(await finder('thunder'), square),
     };
 };

@@ -11,6 +11,8 @@ export interface Region {
     turn: number;
 }
 
+export const WHOLE_SQUARE: Region = { centre: { x: 0.5, y: 0.5 }, width: 1, height: 1, turn: 0 };
+
 /** A model's input: RGB rows, with values from `black` to 1. */
 export interface ModelInput extends InputSize {
     black: number;

@@ -5,37 +5,14 @@ import type { Picture } from '~/engine/pose/models';
 import { mapJoints, type Detection, type Joint } from '~/engine/pose/skeleton';
 
 import { placeOnPicture, type Region } from './crop';
+import { HEAD, pairAt, pointedAt, toGrid, valueAt, type Grid } from './movenet-grid';
 import type { Network } from './network';
 import { sigmoid } from './sigmoid';
-
-/** Where each of MoveNet's heads starts in a cell of its output. Pairs are y, then x. */
-const HEAD = { centre: 0, heat: 1, guess: 18, offset: 52, boxSize: 86, boxOffset: 88 };
-const CHANNELS = 90;
-const CELL_PX = 4;
 
 const MOST_PEOPLE = 6;
 const LEAST_CENTRE_LOGIT = Math.log(0.1 / 0.9);
 const PEAK_RADIUS_CELLS = 2;
 const LEAST_COUNTED_JOINT = 0.127;
-
-interface Grid {
-    columns: number;
-    rows: number;
-    values: Float32Array;
-}
-
-const valueAt = ({ values, columns }: Grid, x: number, y: number, channel: number) =>
-    values[(y * columns + x) * CHANNELS + channel];
-
-const pairAt = (grid: Grid, { x, y }: Point, channel: number): Point => ({
-    x: valueAt(grid, x, y, channel + 1),
-    y: valueAt(grid, x, y, channel),
-});
-
-const pointedAt = (grid: Grid, cell: Point, channel: number): Point => {
-    const offset = pairAt(grid, cell, channel);
-    return { x: cell.x + offset.x, y: cell.y + offset.y };
-};
 
 const findCentres = (grid: Grid): Joint[] => {
     const likely: Joint[] = [];
@@ -123,7 +100,7 @@ export const findPeople = (
     const height = Math.max(window.bottom - window.top, (window.right - window.left) / shape);
     const region = { centre: boxCentre(window), width: height * shape, height, turn: 0 };
     return network.run(picture, region, ([values]) => {
-        const grid = { columns: network.width / CELL_PX, rows: network.height / CELL_PX, values };
+        const grid = toGrid(values, network);
         return findCentres(grid)
             .map((centre) => readPerson(grid, centre, region))
             .filter(({ score }) => score > 0)

@@ -3,6 +3,7 @@ import type { Accelerator } from '@litertjs/core';
 import type { Picture } from '~/engine/pose/models';
 
 import type { ModelName } from './assets';
+import { WHOLE_SQUARE } from './crop';
 import type { Network } from './network';
 
 /** All workers share the one GPU, while each has a core to itself. */
@@ -10,10 +11,9 @@ const LEAST_SPEED_UP = 2;
 /** Of a value's own size, or of 1 for a small value. */
 const TOLERANCE = 0.02;
 const RUNS = 3;
-const CHECKED: ModelName[] = ['moveNetWide', 'blazePose'];
+const CHECKED: ModelName[] = ['moveNetWide', 'blazePose', 'thunder'];
 
 const SIDE_PX = 64;
-const WHOLE = { centre: { x: 0.5, y: 0.5 }, width: 1, height: 1, turn: 0 };
 
 const drawRipples = (): Picture => ({
     width: SIDE_PX,
@@ -27,7 +27,9 @@ const tryOut = async (network: Network) => {
     let bestMs = Infinity;
     for (let run = 0; run < RUNS; run++) {
         const startedMs = performance.now();
-        outputs = await network.run(picture, WHOLE, (all) => all.map((output) => output.slice()));
+        outputs = await network.run(picture, WHOLE_SQUARE, (all) =>
+            all.map((output) => output.slice()),
+        );
         bestMs = Math.min(bestMs, performance.now() - startedMs);
     }
     return { outputs, bestMs };

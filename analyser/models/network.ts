@@ -19,7 +19,7 @@ export interface Network extends InputSize {
 
 const readModel = async (files: ModelFiles, name: ModelName): Promise<Uint8Array> => {
     const graph = new Uint8Array(await files[name].arrayBuffer());
-    if (name === 'blazePose') return graph;
+    if (name === 'blazePose' || name === 'thunder') return graph;
     const weights = new Uint8Array(await files.moveNetWeights.arrayBuffer());
     const whole = new Uint8Array(graph.length + weights.length);
     whole.set(graph);

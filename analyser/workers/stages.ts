@@ -2,7 +2,7 @@ import type { FrameSource, PoseModels } from '~/engine/pose/models';
 
 /** Seconds that workers spent, by stage. Decoding runs beside them, so only the wait for it counts. */
 export type StageSeconds = Partial<
-    Record<'all' | 'decode' | 'pixels' | 'moveNet' | 'blazePose', number>
+    Record<'all' | 'decode' | 'pixels' | 'moveNet' | 'blazePose' | 'thunder', number>
 >;
 
 export const createStopwatch = () => {
@@ -17,6 +17,10 @@ export const createStopwatch = () => {
         findPeople: (...look) => {
             const stop = start('moveNet');
             return models.findPeople(...look).finally(stop);
+        },
+        readArms: (square) => {
+            const stop = start('thunder');
+            return models.readArms(square).finally(stop);
         },
         refine: (...look) => {
             const stop = start('blazePose');

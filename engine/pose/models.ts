@@ -37,4 +37,6 @@ export interface PoseModels {
     ): Promise<Detection[]>;
     /** A close look at the person who stands roughly in this pose. */
     refine(picture: Picture, rough: Skeleton): Promise<FinePose | null>;
+    /** The best look at gloved hands, on a square picture of an upper body. It costs nearly two quick ones. */
+    readArms(square: Picture): Promise<Skeleton>;
 }

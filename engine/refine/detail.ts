@@ -1,6 +1,6 @@
 import type { Span } from '~/contract/time';
 
-import type { Detection, FinePose } from '../pose/skeleton';
+import type { Detection, FinePose, Skeleton } from '../pose/skeleton';
 import type { Contact } from '../tracking/fight';
 
 /** Who is who on one frame of the first pass. */
@@ -21,6 +21,8 @@ export interface RefinePlan extends Span {
 export interface SeenPose {
     coarse: Detection | null;
     fine: FinePose | null;
+    /** The target's upper body by a third model, where a punch may be at full extension. */
+    arms?: Skeleton | null;
 }
 
 export interface DetailFrame {

@@ -1,9 +1,15 @@
 import { median } from 'd3-array';
 
 import { clamp } from '../pose/geometry';
-import { PICTURE_LIFE_FRAMES, type FrameSource, type PoseModels } from '../pose/models';
+import {
+    PICTURE_LIFE_FRAMES,
+    type FrameSource,
+    type Picture,
+    type PoseModels,
+} from '../pose/models';
 import { torsoLength } from '../pose/skeleton';
 import { nearestIndex } from '../spans';
+import { cutOutArms, findArmPeaks, lookAtArms, type CutOut } from './arms';
 import type { DetailChunk, DetailFrame, RefinePlan } from './detail';
 import { lookAt, type Sight } from './look-at';
 import { fastMotionNear } from './motion';
@@ -38,12 +44,12 @@ const refineStep = async (sights: Sight[], next: Sight | null, models: PoseModel
     const dense =
         targetMoves || (opponent && fastMotionNear(pictures, opponent, target) >= STRIKING_MOTION);
 
-    const frames: DetailFrame[] = [];
+    const seen: { frame: DetailFrame; picture: Picture; targetMoves: boolean }[] = [];
     for (const sight of dense ? sights : sights.slice(0, 1)) {
         const frame = await lookAt(sight, models, targetMoves || sight === sights[0]);
-        if (frame) frames.push(frame);
+        if (frame) seen.push({ frame, picture: sight.picture, targetMoves });
     }
-    return frames;
+    return seen;
 };
 
 /** The second pass over one chunk. */
@@ -57,16 +63,34 @@ export const refineChunk = async (
     const longSidePx = chooseLongSide(visits, source.aspectRatio);
     const frames: DetailFrame[] = [];
     const sinceStep: Sight[] = [];
+    const cutOuts: CutOut[] = [];
+    let targetMoved = false;
+    const finishStep = async (next: Sight | null) => {
+        for (const { frame, picture, targetMoves } of await refineStep(
+            sinceStep.splice(0),
+            next,
+            models,
+        )) {
+            frames.push(frame);
+            if (targetMoves || targetMoved) cutOuts.push(cutOutArms(frame, picture, visits));
+            targetMoved = targetMoves;
+        }
+    };
+
     for await (const frame of source.framesAt(visits.map(({ tSec }) => tSec + LATE_SEC))) {
         // A frame that is already showing when the chunk starts counts from there.
         const tSec = Math.max(startSec, frame.tSec);
         const visit = visits[nearestIndex(visits, tSec)];
         const isStep = visit.isStep && Math.abs(visit.tSec - tSec) < LATE_SEC;
         const sight = { ...visit, tSec, isStep, picture: frame.read(longSidePx) };
-        if (isStep || sinceStep.length === PICTURE_LIFE_FRAMES)
-            frames.push(...(await refineStep(sinceStep.splice(0), sight, models)));
+        if (isStep || sinceStep.length === PICTURE_LIFE_FRAMES) await finishStep(sight);
         sinceStep.push(sight);
     }
-    frames.push(...(await refineStep(sinceStep, null, models)));
+    await finishStep(null);
+
+    // Last and all together, since this model takes another's place in memory.
+    const peaks = findArmPeaks(frames);
+    for (const cutOut of cutOuts.filter(({ frame }) => peaks.includes(frame)))
+        cutOut.frame.target.arms = await lookAtArms(cutOut, models);
     return { startSec, endSec, frames };
 };

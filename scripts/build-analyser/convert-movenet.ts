@@ -7,7 +7,7 @@ import { writeTflite } from './write-tflite';
 /** The node at which the picture has been scaled to run from -1 to 1. */
 const SCALED_PICTURE = 'StatefulPartitionedCall/sub_1';
 
-/** In the order in which analyser/models/find-people.ts reads them. */
+/** In the order in which analyser/models/movenet-grid.ts reads them. */
 const HEADS = ['center', 'kpt_heatmap', 'kpt_regress', 'kpt_offset', 'box_scale', 'box_offset'];
 
 const CHANNEL_AXIS: Field = [0, 'int', 3];
@@ -56,7 +56,7 @@ const doubleSize = (input: GraphTensor): GraphTensor => {
     return operation('resize', [input, size], [1, ...data, channels], [HALF_PIXEL_CENTRES]);
 };
 
-/** MoveNet MultiPose's network alone, for one input size. The analyser decodes its raw heads. */
+/** A MoveNet's network alone, for one input size. The analyser decodes its raw heads. */
 export const convertMoveNet = (model: TfjsModel, { width, height }: InputSize) => {
     const picture: GraphTensor = { shape: [1, height, width, 3], type: 'float32' };
     const converted: Record<string, GraphTensor> = { [SCALED_PICTURE]: picture };

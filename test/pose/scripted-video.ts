@@ -1,7 +1,7 @@
 import type { Setup } from '~/contract/setup';
 import { boxAround, clamp, type Box, type Point } from '~/engine/pose/geometry';
 import type { FrameSource, Picture, PoseModels } from '~/engine/pose/models';
-import { torsoCentre, type Skeleton } from '~/engine/pose/skeleton';
+import { mapJoints, torsoCentre, type Skeleton } from '~/engine/pose/skeleton';
 import type { PoseTracker } from '~/engine/pose/tracker';
 import { isSamePerson } from '~/engine/refine/match';
 import { refineChunk } from '~/engine/refine/refine-chunk';
@@ -68,6 +68,8 @@ export const scriptVideo = (script: BoutScript, viewing?: Viewing) => {
     };
     const models: PoseModels = {
         findPeople: async (picture) => peopleOn(picture).map(({ coarse }) => coarse),
+        // Nowhere near anyone's shoulders, so the second pass takes it for a miss.
+        readArms: async () => mapJoints(() => ({ x: 0, y: 0, score: 0 })),
         refine: async (picture, rough) =>
             peopleOn(picture).find(({ fine }) => isSamePerson(fine.joints, rough))?.fine ?? null,
     };
