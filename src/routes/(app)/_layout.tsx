@@ -11,6 +11,8 @@ import type { Workspace } from '@/sync/workspace';
 /** A screen that is opened by its address still has the Library to go back to. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+// On iOS 26 a drag anywhere would go back, which competes with scrubbing. The edge swipe stays.
+const EVERY_SCREEN = { headerShown: false, fullScreenGestureEnabled: false };
 const FROM_BELOW = { animation: 'slide_from_bottom' } as const;
 
 const SignedIn = ({ workspace }: { workspace: Workspace }) => {
@@ -27,7 +29,7 @@ const SignedIn = ({ workspace }: { workspace: Workspace }) => {
         <WorkspaceContext value={workspace}>
             <Queries>
                 <Overlays>
-                    <Stack screenOptions={{ headerShown: false }}>
+                    <Stack screenOptions={EVERY_SCREEN}>
                         <Stack.Screen name="(tabs)" />
                         <Stack.Screen name="new" options={FROM_BELOW} />
                         <Stack.Screen name="paywall" options={FROM_BELOW} />
