@@ -13,6 +13,8 @@ export interface Fighter {
     /** Each model's own answer and raw scores, where it ran on this frame. */
     coarse: Skeleton | null;
     fine: FinePose | null;
+    /** A third, closer look at the upper body where an arm peaks. It is not blended in. */
+    arms?: Skeleton | null;
     /** The unit of length: shoulders to hips, as a rolling median within the shot. */
     torso: number;
 }

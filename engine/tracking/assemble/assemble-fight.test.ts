@@ -39,7 +39,10 @@ const assemble = ({ away = [], cuts = [], spoil = (seen) => seen, ...changes } =
             .flatMap(({ tSec, target }) =>
                 [tSec, tSec + 0.1].map((at) => ({
                     tSec: at,
-                    target: spoil({ coarse: target, fine: finePose(target) }, at),
+                    target: spoil(
+                        { coarse: target, fine: finePose(target), arms: target.joints },
+                        at,
+                    ),
                     opponent: null,
                 })),
             ),
@@ -138,12 +141,17 @@ it('lets no NaN or missing joint through', () => {
 it('repairs legs that swap for a moment, and swaps every side of a mirrored video', () => {
     const spoil = (seen, tSec) => {
         const coarse = { ...seen.coarse, joints: swapSides(seen.coarse.joints, LEGS) };
-        return tSec > 5 && tSec < 5.8 ? { coarse, fine: finePose(coarse) } : seen;
+        return tSec > 5 && tSec < 5.8 ? { ...seen, coarse, fine: finePose(coarse) } : seen;
     };
     const leftLeads = ({ frames }) =>
         new Set(
             frames
-                .flatMap(({ target }) => [target.joints, target.coarse, target.fine.joints])
+                .flatMap(({ target }) => [
+                    target.joints,
+                    target.coarse,
+                    target.fine.joints,
+                    target.arms,
+                ])
                 .map(({ leftAnkle, rightAnkle }) => leftAnkle.x > rightAnkle.x),
         );
     expect(leftLeads(assemble({ spoil }))).toEqual(new Set([true]));

@@ -11,7 +11,7 @@ import type { SeenPose } from '../../refine/detail';
 import { isInside, isSound, isSoundJoint, pointBetween, ramp, sizeOf } from '../body';
 import type { Fighter } from '../fight';
 import { viewOf } from './in-view';
-import { ARMS, gainFromSwap, LEGS, swapSides } from './sides';
+import { alignSides } from './sides';
 
 /** In torso lengths: two answers this near are the same joint, or the same person. */
 const SAME = { joint: 0.3, person: 0.5 };
@@ -59,12 +59,7 @@ export const blendPose = (seen: SeenPose, expected: Detection, content: Box): Fi
         SAME.person * size * (found ? 1 : 2);
     const fine = seen.fine && isSoundFine(seen.fine) && !strayed(seen.fine) ? seen.fine : null;
 
-    let coarse = found?.joints ?? null;
-    for (const pairs of [ARMS, LEGS]) {
-        if (coarse && fine && gainFromSwap(coarse, fine.joints, pairs) > 0) {
-            coarse = swapSides(coarse, pairs);
-        }
-    }
+    const coarse = found && (fine ? alignSides(found.joints, fine.joints) : found.joints);
     const shows = viewOf(rough, content);
     const joints = mapJoints((name): Joint => {
         const [a, b] = [coarse?.[name], fine?.joints[name]];
@@ -73,5 +68,9 @@ export const blendPose = (seen: SeenPose, expected: Detection, content: Box): Fi
         const isInView = joint && shows(name, joint) && isInside(b ?? joint, content);
         return isInView ? joint : { ...(joint ?? rough.joints[name]), score: 0 };
     });
-    return { box: rough.box, joints, coarse, fine, torso: size };
+    const arms =
+        seen.arms && isSound({ ...rough, joints: seen.arms })
+            ? alignSides(seen.arms, joints)
+            : null;
+    return { box: rough.box, joints, coarse, fine, arms, torso: size };
 };

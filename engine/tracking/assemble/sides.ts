@@ -47,5 +47,14 @@ export const swapFighterSides = (fighter: Fighter, pairs: readonly Pair[]): Figh
     ...fighter,
     joints: swapSides(fighter.joints, pairs),
     coarse: fighter.coarse && swapSides(fighter.coarse, pairs),
+    arms: fighter.arms && swapSides(fighter.arms, pairs),
     fine: fighter.fine && swapFineSides(fighter.fine, pairs),
 });
+
+/** The skeleton with its arms and its legs each labelled as another's are. */
+export const alignSides = (joints: Skeleton, to: Skeleton): Skeleton =>
+    [ARMS, LEGS].reduce(
+        (aligned, pairs) =>
+            gainFromSwap(aligned, to, pairs) > 0 ? swapSides(aligned, pairs) : aligned,
+        joints,
+    );
