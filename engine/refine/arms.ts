@@ -63,18 +63,15 @@ const reachOf = (pose: Skeleton): number =>
         }),
     );
 
-/** The frames on which a punch of the target's may be at full extension. */
-export const findArmPeaks = (frames: DetailFrame[]): DetailFrame[] => {
-    const reaches = frames.map((frame) => ({
-        tSec: frame.tSec,
-        reach: mean(posesOf(frame), reachOf) ?? 0,
-    }));
-    return frames.filter(({ tSec }, index) => {
-        const { reach } = reaches[index];
-        const near = between(reaches, tSec - PEAK_SEC, tSec + PEAK_SEC);
-        return reach >= LEAST_REACH && near.every((other) => other.reach <= reach);
-    });
-};
+const reachOn = (frame: DetailFrame): number => mean(posesOf(frame), reachOf) ?? 0;
+
+export const hasArmOut = (frame: DetailFrame): boolean => reachOn(frame) >= LEAST_REACH;
+
+/** Whether the target's arm is further out than just before and after, as at the end of a punch. */
+export const isArmPeak = (frame: DetailFrame, frames: DetailFrame[]): boolean =>
+    between(frames, frame.tSec - PEAK_SEC, frame.tSec + PEAK_SEC).every(
+        (near) => reachOn(near) <= reachOn(frame),
+    );
 
 /** `null` when the model took someone else's shoulders. */
 export const lookAtArms = async (cutOut: CutOut, models: PoseModels): Promise<Skeleton | null> => {

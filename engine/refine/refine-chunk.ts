@@ -9,7 +9,7 @@ import {
 } from '../pose/models';
 import { torsoLength } from '../pose/skeleton';
 import { nearestIndex } from '../spans';
-import { cutOutArms, findArmPeaks, lookAtArms, type CutOut } from './arms';
+import { cutOutArms, hasArmOut, isArmPeak, lookAtArms, type CutOut } from './arms';
 import type { DetailChunk, DetailFrame, RefinePlan } from './detail';
 import { lookAt, type Sight } from './look-at';
 import { fastMotionNear } from './motion';
@@ -72,7 +72,8 @@ export const refineChunk = async (
             models,
         )) {
             frames.push(frame);
-            if (targetMoves || targetMoved) cutOuts.push(cutOutArms(frame, picture, visits));
+            if ((targetMoves || targetMoved) && hasArmOut(frame))
+                cutOuts.push(cutOutArms(frame, picture, visits));
             targetMoved = targetMoves;
         }
     };
@@ -89,8 +90,7 @@ export const refineChunk = async (
     await finishStep(null);
 
     // Last and all together, since this model takes another's place in memory.
-    const peaks = findArmPeaks(frames);
-    for (const cutOut of cutOuts.filter(({ frame }) => peaks.includes(frame)))
+    for (const cutOut of cutOuts.filter(({ frame }) => isArmPeak(frame, frames)))
         cutOut.frame.target.arms = await lookAtArms(cutOut, models);
     return { startSec, endSec, frames };
 };
