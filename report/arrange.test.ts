@@ -1,3 +1,5 @@
+import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
+import { scout } from '~/test/bouts/scout';
 import { aFinding } from '~/test/reports/finding';
 
 import { arrangeReport, keyFrameOf } from './arrange';
@@ -53,4 +55,13 @@ test('a finding has only the frame of its own first example', () => {
     const frames = [{ tSec: 3 }, { tSec: 7.5 }];
     expect(keyFrameOf(aFinding('hands', { timestamps: [7.5, 3] }), frames)).toBe(frames[1]);
     expect(keyFrameOf(aFinding('hands', { timestamps: [7.6, 3] }), frames)).toBeUndefined();
+});
+
+test('hiding the count of strikes hides their table', () => {
+    const scouted = scout(SAMPLE_CLIP.script).report;
+    const punches = (hidden) =>
+        arrangeReport(scouted, hidden).tabs.find(({ label }) => label === 'Punches');
+    const { lead, table } = punches([]);
+    expect(table.total).toBeGreaterThan(0);
+    expect(punches([lead.id]).table).toBeNull();
 });

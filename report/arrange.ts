@@ -29,6 +29,9 @@ export interface ArrangedReport {
     tabs: TabContent[];
 }
 
+/** The finding that the strike table and the pace chart spell out. */
+const STRIKE_COUNT = 'punches.output';
+
 const isAssessed = ({ reliability }: Finding) => reliability !== 'not_assessed';
 
 /** Settles what is shown and in which order, for the app, the PDF and the shared page alike. */
@@ -45,7 +48,10 @@ export const arrangeReport = (report: Report, hiddenIds: readonly string[]): Arr
             label: ASPECT_LABELS[tab.aspect],
             lead,
             pictures: charts.map((chart) => pictureOf(chart, report.stretch)),
-            table: open && tab.aspect === 'punches' ? punchTable(report) : null,
+            table:
+                open && tab.aspect === 'punches' && !isHidden(STRIKE_COUNT)
+                    ? punchTable(report)
+                    : null,
             others,
             withheld: visible.filter((finding) => !isAssessed(finding)),
             hidden: inTab.filter(({ id }) => isHidden(id)),

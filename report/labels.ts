@@ -78,3 +78,6 @@ export const phaseLabel = ({ label }: Pick<Phase, 'label'>): string =>
 
 export const formatSpan = ({ startSec, endSec }: Span): string =>
     `${formatClock(startSec)}–${formatClock(endSec)}`;
+
+export const damageWarning = (brokeAtSec: number): string =>
+    `The video file is damaged at ${formatClock(brokeAtSec)}. This report covers what came before.`;

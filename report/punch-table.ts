@@ -12,6 +12,8 @@ export interface PhaseColumn {
     shortLabel: string;
     startSec: number;
     seenShare: number;
+    /** Seen for under half its length, so its pace reads too low. */
+    barelySeen: boolean;
     total: number | null;
     perMinute: number | null;
 }
@@ -32,6 +34,8 @@ export const PUNCH_WORDS = {
     seen: 'Seen',
     unseen: '–',
     estimate: 'Counts are estimates of strikes thrown. “Other” is a punch of unclear type.',
+    barelySeenKey:
+        'A grey bar was seen for under half its length, so the real pace was probably higher.',
     unseenKey: 'A dash means that the phase was not seen.',
 } as const;
 
@@ -56,6 +60,7 @@ export const punchTable = ({
                 shortLabel: typeof phase.label === 'number' ? `R${phase.label}` : phaseLabel(phase),
                 startSec: phase.startSec,
                 seenShare: phase.seenShare,
+                barelySeen: stats !== undefined && phase.seenShare < 0.5,
                 total: stats ? sum(stats, countOf) : null,
                 perMinute: stats ? sum(stats, ({ perMinute }) => perMinute) : null,
             };

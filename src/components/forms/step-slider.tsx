@@ -57,6 +57,7 @@ export const StepSlider = (props: StepSliderProps) => {
                     minimumValue={min}
                     maximumValue={max}
                     value={value}
+                    step={step}
                     minimumTrackTintColor={theme.colors.accent}
                     maximumTrackTintColor={theme.colors.line}
                     thumbTintColor={theme.colors.text}

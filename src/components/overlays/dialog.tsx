@@ -1,5 +1,7 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { BackHandler, View, type ViewProps } from 'react-native';
+
+import { CoverContext } from './cover';
 
 export interface DialogProps extends ViewProps {
     onClose(): void;
@@ -7,6 +9,12 @@ export interface DialogProps extends ViewProps {
 
 /** The body of a sheet. Android's back button and VoiceOver's escape gesture close it. */
 export const Dialog = ({ onClose, ...rest }: DialogProps) => {
+    const cover = use(CoverContext);
+    useEffect(() => {
+        cover(1);
+        return () => cover(-1);
+    }, [cover]);
+
     useEffect(() => {
         const listener = BackHandler.addEventListener('hardwareBackPress', () => {
             onClose();
@@ -14,5 +22,5 @@ export const Dialog = ({ onClose, ...rest }: DialogProps) => {
         });
         return () => listener.remove();
     }, [onClose]);
-    return <View role="dialog" aria-modal onAccessibilityEscape={onClose} {...rest} />;
+    return <View role="dialog" onAccessibilityEscape={onClose} {...rest} />;
 };

@@ -43,6 +43,7 @@ export const StillView = ({ still, draw }: StillViewProps) => {
                 <View aria-hidden style={FILL}>
                     <Image
                         source={jpegUri(still)}
+                        cachePolicy="none"
                         contentFit="contain"
                         style={FILL}
                         onLoad={({ source }) => setLoaded(source)}

@@ -5,6 +5,7 @@ export const components = {
     loading: 'Loading',
     failed: 'Something went wrong',
     notSaved: 'The change could not be saved on this device. Free some space and try again.',
+    unsent: 'Only on this device so far',
     retry: 'Try again',
     stepDown: '{{label}}: less',
     stepUp: '{{label}}: more',

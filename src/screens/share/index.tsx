@@ -40,7 +40,7 @@ const ShareContent = ({ analysis, onClose }: ShareProps) => {
     const uploadAgain = async () => {
         const agreed = await confirm({
             title: t('consent.upload'),
-            message: `${t('consent.expiry', { days: SHARED_VIDEO_DAYS })}.`,
+            message: `${t('consent.uploadDetail')} ${t('consent.expiry', { days: SHARED_VIDEO_DAYS })}.`,
             confirmLabel: t('uploadAgain'),
             safe: true,
         });
@@ -65,6 +65,9 @@ const ShareContent = ({ analysis, onClose }: ShareProps) => {
     return (
         <>
             {error && <Notice kind="danger" message={error.message} />}
+            {share && (analysis.status !== 'ready' || analysis.hiddenUnsent) && (
+                <Notice kind="warning" message={t('behind')} />
+            )}
             {share ? (
                 <LiveLink
                     share={share}

@@ -39,7 +39,7 @@ export const NoteSheet = ({ analysis, draft, onType, onDone }: NoteSheetProps) =
         resolver: zodResolver(formSchema),
         defaultValues: { text: draft.text },
     });
-    const note = notes.find(({ id }) => id === draft.noteId);
+    const note = notes.find(({ id }) => id === draft.original?.id);
     const time = formatClock(draft.tSec);
     const full = !note && notes.length >= NOTES_PER_ANALYSIS;
     const whyNotSaved = full
@@ -60,14 +60,15 @@ export const NoteSheet = ({ analysis, draft, onType, onDone }: NoteSheetProps) =
 
     const save = handleSubmit(({ text }) =>
         finish(() => {
-            if (note) edit(note.id, text);
+            // If another device changed the note meanwhile, both texts are kept.
+            if (note && note.text === draft.original?.text) edit(note.id, text);
             else add(draft.tSec, text);
             toast(t('note.saved', { time }));
         }),
     );
 
     const askToClose = async () => {
-        const untouched = getValues('text').trim() === (note?.text ?? '');
+        const untouched = getValues('text').trim() === (draft.original?.text ?? '');
         const question = {
             title: t('note.discardTitle'),
             message: t('note.discardDetail'),

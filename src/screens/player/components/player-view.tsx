@@ -37,7 +37,7 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
     const { player, playback } = usePlayback(video.uri, video.facts, cue);
     const failed = useStore(playback.state, (state) => state.failed);
     const { notes } = useNotes(analysis);
-    const writing = useNoteDraft(analysis);
+    const writing = useNoteDraft(analysis, notes);
     const [wantsMarks, setWantsMarks] = useState(true);
 
     const findings = (useReport(analysis).data?.report.findings ?? []).filter(
@@ -65,7 +65,7 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
             onSeek={playback.seek}
             onEdit={({ id, tSec, text }) => {
                 playback.pause();
-                writing.begin({ noteId: id, tSec, text });
+                writing.begin({ original: { id, text }, tSec, text });
             }}
         >
             {!playable && (
@@ -103,6 +103,7 @@ export const PlayerView = ({ analysis, video, findingId, ...cue }: PlayerViewPro
             <VideoView
                 player={player}
                 nativeControls={false}
+                allowsVideoFrameAnalysis={false}
                 contentFit="contain"
                 playsInline
                 surfaceType="textureView"

@@ -60,7 +60,7 @@ export const FollowedThumb = ({ sighting, still, onPress }: FollowedThumbProps) 
             <View aria-hidden style={styles.tile}>
                 {place && (
                     <View style={place}>
-                        <Image source={jpegUri(still)} style={FILL} />
+                        <Image source={jpegUri(still)} cachePolicy="none" style={FILL} />
                         <View style={styles.layer}>
                             <DrawingView drawing={drawTarget(sighting.box, place)} />
                         </View>

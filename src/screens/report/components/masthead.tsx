@@ -31,7 +31,7 @@ export const Masthead = () => {
     const facts = [
         DISCIPLINES[report.discipline].label,
         fightDate && formatDate(fightDate),
-        formatClock(Math.round(lengthOf(report.stretch))),
+        formatClock(lengthOf(report.stretch)),
     ];
     return (
         <Stack gap={3}>

@@ -1,5 +1,4 @@
 import { max, tickStep } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useUnistyles } from 'react-native-unistyles';
@@ -21,11 +20,9 @@ const NARROWEST_SLOT = 34;
 const WIDEST_BAR = 64;
 /** Room above the tallest bar for its figure. */
 const HEADROOM = 1.12;
-const WELL_SEEN = 0.5;
 
 export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
     const { colors, radius, space } = useUnistyles().theme;
-    const { t } = useTranslation('report');
     const { openAt } = useOpenPlayer();
     const [{ width }, onLayout] = useSize();
 
@@ -39,9 +36,9 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
         ({ label, perMinute }) =>
             `${label}: ${perMinute === null ? WORDS.notSeen : formatPace(perMinute)}`,
     );
-    const bars = columns.map(({ shortLabel, seenShare, perMinute, startSec }) => ({
+    const bars = columns.map(({ shortLabel, barelySeen, perMinute, startSec }) => ({
         label: shortLabel,
-        frontColor: seenShare < WELL_SEEN ? colors.faint : colors.accent,
+        frontColor: barelySeen ? colors.faint : colors.accent,
         value: perMinute ?? 0,
         onPress: () => openAt(startSec),
         topLabelComponent: () => (
@@ -52,8 +49,7 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
     }));
     const footnotes = [
         columns.some(({ perMinute }) => perMinute === null) && PUNCH_WORDS.unseenKey,
-        columns.some(({ perMinute, seenShare }) => perMinute && seenShare < WELL_SEEN) &&
-            t('barelySeen'),
+        columns.some(({ barelySeen }) => barelySeen) && PUNCH_WORDS.barelySeenKey,
     ];
 
     return (

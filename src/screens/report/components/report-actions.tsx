@@ -22,6 +22,8 @@ export const ReportActions = () => {
                 icon={FileDown}
                 label={t('exportPdf')}
                 busy={pdf.isPending}
+                // Until a correction is in, the report on screen is known to be wrong.
+                disabled={(analysis.kept?.revision ?? 0) < analysis.revision}
                 onPress={() => pdf.mutate()}
             />
             <Button size="small" icon={Share} label={t('share')} onPress={() => setSharing(true)} />

@@ -96,7 +96,7 @@ export const StrikeTable = ({ table: { columns, rows, total } }: { table: PunchT
                     <TableRow
                         kind="head"
                         label=""
-                        cells={[...columns.map(({ shortLabel }) => shortLabel), PUNCH_WORDS.all]}
+                        cells={[...columns.map(({ shortLabel }) => shortLabel), PUNCH_WORDS.total]}
                     />
                     {rows.map((row) => (
                         <TableRow
@@ -105,7 +105,7 @@ export const StrikeTable = ({ table: { columns, rows, total } }: { table: PunchT
                             cells={[...row.counts, row.total]}
                         />
                     ))}
-                    <TableRow kind="total" label={PUNCH_WORDS.total} cells={[...totals, total]} />
+                    <TableRow kind="total" label={PUNCH_WORDS.all} cells={[...totals, total]} />
                     <TableRow
                         kind="aside"
                         label={PUNCH_WORDS.perMinute}

@@ -63,7 +63,7 @@ export const StripView = ({ strip: { title, stretch, lanes, legend }, onOpen }: 
                     <Row justify="space-between">
                         {[stretch.startSec, stretch.endSec].map((tSec, end) => (
                             <Text key={end} variant="caption" tone="muted" tabular>
-                                {formatClock(Math.round(tSec))}
+                                {formatClock(tSec)}
                             </Text>
                         ))}
                     </Row>

@@ -5,7 +5,7 @@ import { Notice } from '@/components/feedback/notice';
 import { Section } from '@/components/layout/section';
 import { useVideo } from '@/hooks/use-video';
 import type { Finding } from '~/contract/report';
-import { formatClock } from '~/contract/time';
+import { damageWarning } from '~/report/labels';
 import { viewsStrip } from '~/report/pictures/strips';
 
 import { useOpenReport } from '../hooks/use-open-report';
@@ -23,9 +23,7 @@ export const Summary = ({ habits }: { habits: Finding[] }) => {
     return (
         <>
             <Masthead />
-            {brokeAtSec !== null && (
-                <Notice kind="warning" message={t('broke', { time: formatClock(brokeAtSec) })} />
-            )}
+            {brokeAtSec !== null && <Notice kind="warning" message={damageWarning(brokeAtSec)} />}
             {report.reliability !== 'not_assessed' && <TopHabits habits={habits} />}
             <Section title={t('footage')}>
                 <PictureCard picture={viewsStrip(report)} />

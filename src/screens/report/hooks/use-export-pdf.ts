@@ -10,15 +10,22 @@ import { useOpenReport } from './use-open-report';
 
 export const useExportPdf = () => {
     const { t } = useTranslation('report');
-    const { analysis, report, keyFrames } = useOpenReport();
+    const { analysis, report, keyFrames, brokeAtSec } = useOpenReport();
     const { sharing, loadPdfFonts } = useServices();
     const { notes } = useNotes(analysis);
     const toast = useToast();
     return useMutation({
-        networkMode: 'always',
         mutationFn: async () => {
             const { opponentName, fightDate, hiddenFindingIds } = analysis;
-            const content = { opponentName, fightDate, hiddenFindingIds, report, keyFrames, notes };
+            const content = {
+                opponentName,
+                fightDate,
+                hiddenFindingIds,
+                report,
+                keyFrames,
+                notes,
+                brokeAtSec,
+            };
             const html = renderPrintDocument(content, await loadPdfFonts());
             await sharing.sharePdf(html, printTitle(content));
         },
