@@ -57,8 +57,7 @@ const main = async () => {
         port,
         databaseUrl,
         dataDir: path.resolve(ROOT, env.DATA_DIR ?? 'data'),
-        // Like Metro, it can be reached from a phone on the same network.
-        env: { HOST: '0.0.0.0', PUBLIC_URL: `http://localhost:${port}`, LOG_LEVEL: 'warn', ...env },
+        env: { PUBLIC_URL: `http://localhost:${port}`, LOG_LEVEL: 'warn', ...env },
         onCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
     });
 

@@ -30,7 +30,7 @@ export const masthead = (
         'Scouting report',
         DISCIPLINES[report.discipline].label,
         fightDate && dayjs(fightDate).format('D MMM YYYY'),
-        `${formatClock(report.stretch.endSec - report.stretch.startSec)} analysed`,
+        formatClock(report.stretch.endSec - report.stretch.startSec),
     ];
     return html`<header class="masthead stack">
         ${brand()}

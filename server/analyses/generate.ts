@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Report } from '~/contract/report';
+import { reportSchema, type Report } from '~/contract/report';
 import { buildReport } from '~/engine/findings';
 
 import { analyses, measurementBatches, reports, type AnalysisRow } from '../db/schema';
@@ -21,10 +21,9 @@ const makeReport = async ({ db, log }: Services, analysis: AnalysisRow): Promise
         .where(ofRevision(measurementBatches, id, acceptedRevision))
         .orderBy(measurementBatches.batch);
     try {
-        return buildReport(
-            batches.flatMap(({ measurements }) => measurements),
-            bout,
-        );
+        const measurements = batches.flatMap((batch) => batch.measurements);
+        // Checked here, because no device could read a report that breaks the contract.
+        return reportSchema.parse(buildReport(measurements, bout));
     } catch (err) {
         // Findings are pure, so another attempt would end the same way.
         log.error({ err, analysisId: id }, 'findings failed');

@@ -166,3 +166,17 @@ test('a delete takes the link and files, reaches other devices and cannot be und
         code: 'deleted',
     });
 });
+
+test('the daily job sweeps a revision that was never finished, and keeps the report', async () => {
+    const { id } = await user.analyse(orthodox);
+    await user.stage(southpaw, id, 2);
+    await backend.runDailyJob();
+    expect(await user.files()).toHaveLength(2);
+    backend.clock.advance({ days: 30 });
+    await backend.runDailyJob();
+    expect(await user.files()).toHaveLength(1);
+    expect((await user.call('getKeyFrames', { params: { id } })).keyFrames).toEqual(
+        orthodox.keyFrames,
+    );
+    expect((await user.analyse(southpaw, id, 2)).report).toEqual(southpaw.report);
+});

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
 import { desc, eq } from 'drizzle-orm';
@@ -94,7 +95,10 @@ export const analysisRoutes = (services: Services): Handlers<Names> => {
         getKeyFrames: ({ userId, params }) =>
             db.transaction(async (tx) => {
                 const analysis = await holdOwnAnalysis(tx, userId, params.id);
-                const rows = await readKeyFrames(tx, analysis);
+                // A frame that the volume has lost must not keep the others from a device.
+                const rows = (await readKeyFrames(tx, analysis)).filter(({ fileHandle }) =>
+                    existsSync(files.pathOf(fileHandle)),
+                );
                 const frames = rows.map(async ({ tSec, fileHandle }) => ({
                     tSec,
                     jpegBase64: await readFile(files.pathOf(fileHandle), 'base64'),

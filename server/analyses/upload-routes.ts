@@ -32,7 +32,7 @@ export const uploadRoutes = ({
             if (revision > analysis.uploadRevision) {
                 await tx
                     .update(analyses)
-                    .set({ uploadRevision: revision })
+                    .set({ uploadRevision: revision, updatedAt: clock.now() })
                     .where(eq(analyses.id, id));
                 await dropOldRevisions(tx, files, { ...analysis, uploadRevision: revision });
             }

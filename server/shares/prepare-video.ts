@@ -14,6 +14,9 @@ const makeCleanCopy = async ({ files, log }: Services, link: Link): Promise<stri
     try {
         return `${videoFolder(link)}/${await remux(files.pathOf(uploadHandle(link)))}`;
     } catch (err) {
+        // A full or failing disk is not the video's fault, so that is tried again.
+        const { syscall, code } = err as NodeJS.ErrnoException;
+        if (syscall && code !== 'ENOENT') throw err;
         log.warn({ err, shareId: link.share.id }, 'shared video not usable');
         return null;
     }

@@ -101,6 +101,20 @@ test('the video is served in ranges and without its metadata', async () => {
     expect(await user.files()).toEqual(['0.jpg', 'video.mp4']);
 });
 
+test('a hidden finding and its frame are not served', async () => {
+    const { url } = await startShare(user, analysisId, null);
+    const [{ tSec }] = upload.keyFrames;
+    const hidden = upload.report.findings.filter(({ timestamps }) => timestamps[0] === tSec);
+    const served = async () => [
+        (await textAt(url)).includes(hidden[0].text),
+        (await fetch(`${url}/frames/${tSec}`)).ok,
+    ];
+    expect(await served()).toEqual([true, true]);
+    const body = { hiddenFindingIds: hidden.map(({ id }) => id) };
+    await user.call('changeAnalysis', { params: { id: analysisId }, body });
+    expect(await served()).toEqual([false, false]);
+});
+
 test('there is no link without consent', async () => {
     const body = { id: analysisId, analysisId, videoBytes: 10 };
     expect((await user.send('createShare', { body })).status).toBe(400);
@@ -170,7 +184,7 @@ test('revoked, deleted and unknown links give one and the same 404', async () =>
         [
             revoked.url,
             `${revoked.url}/video`,
-            `${revoked.url}/frames/0`,
+            `${revoked.url}/frames/${upload.keyFrames[0].tSec}`,
             deleted.url,
             ...unknown,
         ].map((url) => fetch(url)),
@@ -237,6 +251,9 @@ test('size and quota are checked before any upload, and revoking frees the room'
     await expect(sendPiece(await startShare(user, id, 10), 0, 11)).rejects.toMatchObject({
         code: 'too_large',
     });
+    await sendPiece(await startShare(user, id, 10), 0, 5);
+    await expect(startShare(user, id, 2 * GB)).rejects.toMatchObject({ code: 'quota_exceeded' });
+    expect(await user.files()).toContain('upload');
     await user.call('revokeShare', { params: large });
     expect((await startShare(user, id, 4 * GB)).videoBytes).toBe(4 * GB);
 });

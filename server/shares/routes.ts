@@ -53,8 +53,9 @@ export const shareRoutes = (services: Services): Handlers<Names> => {
                 await holdUser(tx, userId);
                 const analysis = await holdOwnAnalysis(tx, userId, analysisId);
                 const resent = await findLink(tx, id);
-                if (resent && live(own(resent, userId)).analysis.id !== analysis.id)
+                if (resent && live(own(resent, userId)).analysis.id !== analysis.id) {
                     throw notFound();
+                }
                 if (analysis.revision === 0) {
                     throw new ApiError(
                         'upload_incomplete',
@@ -64,11 +65,10 @@ export const shareRoutes = (services: Services): Handlers<Names> => {
 
                 const [share] = await tx.select().from(shares).where(isLiveShareOf(analysisId));
                 if (share && !wantsVideo(share, videoBytes, now)) return toShare(services, share);
-                if (share) await dropVideo(tx, services, { share, analysis }, { video: 'none' });
-                if (
-                    videoBytes &&
-                    videoBytes + (await sumVideoBytes(tx, userId, now)) > config.videoQuotaBytes
-                ) {
+                // An upload that is replaced stops counting. The first new piece overwrites its file.
+                if (share) await changeShare(tx, share, now, { video: 'none' });
+                const usedBytes = await sumVideoBytes(tx, userId, now);
+                if (videoBytes && usedBytes + videoBytes > config.videoQuotaBytes) {
                     throw new ApiError(
                         'quota_exceeded',
                         'There is no room for another shared video. Revoke a link first.',

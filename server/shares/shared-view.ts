@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
+import { keyFrameOf } from '~/report/arrange';
 import { FONT_PATH, renderMissingPage, renderSharedPage } from '~/report/html/page';
 import { PAGE_SCRIPT } from '~/report/html/page-script';
 import { PAGE_STYLES } from '~/report/html/page-styles';
@@ -52,29 +53,33 @@ export const serveSharedView = async (app: FastifyInstance, { db, clock, config 
 
     const serve = (
         ending: string,
-        respond: (link: Link, reply: FastifyReply, index?: string) => Promise<unknown>,
+        respond: (link: Link, reply: FastifyReply, tSec?: string) => Promise<unknown>,
     ) =>
-        app.get<{ Params: { token: string; index?: string } }>(
+        app.get<{ Params: { token: string; tSec?: string } }>(
             linkPath(':token') + ending,
             async ({ params }, reply) => {
                 const link = await findLiveLink(db, params.token);
-                return link ? respond(link, reply, params.index) : sendMissingPage(reply);
+                return link ? respond(link, reply, params.tSec) : sendMissingPage(reply);
             },
         );
 
-    serve('', async ({ share, analysis }, reply) => {
-        const [[stored], notes, frames] = await Promise.all([
-            db.select().from(reports).where(eq(reports.analysisId, analysis.id)),
+    const readReport = async ({ analysis }: Link) =>
+        (await db.select().from(reports).where(eq(reports.analysisId, analysis.id))).at(0)?.report;
+
+    serve('', async (link, reply) => {
+        const { share, analysis } = link;
+        const [report, notes, frames] = await Promise.all([
+            readReport(link),
             readNotes(db, analysis.id),
             readKeyFrames(db, analysis),
         ]);
-        if (!stored) return sendMissingPage(reply);
+        if (!report) return sendMissingPage(reply);
         const [now, base] = [clock.now(), linkPath(share.token)];
         const content = {
             ...analysis,
-            report: stored.report,
+            report,
             notes: notes.filter(({ deleted }) => !deleted),
-            keyFrames: frames.map(({ tSec, index }) => ({ tSec, src: `${base}/frames/${index}` })),
+            keyFrames: frames.map(({ tSec }) => ({ tSec, src: `${base}/frames/${tSec}` })),
         };
         const video = {
             ...analysis.video,
@@ -85,9 +90,14 @@ export const serveSharedView = async (app: FastifyInstance, { db, clock, config 
         return sendPage(reply, renderSharedPage(content, video));
     });
 
-    serve('/frames/:index', async ({ analysis }, reply, wanted) => {
-        const frames = await readKeyFrames(db, analysis);
-        return sendStored(reply, frames.find(({ index }) => String(index) === wanted)?.fileHandle);
+    serve('/frames/:tSec', async (link, reply, wanted) => {
+        const { analysis } = link;
+        const [report, frames] = await Promise.all([readReport(link), readKeyFrames(db, analysis)]);
+        const frame = report?.findings
+            .filter(({ id }) => !analysis.hiddenFindingIds.includes(id))
+            .map((finding) => keyFrameOf(finding, frames))
+            .find((each) => each?.tSec === Number(wanted));
+        return sendStored(reply, frame?.fileHandle);
     });
 
     serve('/video', async ({ share }, reply) =>
