@@ -46,6 +46,17 @@ test('a fight goes from the Library through a failure and Retry to its Report an
     await sees('Add note');
 });
 
+test('the Library corrects a name', async () => {
+    await renderApp();
+    await describeFight();
+    await press('Back');
+    await press('Options for Red Corner');
+    await press('Edit name and date');
+    await fireEventAsync.changeText(screen.getByLabelText('Opponent’s name'), 'Blue Corner');
+    await press('Save');
+    await sees('Blue Corner');
+});
+
 test('a denied gallery is explained, with a button to Settings', async () => {
     const openSettings = jest.fn(async () => {});
     await renderApp({

@@ -11,7 +11,7 @@ import {
     ROUTES,
 } from '~/contract/routes';
 
-import { ApiError } from './error';
+import { ApiError, unreadableReply } from './error';
 
 const TIMEOUT_MS = 20_000;
 
@@ -53,6 +53,7 @@ export const createApi = (http: AxiosInstance, credentials?: Credentials) => {
             throw error;
         }
         const parsed = route.reply?.safeParse(body);
+        if (parsed?.error && body !== undefined) throw unreadableReply();
         // A gym's Wi-Fi portal answers 200 to anything.
         if (status !== (route.status ?? 200) || parsed?.error) noReply();
         return parsed?.data as ReplyOf<Name>;

@@ -4,6 +4,7 @@ const NO_REPLY = 'The server did not answer. Check your connection and try again
 
 const TIMED_OUT = 408;
 const SIGNED_OUT = 401;
+const UPGRADE_REQUIRED = 426;
 const TOO_MANY_REQUESTS = 429;
 
 export interface Reply {
@@ -20,10 +21,11 @@ export class ApiError extends Error {
     readonly code: ErrorCode | null;
     private readonly retryAfter: string;
 
-    constructor(reply?: Reply) {
+    constructor(reply?: Reply, message?: string) {
         const said = errorSchema.safeParse(reply?.body).data;
         super(
-            said?.message ??
+            message ??
+                said?.message ??
                 (reply ? `The server answered with error ${reply.status}. Try again.` : NO_REPLY),
         );
         this.status = reply?.status ?? null;
@@ -53,6 +55,13 @@ export class ApiError extends Error {
         return ms > 0 ? ms : 0;
     }
 }
+
+/** Asking again would not help, so it counts as a refusal. */
+export const unreadableReply = (): ApiError =>
+    new ApiError(
+        { status: UPGRADE_REQUIRED, body: null },
+        'This version of Tapework cannot read the server’s answer. Update the app.',
+    );
 
 export const isRefused = (error: unknown): error is ApiError =>
     error instanceof ApiError && error.refused;

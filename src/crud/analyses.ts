@@ -13,7 +13,8 @@ const UNTOUCHED = {
     failureReason: null,
     setup: null,
     kept: null,
-    hiddenUnsent: false,
+    keptSetup: null,
+    detailsUnsent: false,
     share: null,
     shareFailure: null,
     deleted: false,
@@ -74,6 +75,22 @@ export const openAnalyses = ({ store, clock, newId, onEdit }: CrudOptions) => {
                 queued(kept?.revision === revision ? 'uploading' : 'analysing'),
             ),
 
+        /** Gives up a correction that was never analysed. */
+        keepLastReport: (id: string) =>
+            edit(id, ({ kept, keptSetup }) =>
+                kept
+                    ? {
+                          status: kept.preview ? 'uploading' : 'ready',
+                          failureReason: null,
+                          revision: kept.revision,
+                          setup: keptSetup,
+                      }
+                    : {},
+            ),
+
+        setDetails: (id: string, details: Pick<Analysis, 'opponentName' | 'fightDate'>) =>
+            edit(id, () => ({ ...details, detailsUnsent: true })),
+
         remove: (id: string) => edit(id, () => ({ deleted: true })),
 
         setHidden: (id: string, findingId: string, hidden: boolean) =>
@@ -81,7 +98,7 @@ export const openAnalyses = ({ store, clock, newId, onEdit }: CrudOptions) => {
                 const others = hiddenFindingIds.filter((other) => other !== findingId);
                 return {
                     hiddenFindingIds: hidden ? [...others, findingId] : others,
-                    hiddenUnsent: true,
+                    detailsUnsent: true,
                 };
             }),
 

@@ -24,7 +24,8 @@ export const openNotes = ({ store, clock, newId, onEdit }: CrudOptions) => {
 
     const save = (note: Omit<Note, 'updatedAt'>) => {
         const { deviceId, sequence } = author();
-        const unsent = sequence + 1;
+        // With the time in it, it also grows on a phone that was restored from an older backup.
+        const unsent = Math.max(sequence + 1, clock.now().getTime());
         store.set(AUTHOR_KEY, pack({ deviceId, sequence: unsent }));
         table.put({ ...note, updatedAt: clock.now().toISOString(), unsent, refused: false });
         onEdit();

@@ -26,9 +26,12 @@ export const analysisRecordSchema = analysisSummarySchema.omit({ version: true }
     setup: setupSchema.nullable(),
     /** The report in this device's files. A preview is one that the server has not confirmed. */
     kept: z.object({ revision: z.int(), preview: z.boolean() }).nullable(),
+    /** What that report was made from, to go back to when a correction is given up. */
+    keptSetup: setupSchema.nullable(),
     /** The server's `version` at the last pull; `null` until the server has the analysis. */
     pulledVersion: z.int().nullable(),
-    hiddenUnsent: z.boolean(),
+    /** The name, the date or the hidden findings were changed here. */
+    detailsUnsent: z.boolean(),
     share: shareSchema.nullable(),
     /** Why the link's video stopped uploading. */
     shareFailure: z.string().nullable(),

@@ -39,7 +39,9 @@ export const openReports = (files: Pick<Files, 'of'>, analyses: Analyses) => {
 
         keep: async (id: string, kept: KeptReport) => {
             const { revision, preview } = kept;
-            await files.of(id).writeText(reportFile(revision), pack(kept));
+            await files.of(id).writeText(reportFile(revision), pack(keptReportSchema.parse(kept)));
+            const deletedMeanwhile = analyses.get(id)?.deleted ?? true;
+            if (deletedMeanwhile) return files.of(id).removeAll();
 
             const before = analyses.get(id)?.kept?.revision ?? revision;
             if (before <= revision) analyses.update(id, { kept: { revision, preview } });

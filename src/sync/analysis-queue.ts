@@ -47,6 +47,7 @@ export const createAnalysisQueue = (context: SyncContext, onAnalysed: () => void
         if (signal.aborted) return;
         await reports.keepMeasurements(id, revision, measurements);
         await reports.keep(id, { ...result, revision, preview: true });
+        analyses.update(id, { keptSetup: setup });
         analyses.advance(analysis, { status: 'uploading' });
         onAnalysed();
     };

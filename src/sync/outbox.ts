@@ -3,7 +3,7 @@ import { ApiError } from '@/api/error';
 import type { SyncContext } from './context';
 import { clearDeleted, pushDeletion } from './deletion';
 import { pullAnalysis, pullList } from './pull';
-import { pushHiddenFindings, pushNote } from './push';
+import { pushDetails, pushNote } from './push';
 import { createRunner } from './runner';
 import { createUploader } from './upload';
 
@@ -15,7 +15,7 @@ type Job = () => Promise<void>;
 
 /** A fault with one record must not hold up the rest. No reply, or a busy server, holds up all. */
 const concernsOneJob = (error: unknown) =>
-    !(error instanceof ApiError) || error.code === 'server_error';
+    !(error instanceof ApiError) || error.refused || error.code === 'server_error';
 
 /** Sends what changed here and fetches what changed elsewhere. The queue is the unsent records. */
 export const createOutbox = (context: SyncContext, pullAccount: Job) => {
@@ -47,8 +47,8 @@ export const createOutbox = (context: SyncContext, pullAccount: Job) => {
             .map((note) => () => pushNote(context, note.id)),
         ...analyses
             .all()
-            .filter(({ id, hiddenUnsent }) => hiddenUnsent && onServer(id))
-            .map((analysis) => () => pushHiddenFindings(context, analysis)),
+            .filter(({ id, detailsUnsent }) => detailsUnsent && onServer(id))
+            .map((analysis) => () => pushDetails(context, analysis)),
         ...withStatus('uploading', 'generating').map((analysis) => () => upload(analysis)),
     ];
 
@@ -88,6 +88,6 @@ export const createOutbox = (context: SyncContext, pullAccount: Job) => {
             pulls.add(pullLibrary).add(pullAccount);
             return runner.wake();
         },
-        hasUnsent: () => unsent().length > 0,
+        hasUnsent: () => unsent().length > 0 || notes.all().some((note) => note.unsent !== null),
     };
 };

@@ -53,7 +53,7 @@ export const pullAnalysis = async (context: SyncContext, id: string): Promise<vo
         analyses.update(id, {
             opponentName: remote.opponentName,
             fightDate: remote.fightDate,
-            hiddenFindingIds: (now.hiddenUnsent ? now : remote).hiddenFindingIds,
+            hiddenFindingIds: (now.detailsUnsent ? now : remote).hiddenFindingIds,
             // A link that was made, revoked or added to meanwhile is newer than the reply.
             share: (now.share === before.share ? remote : now).share,
             pulledVersion: remote.version,

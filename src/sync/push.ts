@@ -3,6 +3,9 @@ import type { Analysis } from '@/crud/records';
 
 import type { SyncContext } from './context';
 
+/** A refusal by a proxy or a firewall may pass, so only our own server's stops the retries. */
+const isFinal = (error: unknown) => isRefused(error) && error.code !== null;
+
 export const pushNote = async ({ api, notes }: SyncContext, id: string): Promise<void> => {
     const note = notes.get(id);
     if (!note || note.unsent === null) return;
@@ -20,21 +23,30 @@ export const pushNote = async ({ api, notes }: SyncContext, id: string): Promise
             : api.call('saveNote', { params, body: { ...stamp, tSec, text } }));
         notes.confirm(note, reply.notes);
     } catch (error) {
-        if (!isRefused(error)) throw error;
+        if (!isFinal(error)) throw error;
         if (notes.get(id)?.unsent === unsent) notes.update(id, { refused: true });
     }
 };
 
-export const pushHiddenFindings = async (
+const detailsOf = ({ opponentName, fightDate, hiddenFindingIds }: Analysis) => ({
+    opponentName,
+    fightDate,
+    hiddenFindingIds,
+});
+
+export const pushDetails = async (
     { api, analyses }: SyncContext,
-    { id, hiddenFindingIds }: Analysis,
+    analysis: Analysis,
 ): Promise<void> => {
+    const { id } = analysis;
+    const body = detailsOf(analysis);
     try {
-        await api.call('changeAnalysis', { params: { id }, body: { hiddenFindingIds } });
+        await api.call('changeAnalysis', { params: { id }, body });
     } catch (error) {
-        if (!isRefused(error)) throw error;
+        if (!isFinal(error)) throw error;
     }
-    if (analyses.get(id)?.hiddenFindingIds === hiddenFindingIds) {
-        analyses.update(id, { hiddenUnsent: false });
+    const now = analyses.get(id);
+    if (now && JSON.stringify(detailsOf(now)) === JSON.stringify(body)) {
+        analyses.update(id, { detailsUnsent: false });
     }
 };

@@ -1,15 +1,15 @@
 import { allowGone, isRefused } from '@/api/error';
 import type { Analysis } from '@/crud/records';
-import type { Share } from '~/contract/share';
+import { refuse } from '~/analyser/protocol/refusal';
+import { type Share, VIDEO_PIECE_MAX_BYTES } from '~/contract/share';
 
 import type { SyncContext } from './context';
 import { createRunner } from './runner';
 
-/** Small enough to get through a weak mobile signal before the uploader's timeout. */
-const PIECE_BYTES = 2 * 1024 ** 2;
 const PROCESSING_POLL_MS = 1500;
 
-const NOT_ON_SERVER = 'The report has not reached the server yet. Share it once it has.';
+const NOT_ON_SERVER =
+    'The latest version of this report has not reached the server yet. Share it once it has.';
 
 /** Links, and the upload of their videos, which has a runner of its own so that notes never wait. */
 export const createShares = (context: SyncContext) => {
@@ -35,14 +35,17 @@ export const createShares = (context: SyncContext) => {
         const ask = () => api.call('getShare', { params: { id: share.id } }).catch(allowGone);
         if (share.video === 'processing') return file({ share: await ask() });
 
+        // Another device is sending it.
+        if (!analysis.localVideo) return false;
         const video = await videoOnDevice(analysis);
-        // Another device is sending it, or the user has to pick it again.
-        if (!video || video.facts.sizeBytes !== share.videoBytes) return false;
+        if (!video || video.facts.sizeBytes !== share.videoBytes) {
+            return file({ shareFailure: refuse.missing().message });
+        }
         try {
             const startByte = share.receivedBytes;
             const range = {
                 startByte,
-                endByte: Math.min(share.videoBytes, startByte + PIECE_BYTES),
+                endByte: Math.min(share.videoBytes, startByte + VIDEO_PIECE_MAX_BYTES),
             };
             return file({ share: await api.sendVideoPiece(share.id, videos, video.name, range) });
         } catch (error) {
@@ -68,7 +71,7 @@ export const createShares = (context: SyncContext) => {
         /** Call it only after the user's consent: the video starts to upload. Returns the link. */
         create: async (id: string): Promise<string> => {
             const analysis = analyses.get(id);
-            if (!analysis || analysis.kept?.preview) throw new Error(NOT_ON_SERVER);
+            if (analysis?.status !== 'ready') throw new Error(NOT_ON_SERVER);
             const videoBytes = (await videoOnDevice(analysis))?.facts.sizeBytes ?? null;
             const share = await api.call('createShare', {
                 body: { id: newId(), analysisId: id, consent: true, videoBytes },

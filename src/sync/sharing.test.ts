@@ -48,14 +48,18 @@ describe('a second device', () => {
         expect(texts(there)).toEqual(['first thought']);
     });
 
-    test('follows a correction and a hidden finding', async () => {
+    test('follows a correction, a new name and a hidden finding', async () => {
         const { id, phone, here, there, syncBoth } = await twoDevices();
+        there.analyses.setDetails(id, { opponentName: 'Blue', fightDate: null });
         there.analyses.setHidden(id, 'stance.main', true);
         here.analyses.analyse(id, { ...SETUP, stretch: { startSec: 10, endSec: 70 } });
         await phone.untilStatus(id, 'ready');
         await syncBoth();
         expect((await there.loadReport(id)).report.stretch.startSec).toBe(10);
-        expect(here.analyses.get(id).hiddenFindingIds).toEqual(['stance.main']);
+        expect(here.analyses.get(id)).toMatchObject({
+            opponentName: 'Blue',
+            hiddenFindingIds: ['stance.main'],
+        });
     });
 
     test.each([
@@ -71,6 +75,17 @@ describe('a second device', () => {
         there.notes[theirs](id, 'there');
         await syncBoth();
         expect([texts(here), texts(there)]).toEqual([left, left]);
+    });
+
+    test('gets a note and a hidden finding that a firewall refused at first', async () => {
+        const { id, phone, here, there, syncBoth } = await twoDevices();
+        phone.settings.faults = () => 403;
+        here.notes.add(id, 9, '<b>hook</b>');
+        here.analyses.setHidden(id, 'stance.main', true);
+        await here.send();
+        await syncBoth();
+        expect(texts(there)).toContain('<b>hook</b>');
+        expect(there.analyses.get(id).hiddenFindingIds).toEqual(['stance.main']);
     });
 
     test('deletes for both, and frees the first one’s room', async () => {

@@ -54,6 +54,21 @@ describe('the analysis queue', () => {
         expect((await app.server.call('getAnalysis', { params: { id: done } })).revision).toBe(2);
     });
 
+    test('makes no link while a correction has failed, until it is given up', async () => {
+        const app = await newDevice();
+        const id = await app.start();
+        await app.untilStatus(id, 'ready');
+        const { analyses, shares, replaceVideo } = await app.open();
+        await replaceVideo(id, null);
+        analyses.analyse(id, { ...SETUP, mirrored: true });
+        await app.untilStatus(id, 'failed');
+        await expect(shares.create(id)).rejects.toThrow('has not reached the server');
+
+        analyses.keepLastReport(id);
+        expect(analyses.get(id)).toMatchObject({ status: 'ready', revision: 1, setup: SETUP });
+        expect((await fetch(await shares.create(id))).status).toBe(200);
+    });
+
     test('fails with the server’s reason on a refusal, and Retry only sends again', async () => {
         let chunks = 0;
         const app = await newDevice({ access: 'none', workOnChunk: () => chunks++ });

@@ -16,6 +16,7 @@ export const library = {
     pickFighter: 'Pick the fighter',
     shared: 'Shared',
     options: 'Options for {{name}}',
+    details: { action: 'Edit name and date', save: 'Save' },
     delete: {
         action: 'Delete analysis',
         title: 'Delete this analysis?',

@@ -26,5 +26,6 @@ export const progress = {
     openReport: 'Open the report',
     pickAgain: 'Pick the video again',
     differentVideo: 'That is a different file. The analysis needs the one that it began with.',
-    denied: 'Allow access to your gallery in Settings, then try again.',
+    undo: 'Undo the correction',
+    seePlans: 'See plans',
 } as const;

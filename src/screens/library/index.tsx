@@ -34,7 +34,7 @@ const LibraryScreen = () => {
     const { accessNow } = useAccount();
     const deleteAnalysis = useDeleteAnalysis();
     const [query, setQuery] = useState('');
-    const [options, setOptions] = useState({ id: '', open: false });
+    const [options, setOptions] = useState({ id: '', open: false, editing: false });
 
     // A newcomer sees the form first. Someone whose access ended is told before they fill it in.
     const startNew = () =>
@@ -78,7 +78,7 @@ const LibraryScreen = () => {
                     <AnalysisRow
                         analysis={item}
                         onDelete={() => deleteAnalysis(item)}
-                        onOptions={() => setOptions({ id: item.id, open: true })}
+                        onOptions={() => setOptions({ id: item.id, open: true, editing: false })}
                     />
                 )}
                 ListHeaderComponent={
@@ -108,7 +108,11 @@ const LibraryScreen = () => {
                 keyboardShouldPersistTaps="handled"
                 showsVerticalScrollIndicator={false}
             />
-            <OptionsSheet {...options} onClose={() => setOptions({ ...options, open: false })} />
+            <OptionsSheet
+                {...options}
+                onEdit={() => setOptions({ ...options, editing: true })}
+                onClose={() => setOptions({ ...options, open: false })}
+            />
         </Screen>
     );
 };

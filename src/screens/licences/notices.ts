@@ -10,7 +10,7 @@ const library = (name: string, licence: string, credit: string, repository: stri
 
 /** What ships inside the app. */
 export const NOTICES = [
-    { name: 'MoveNet MultiPose', credit: 'Google', ...APACHE },
+    { name: 'MoveNet MultiPose and Thunder', credit: 'Google', ...APACHE },
     { name: 'BlazePose', credit: 'Google', ...APACHE },
     { name: 'LiteRT.js', credit: 'Google', ...APACHE },
     {

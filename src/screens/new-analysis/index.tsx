@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/button';
 import { Notice } from '@/components/feedback/notice';
 import { ChoiceChips } from '@/components/forms/choice-chips';
+import { DateField } from '@/components/forms/date-field';
 import { TextField } from '@/components/forms/text-field';
 import { FormScreen } from '@/components/layout/form-screen';
 import { Header } from '@/components/layout/header';
@@ -17,7 +18,6 @@ import { paths } from '@/helpers/paths';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { DISCIPLINES, disciplineSchema } from '~/contract/disciplines';
 
-import { DateField } from './components/date-field';
 import { VideoField } from './components/video-field';
 import { formSchema, type FormValues, startingValues } from './form';
 import { useDiscardGuard } from './use-discard-guard';

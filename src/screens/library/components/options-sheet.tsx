@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +12,17 @@ import { useToast } from '@/hooks/use-toast';
 import { useWorkspace } from '@/hooks/use-workspace';
 
 import { useDeleteAnalysis } from '../use-delete-analysis';
+import { DetailsForm } from './details-form';
 
 interface OptionsSheetProps {
     id: string;
     open: boolean;
+    editing: boolean;
+    onEdit(): void;
     onClose(): void;
 }
 
-export const OptionsSheet = ({ id, open, onClose }: OptionsSheetProps) => {
+export const OptionsSheet = ({ id, open, editing, onEdit, onClose }: OptionsSheetProps) => {
     const { t } = useTranslation('library');
     const analysis = useAnalysis(id);
     const { replaceVideo } = useWorkspace();
@@ -44,28 +48,33 @@ export const OptionsSheet = ({ id, open, onClose }: OptionsSheetProps) => {
     const { status, localVideo, share } = analysis;
     const videoInUse = status !== 'ready' || share?.video === 'uploading';
     return (
-        <Sheet open={open} title={analysis.opponentName} onClose={onClose}>
-            <RowGroup>
-                {localVideo && !videoInUse && (
+        <Sheet guarded={editing} open={open} title={analysis.opponentName} onClose={onClose}>
+            {editing ? (
+                <DetailsForm analysis={analysis} onSaved={onClose} />
+            ) : (
+                <RowGroup>
+                    <ListRow icon={Pencil} label={t('details.action')} onPress={onEdit} />
+                    {localVideo && !videoInUse && (
+                        <ListRow
+                            icon={VideoOff}
+                            label={t('removeVideo.action')}
+                            detail={t('removeVideo.detail', {
+                                size: formatBytes(localVideo.facts.sizeBytes),
+                            })}
+                            onPress={removeVideo}
+                        />
+                    )}
                     <ListRow
-                        icon={VideoOff}
-                        label={t('removeVideo.action')}
-                        detail={t('removeVideo.detail', {
-                            size: formatBytes(localVideo.facts.sizeBytes),
-                        })}
-                        onPress={removeVideo}
+                        icon={Trash}
+                        label={t('delete.action')}
+                        danger
+                        onPress={() => {
+                            onClose();
+                            void deleteAnalysis(analysis);
+                        }}
                     />
-                )}
-                <ListRow
-                    icon={Trash}
-                    label={t('delete.action')}
-                    danger
-                    onPress={() => {
-                        onClose();
-                        void deleteAnalysis(analysis);
-                    }}
-                />
-            </RowGroup>
+                </RowGroup>
+            )}
         </Sheet>
     );
 };

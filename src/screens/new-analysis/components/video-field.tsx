@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
+import { GalleryDenied } from '@/components/feedback/gallery-denied';
 import { Notice } from '@/components/feedback/notice';
 import { LoadingState } from '@/components/feedback/states';
 import { Field } from '@/components/forms/field';
@@ -109,17 +110,7 @@ export const VideoField = ({ video, error, onChange, onSample }: VideoFieldProps
             {choose.error && (
                 <Notice kind="danger" title={t('video.refused')} message={choose.error.message} />
             )}
-            {choose.data?.kind === 'denied' && (
-                <Notice
-                    kind="warning"
-                    title={t('denied.title')}
-                    message={t('denied.message')}
-                    action={{
-                        label: t('denied.action'),
-                        onPress: () => videos.openSettings().catch(onError),
-                    }}
-                />
-            )}
+            {choose.data?.kind === 'denied' && <GalleryDenied />}
         </Field>
     );
 };

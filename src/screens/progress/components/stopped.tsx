@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
+import { GalleryDenied } from '@/components/feedback/gallery-denied';
 import { Notice } from '@/components/feedback/notice';
 import { Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import type { Analysis } from '@/crud/records';
 import { paths } from '@/helpers/paths';
+import { useAccount } from '@/hooks/use-account';
 import { usePickVideoAgain } from '@/hooks/use-pick-video-again';
 import { useVideo } from '@/hooks/use-video';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -20,7 +22,8 @@ interface StoppedProps {
 
 export const Stopped = ({ analysis, state }: StoppedProps) => {
     const { t } = useTranslation('progress');
-    const { id, failureReason, kept, revision } = analysis;
+    const { id, failureReason, kept, keptSetup, revision, pulledVersion } = analysis;
+    const { accessNow } = useAccount();
     const { analyses } = useWorkspace();
     const video = useVideo(analysis);
     const pickAgain = usePickVideoAgain(analysis, () =>
@@ -28,17 +31,36 @@ export const Stopped = ({ analysis, state }: StoppedProps) => {
     );
     const retryIfPicked = (outcome: string) => outcome === 'picked' && analyses.retry(id);
     const needsVideo = kept?.revision !== revision && !video.loading && !video.revisable;
+    const needsPlan = pulledVersion === null && accessNow() !== 'allowed';
+
+    // Analysing again takes seconds, and also puts back what the Player draws.
+    const undoCorrection = () =>
+        keptSetup && video.revisable
+            ? analyses.analyse(id, keptSetup)
+            : analyses.keepLastReport(id);
 
     const footer = (
         <>
+            {needsPlan && (
+                <Button label={t('seePlans')} onPress={() => router.navigate(paths.paywall)} />
+            )}
             {needsVideo ? (
                 <Button
                     label={t('pickAgain')}
+                    disabled={needsPlan}
                     busy={pickAgain.isPending}
                     onPress={() => pickAgain.mutate(undefined, { onSuccess: retryIfPicked })}
                 />
             ) : (
-                <Button label={t(`${state}.action`)} onPress={() => analyses.retry(id)} />
+                <Button
+                    kind={needsPlan ? 'secondary' : 'primary'}
+                    disabled={needsPlan && !kept}
+                    label={t(`${state}.action`)}
+                    onPress={() => analyses.retry(id)}
+                />
+            )}
+            {kept && kept.revision < revision && (
+                <Button kind="secondary" label={t('undo')} onPress={undoCorrection} />
             )}
             {kept && (
                 <Button
@@ -59,7 +81,7 @@ export const Stopped = ({ analysis, state }: StoppedProps) => {
             </Stack>
             {!!failureReason && <Notice kind="danger" message={failureReason} />}
             {pickAgain.error && <Notice kind="danger" message={pickAgain.error.message} />}
-            {pickAgain.data === 'denied' && <Notice kind="warning" message={t('denied')} />}
+            {pickAgain.data === 'denied' && <GalleryDenied />}
         </ProgressFrame>
     );
 };

@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/buttons/icon-button';
-import { Field, fieldStyles } from '@/components/forms/field';
-import { typeStyle } from '@/components/primitives/fonts';
-import { Row } from '@/components/primitives/stack';
+import { IconButton } from '../buttons/icon-button';
+import { Field, fieldStyles } from './field';
+import { typeStyle } from '../primitives/fonts';
+import { Row } from '../primitives/stack';
 import { DateInput } from '@/services/date-input';
 import type { DateInputProps } from '@/services/types';
 
