@@ -63,8 +63,6 @@ export const player = {
         unplayable: 'This video does not play on this device',
         detail: 'The report and your notes are safe.',
         pick: 'Pick the video',
-        denied: 'Tapework needs access to your videos to play this one.',
-        settings: 'Open Settings',
         differentTitle: 'This is a different file',
         differentDetail:
             'It is not the video that was analysed, so time chips and notes may point at the wrong moments.',

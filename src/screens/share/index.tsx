@@ -65,7 +65,7 @@ const ShareContent = ({ analysis, onClose }: ShareProps) => {
     return (
         <>
             {error && <Notice kind="danger" message={error.message} />}
-            {share && (analysis.status !== 'ready' || analysis.hiddenUnsent) && (
+            {share && (analysis.status !== 'ready' || analysis.detailsUnsent) && (
                 <Notice kind="warning" message={t('behind')} />
             )}
             {share ? (

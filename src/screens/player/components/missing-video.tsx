@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { GalleryDenied } from '@/components/feedback/gallery-denied';
 import { Notice } from '@/components/feedback/notice';
 import { EmptyState } from '@/components/feedback/states';
 import { Card } from '@/components/layout/card';
 import type { Analysis } from '@/crud/records';
 import { useConfirm } from '@/hooks/use-confirm';
 import { usePickVideoAgain } from '@/hooks/use-pick-video-again';
-import { useServices } from '@/hooks/use-services';
 
 interface MissingVideoProps {
     analysis: Analysis;
@@ -16,7 +16,6 @@ interface MissingVideoProps {
 /** The analysed video is not the one that plays, and the user can pick it again. */
 export const MissingVideo = ({ analysis, trouble }: MissingVideoProps) => {
     const { t } = useTranslation('player');
-    const { videos } = useServices();
     const confirm = useConfirm();
     const different = { title: t('missing.differentTitle'), message: t('missing.differentDetail') };
     const pick = usePickVideoAgain(analysis, () =>
@@ -37,13 +36,7 @@ export const MissingVideo = ({ analysis, trouble }: MissingVideoProps) => {
                 </Card>
             )}
             {pick.error && <Notice kind="danger" message={pick.error.message} />}
-            {pick.data === 'denied' && (
-                <Notice
-                    kind="warning"
-                    message={t('missing.denied')}
-                    action={{ label: t('missing.settings'), onPress: () => videos.openSettings() }}
-                />
-            )}
+            {pick.data === 'denied' && <GalleryDenied />}
         </>
     );
 };
