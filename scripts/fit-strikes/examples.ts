@@ -20,7 +20,7 @@ export interface Example {
 /** A candidate this near a strike is that strike. One up to twice as far is left out as neither. */
 const SAME_SEC = { arm: 0.12, leg: 0.18 };
 
-const answersFor = ({ tSec, kind, side }: Candidate, thrown: Thrown[]) => {
+const truthOf = ({ tSec, kind, side }: Candidate, thrown: Thrown[]) => {
     const apartSec = (strike: Thrown) => Math.abs(strike.tSec - tSec);
     const near = thrown.filter(
         (strike) =>
@@ -44,7 +44,7 @@ export const drawExamples = (lesson: Lesson, luck: Luck): Example[] => {
         if (!thrown) return [];
         const looks = listLooks(filmed[who], 'target');
         return LIMB_KINDS.flatMap((kind) => listCandidates(looks, kind)).flatMap((candidate) => {
-            const answers = answersFor(candidate, thrown);
+            const answers = truthOf(candidate, thrown);
             return answers
                 ? {
                       answers,

@@ -13,8 +13,8 @@ const replayOf = (recordings: Recording[]) => (luck: Luck) => replay(luck.oneOf(
 /** Every lesson of the fit, as a call that makes its examples. */
 export const planLessons = ({ accad, cmu, thaiBoxing }: ReturnType<typeof readRecordings>) =>
     [
-        { count: 2100, makeLesson: spar },
-        { count: 600, makeLesson: drill },
+        { count: 2900, makeLesson: spar },
+        { count: 700, makeLesson: drill },
         { count: 350, makeLesson: replayOf(accad) },
         { count: 250, makeLesson: replayOf(cmu) },
         { count: 300, makeLesson: replayOf(thaiBoxing) },

@@ -1,6 +1,6 @@
 import type { Side } from '~/contract/charts';
 
-import { distance } from '../../pose/geometry';
+import { distance, type Point } from '../../pose/geometry';
 import { hipCentre, otherSide, shoulderCentre, type Skeleton } from '../../pose/skeleton';
 import type { Fighter } from '../../tracking/fight';
 import { LIMBS, type LimbKind } from './limbs';
@@ -31,6 +31,7 @@ export const readLimb = (seen: Skeleton, torso: number, kind: LimbKind, side: Si
     const reach = Math.abs(toTip.x);
     return {
         root,
+        tip,
         toRoot: offset(root, centre, torso),
         toMiddle,
         toTip,
@@ -43,6 +44,13 @@ export const readLimb = (seen: Skeleton, torso: number, kind: LimbKind, side: Si
                 ? 0.3 - hang + 0.6 * reach - 0.25 * Math.max(0, toTip.y)
                 : 1.1 - 0.7 * toMiddle.y - 0.4 * toTip.y + 0.2 * reach,
     };
+};
+
+/** Near 1 for a hand that lies on the rival's elbow, as it does when a model has read their arm backwards. */
+const onRival = (tip: Point, rival: Fighter | null, kind: LimbKind): number => {
+    if (!rival) return 0;
+    const from = (side: Side) => apart(tip, rival.joints[LIMBS[kind][side].middle], rival.torso);
+    return Math.max(0, 1 - Math.min(from('left'), from('right')));
 };
 
 /** Each model's own answer is kept, since often only one of them follows a fast limb. */
@@ -83,6 +91,8 @@ export const lookAtLimb = (
             fine.folded + coarse.folded,
             apart(fine.root, coarse.root, torso),
             stride.y,
+            fine.out * onRival(fine.tip, rival, kind),
+            coarse.out * onRival(coarse.tip, rival, kind),
             rival ? apart(joints[tip], LIMBS[kind].centre(rival.joints), torso) : 0,
         ],
     };

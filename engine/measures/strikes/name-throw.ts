@@ -7,10 +7,13 @@ import type { Judged } from './judge';
 import { NAMING } from './questions';
 import type { Throw } from './throws';
 
-const PUNCHES = ['straight', 'hook', 'uppercut', 'overhand'] as const;
+const FAMILIES = {
+    arm: ['straight', 'hook', 'uppercut', 'overhand', 'elbow'],
+    leg: ['kick', 'knee'],
+} as const;
 
-/** A name is given only from this chance on. An elbow needs more, since boxing discards it. */
-const CLEAR = { punch: 0.4, elbow: 0.55, aim: 0.6 };
+/** A name is given only from this chance on. */
+const CLEAR = { family: 0.35, aim: 0.6 };
 
 /** The networks are surer of a name than real footage bears out: this many of their sure ones hold. */
 const TRUST = { strike: 0.93, family: 0.9 };
@@ -36,12 +39,11 @@ const vote = <Option>(
 };
 
 const familyOf = (thrown: Throw): Vote<Strike['family']> => {
-    const among = (options: readonly (keyof Judged['family'])[]) =>
-        vote(thrown, options, ({ family }, option) => family[option]);
-    if (thrown.peak.kind === 'leg') return among(['kick', 'knee']);
-    const [elbow, punch] = [among(['elbow']), among(PUNCHES)];
-    if (elbow.chance >= CLEAR.elbow) return elbow;
-    return punch.chance >= CLEAR.punch ? punch : { option: 'unclear', chance: CLEAR.punch };
+    const { kind } = thrown.peak;
+    const best = vote(thrown, FAMILIES[kind], ({ family }, option) => family[option]);
+    // An unclear punch is counted in boxing, which a likely elbow, kick or knee must never be.
+    const isUnclear = kind === 'arm' && best.option !== 'elbow' && best.chance < CLEAR.family;
+    return isUnclear ? { option: 'unclear', chance: CLEAR.family } : best;
 };
 
 export const nameThrow = (thrown: Throw): Omit<Strike, 'startSec' | 'tSec' | 'returnSec'> => {

@@ -70,7 +70,7 @@ export const filmRoughly = (lesson: Lesson, luck: Luck): Record<Who, FightFrame[
     const { between, chance } = luck;
     const murk =
         (lesson.murkiest ?? 1) * (chance(0.22) ? clamp(between(-0.1, 0.5)) : between(0.5, 1.2));
-    const conditions = { murk, feetOut: chance(0.12), alone: chance(0.08) };
+    const conditions = { murk, feetOut: chance(0.08), alone: chance(0.08) };
     const samples = drawSamples(lesson, luck, murk);
     const [targets, opponents] = [0, 1].map((index) =>
         seeFighter(samples, index, luck, conditions),

@@ -28,7 +28,7 @@ const RISK_WHEN_RAISED = { arm: 0.45, leg: 0.8 };
 /** A blunder outlasts its frame this often. */
 const LINGERS = 0.5;
 /** How often a punch that comes in is taken for one that goes out. */
-const BORROWS = 0.15;
+const BORROWS = 0.22;
 /** In torso lengths. */
 const BONE = { arm: 0.5, leg: 0.8 };
 
@@ -64,7 +64,7 @@ const findIncoming = (own: Truth, { joints, torso }: Truth): Bend | undefined =>
             middle: pointBetween(joints[tip], own.trunk[1], 0.2),
             tip: joints[middle],
         }))
-        .find(({ middle }) => distance(middle, own.trunk[1]) < 0.9 * torso);
+        .find(({ middle }) => distance(middle, own.trunk[1]) < 1.2 * torso);
 
 /** Follows one limb from frame to frame as a pose model would. `murk` is 0 for a clear picture. */
 export const followLimb = (luck: Luck, murk: number, kind: LimbKind, side: Side) => {

@@ -6,6 +6,7 @@ import { ARMS, LEGS, swapSides } from '~/engine/tracking/assemble/sides';
 
 import type { Luck } from '../luck';
 import { followLimb } from './limb';
+import { MUDDLES } from './muddle';
 import type { Truth } from './truth';
 
 /** The scores of a limb that is seen, lost or hidden, and their scatter. */
@@ -15,7 +16,8 @@ const SCORES = {
 };
 /** How much of a joint's error is still there on the next frame. */
 const ERROR_KEPT = 0.5;
-const LEG_ENDS = ['leftKnee', 'rightKnee', 'leftAnkle', 'rightAnkle'] as const;
+const MUDDLE_MIX = { armOfAnother: 3, legsAnywhere: 3, shrunk: 1.5, wrongFighter: 1.5 };
+const MUDDLE_LINGERS = 0.35;
 
 /**
  * Answers as a pose model does on real fights: it jitters, loses fast and hidden limbs, lays one
@@ -51,8 +53,9 @@ export const imitateModel = (
         y: 0,
     }));
     const swaps = [ARMS, LEGS, ['Shoulder'] as const].map((pairs) => ({ pairs, swapped: false }));
+    let muddle: keyof typeof MUDDLES | null = null;
 
-    return (own: Truth, rival: Truth | null, murkNow: number): Skeleton => {
+    return (own: Truth, rival: Truth | null, trouble: number): Skeleton => {
         const { torso } = own;
         const tangled = rival ? clamp(1.5 - distance(own.trunk[2], rival.trunk[2]) / torso) : 0;
         let joints = mapJoints((name) => ({
@@ -62,7 +65,7 @@ export const imitateModel = (
         }));
 
         for (const limb of limbs) {
-            const { middle, tip, cover, lost } = limb.follow(own, rival, murkNow + tangled);
+            const { middle, tip, cover, lost } = limb.follow(own, rival, trouble + tangled);
             const usual = (lost ? scores.lost : scores.seen) * (1 - cover) + scores.hidden * cover;
             const score = clamp(usual + scoreShift + scores.scatter * normal(), 0.02);
             joints[limb.middle] = { x: middle.x, y: middle.y, score };
@@ -80,24 +83,14 @@ export const imitateModel = (
             joints[error.name].x += error.x * shake + error.bias.x * torso;
             joints[error.name].y += error.y * shake + error.bias.y * torso;
         }
-        if (chance(murk * (0.01 + 0.12 * tangled))) {
-            // One arm is taken from someone who stands close by.
-            const neighbour =
-                rival && tangled > 0 ? rival.trunk[1].x - own.trunk[1].x : torso * normal();
-            const [dx, dy] = [neighbour * between(0.4, 1), 0.2 * torso * normal()];
-            for (const name of Object.values(LIMBS.arm[luck.oneOf(sideSchema.options)])) {
-                joints[name].x += dx;
-                joints[name].y += dy;
-            }
+        if (!muddle || !chance(MUDDLE_LINGERS)) {
+            muddle = chance(murk * (0.022 * trouble + 0.13 * tangled))
+                ? luck.weighted(MUDDLE_MIX)
+                : null;
         }
-        for (const name of feetOut ? LEG_ENDS : []) {
-            const hips = own.trunk[3];
-            joints[name] = {
-                x: hips.x + 0.4 * torso * normal(),
-                y: hips.y + torso * between(0.1, 1.4),
-                score: between(0, 0.25),
-            };
-        }
+        if (muddle) MUDDLES[muddle](joints, luck, own, tangled > 0 ? rival : null);
+        if (feetOut) MUDDLES.legsAnywhere(joints, luck, own);
+
         // A jab seen from the front looks much like a cross seen from behind.
         const stretched = clamp(
             distance(own.joints.leftWrist, own.joints.rightWrist) / torso - 0.5,
