@@ -95,6 +95,8 @@ export const reportSchema = z.object({
     format: z.literal(REPORT_FORMAT),
     discipline: disciplineSchema,
     stretch: spanSchema,
+    /** Where a damaged file stopped decoding. The stretch ends there. */
+    brokeAtSec: videoTimeSchema.optional(),
     reliability: reliabilitySchema,
     reliabilityReason: z.string(),
     /** The strip along the fight, with flickers merged away. `viewSec` has the exact totals. */

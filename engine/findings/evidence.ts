@@ -6,6 +6,7 @@ import type { Phase } from '~/contract/report';
 import type { Bout } from '~/contract/setup';
 import type { Span } from '~/contract/time';
 
+import { damageKind } from '../measures/damage';
 import type { Kind, Row } from '../measures/kind';
 import { cutKind, slowMotionKind, viewKind } from '../measures/view/kinds';
 import { planPhases } from '../phases';
@@ -18,6 +19,7 @@ export interface Evidence extends Bout, TimeAccount {
     rules: DisciplineRules;
     phases: Phase[];
     cuts: number[];
+    brokeAtSec: number | undefined;
     /** Likely replays. They give no pace or timing. */
     slowMotion: Span[];
     /** In order of time. The list is shared: do not change it. */
@@ -42,12 +44,17 @@ const indexRows = (measurements: readonly Measurement[]): Evidence['rows'] => {
 export const gatherEvidence = (measurements: readonly Measurement[], bout: Bout): Evidence => {
     const rows = indexRows(measurements);
     const time = sumTime(rows(viewKind));
+    const brokeAtSec = rows(damageKind).at(0)?.tSec;
+    const { startSec, endSec } = bout.stretch;
+    const stretch = { startSec, endSec: clamp(brokeAtSec ?? endSec, startSec, endSec) };
     return {
         ...bout,
+        stretch,
+        brokeAtSec,
         ...time,
         rows,
         rules: DISCIPLINES[bout.discipline],
-        phases: planPhases(bout).map((phase) => ({
+        phases: planPhases({ ...bout, stretch }).map((phase) => ({
             ...phase,
             seenShare: clamp(secondsWithin(time.tracked, phase) / lengthOf(phase) || 0),
         })),

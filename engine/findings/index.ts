@@ -56,12 +56,14 @@ export const buildReport = (measurements: readonly Measurement[], bout: Bout): R
     const assessments = aspects.flatMap((aspect) => aspect.assessments);
     const tabs = aspects.map(({ tab }) => tab);
     const counted = tabs.some(({ aspect, state }) => aspect === 'punches' && state === 'assessed');
+    const { stretch, brokeAtSec } = evidence;
     return {
         format: REPORT_FORMAT,
         discipline: bout.discipline,
-        stretch: bout.stretch,
+        stretch,
+        ...(brokeAtSec !== undefined && { brokeAtSec }),
         ...rateAnalysis(assessments, evidence),
-        views: drawStrip(evidence.rows(viewKind), bout.stretch).map(({ value, ...span }) => ({
+        views: drawStrip(evidence.rows(viewKind), stretch).map(({ value, ...span }) => ({
             ...span,
             view: value,
         })),
