@@ -1,7 +1,7 @@
 import { supportsFeature } from '@litertjs/core';
 import { toUint8Array } from 'js-base64';
 
-import { MODEL_FILE_NAMES, type AssetName, type ModelFileName } from '../models/assets';
+import type { AssetName, ModelFileName } from '../models/assets';
 import { discard } from '../models/discard';
 
 /** All that a worker is made from. */
@@ -9,8 +9,8 @@ export interface WorkerKit {
     scriptUrl: string;
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
-    /** Not Blobs, because in WebKit a worker of a local page can read none. */
-    models: Record<ModelFileName, ArrayBuffer>;
+    /** Not a Blob, because in WebKit a worker of a local page can read none. */
+    readModel(name: ModelFileName): Promise<ArrayBuffer>;
 }
 
 /** Takes an asset out of the page, which frees the memory of its text. */
@@ -26,12 +26,16 @@ const unpack = (name: AssetName): Promise<ArrayBuffer> => {
 
 export const unpackWorkerKit = async (): Promise<WorkerKit> => {
     const build = (await supportsFeature('relaxedSimd')) ? 'fast' : 'compat';
-    const [loader, worker, runtime, models] = await Promise.all([
+    const [loader, worker, runtime] = await Promise.all([
         unpack(`litert-${build}-js`),
         unpack('worker'),
         unpack(`litert-${build}-wasm`).then((wasm) => WebAssembly.compile(wasm)),
-        Promise.all(MODEL_FILE_NAMES.map(async (name) => [name, await unpack(name)])),
     ]);
+    const models: Partial<Record<ModelFileName, Promise<ArrayBuffer>>> = {};
     const script = new Blob([loader, '\n;', worker], { type: 'text/javascript' });
-    return { scriptUrl: URL.createObjectURL(script), runtime, models: Object.fromEntries(models) };
+    return {
+        scriptUrl: URL.createObjectURL(script),
+        runtime,
+        readModel: (name) => (models[name] ??= unpack(name)),
+    };
 };

@@ -30,12 +30,9 @@ export interface Lane {
     close(): void;
 }
 
-export const openLane = ({ scriptUrl, runtime, models }: WorkerKit): Lane => {
+export const openLane = ({ scriptUrl, runtime, readModel }: WorkerKit): Lane => {
     const thread = new Worker(scriptUrl);
-    const worker = createBirpc<WorkerFunctions, PageFunctions>(
-        { readModel: (name) => models[name] },
-        portChannel(thread),
-    );
+    const worker = createBirpc<WorkerFunctions, PageFunctions>({ readModel }, portChannel(thread));
     thread.addEventListener('error', ({ message }) => worker.$close(new Error(message)));
     const started = worker.start(runtime);
     let videoId: string | null = null;
