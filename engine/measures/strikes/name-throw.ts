@@ -18,6 +18,9 @@ const CLEAR = { family: 0.35, aim: 0.6 };
 /** The networks are surer of a name than real footage bears out: this many of their sure ones hold. */
 const TRUST = { strike: 0.93, family: 0.9 };
 
+/** Seen head on, a straight arm looks just like a folded one, so an elbow needs a view from the side. */
+const ELBOW_FACING = 0.3;
+
 interface Vote<Option> {
     option: Option;
     chance: number;
@@ -39,8 +42,11 @@ const vote = <Option>(
 };
 
 const familyOf = (thrown: Throw): Vote<Strike['family']> => {
-    const { kind } = thrown.peak;
-    const best = vote(thrown, FAMILIES[kind], ({ family }, option) => family[option]);
+    const { kind, look } = thrown.peak;
+    const options = FAMILIES[kind].filter(
+        (name) => name !== 'elbow' || Math.abs(look.facing) >= ELBOW_FACING,
+    );
+    const best = vote(thrown, options, ({ family }, option) => family[option]);
     // An unclear punch is counted in boxing, which a likely elbow, kick or knee must never be.
     const isUnclear = kind === 'arm' && best.option !== 'elbow' && best.chance < CLEAR.family;
     return isUnclear ? { option: 'unclear', chance: CLEAR.family } : best;

@@ -11,7 +11,7 @@ export interface Throw {
     witnesses: Judged[];
 }
 
-const LEAST_CHANCE = { arm: 0.4, leg: 0.6 };
+const LEAST_CHANCE = { arm: 0.5, leg: 0.6 };
 /** Candidates this close in time show one strike, whichever limb they are of. */
 const ONE_STRIKE_SEC = { arm: 0.19, leg: 0.45 };
 /** Within this time a limb strikes again only if it came back this far in between. */
