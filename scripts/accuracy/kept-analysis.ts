@@ -20,9 +20,12 @@ export const analyseKept = async (
     openAnalyser: () => Promise<Analyser<string>>,
 ) => {
     const setupName = pieceName('setup', [job.discipline, job.pick]);
-    const setup =
-        (await readPiece<Setup>(track, setupName)) ??
-        (await keepPiece(track, setupName, await setUpFile(await openAnalyser(), job)));
+    // As text, which the codec does not round: the last chunk is named after the exact duration.
+    const choose = async () => JSON.stringify(await setUpFile(await openAnalyser(), job));
+    const setup: Setup = JSON.parse(
+        (await readPiece<string>(track, setupName)) ??
+            (await keepPiece(track, setupName, await choose())),
+    );
     const durationSec = setup.stretch.endSec;
     const result = await analyseFight({ durationSec, setup, track, tracker: KEPT_ONLY }).catch(
         async (error: unknown) => {

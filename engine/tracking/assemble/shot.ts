@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import type { Span } from '~/contract/time';
 
+import { boxArea, sharedArea } from '../../pose/geometry';
 import { between, TOUCHING_SEC } from '../../spans';
 import type { Fighter, FightFrame, Shot } from '../fight';
 import type { Role } from '../following';
@@ -11,15 +12,20 @@ import { steadyFighter } from './steady';
 
 /** A target whom neither model sees still counts as tracked for this long, and for any time in a hold. */
 const LONGEST_UNSEEN_SEC = 0.25;
+/** With this share of their box behind the opponent, they are hidden rather than overlooked. */
+const COVERED = 0.7;
+
+const isCovered = ({ target, opponent }: FightFrame) =>
+    opponent !== null && sharedArea(target.box, opponent.box) >= COVERED * boxArea(target.box);
 
 const withoutLostTime = (frames: readonly FightFrame[]): FightFrame[] => {
     const unseen = stretchesWhere(
         frames,
         ({ target, contact }) => contact === 'apart' && !target.coarse && !target.fine,
     ).map(([start, end]) => frames.slice(start, end));
-    const lost = new Set(
-        unseen.filter((run) => sum(run, ({ spanSec }) => spanSec) > LONGEST_UNSEEN_SEC).flat(),
-    );
+    const isLost = (run: FightFrame[]) =>
+        run.some(isCovered) || sum(run, ({ spanSec }) => spanSec) > LONGEST_UNSEEN_SEC;
+    const lost = new Set(unseen.filter(isLost).flat());
     return frames.filter((frame) => !lost.has(frame));
 };
 
