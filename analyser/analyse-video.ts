@@ -2,7 +2,7 @@ import type { Accelerator } from '@litertjs/core';
 
 import { KEY_FRAME_LIMITS } from '~/contract/limits';
 import type { Span } from '~/contract/time';
-import { analyseFight, type FightJob } from '~/engine/pipeline/analyse-fight';
+import { analyseFight, type FightAnalysis, type FightJob } from '~/engine/pipeline/analyse-fight';
 import type { PartToMeasure } from '~/engine/pipeline/measure-part';
 import type { PoseTracker } from '~/engine/pose/tracker';
 
@@ -51,22 +51,14 @@ const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>) 
 };
 
 /** Starts again on the part before any damage, which costs little since its chunks were kept. */
-const analyseUndamaged = async (job: FightJob) => {
-    let brokeAtSec: number | null = null;
-    for (
-        let { durationSec } = job;
-        durationSec > 0;
-        durationSec = brokeAtSec - CLEAR_OF_DAMAGE_SEC
-    ) {
-        try {
-            return { ...(await analyseFight({ ...job, durationSec })), brokeAtSec };
-        } catch (error) {
-            if (!(error instanceof VideoBroke)) throw error;
-            brokeAtSec = Math.min(durationSec, error.atSec);
-        }
-    }
-    throw refuse.damaged();
-};
+const analyseUndamaged = (job: FightJob): Promise<FightAnalysis> =>
+    analyseFight(job).catch((error: unknown) => {
+        if (!(error instanceof VideoBroke)) throw error;
+        const brokeAtSec = Math.min(job.durationSec, error.atSec);
+        const durationSec = brokeAtSec - CLEAR_OF_DAMAGE_SEC;
+        if (durationSec <= job.setup.stretch.startSec) throw refuse.damaged();
+        return analyseUndamaged({ ...job, durationSec, brokeAtSec });
+    });
 
 export const analyseVideo = async (
     video: VideoFile,

@@ -60,8 +60,6 @@ export interface AnalysisResult {
     /** Who was followed, at about a dozen moments across the fight. */
     followed: Sighting[];
     targetTrackId: number;
-    /** Where a damaged file stopped decoding. The report covers what came before. */
-    brokeAtSec: number | null;
     /** The workers' time by stage, for benchmarks. */
     stageSec?: Record<string, number>;
 }

@@ -14,7 +14,7 @@ import { createStopwatch } from './stages';
 import { TASKS, type TaskInput, type TaskName } from './tasks';
 
 export interface PageFunctions {
-    readModel(name: ModelFileName): Promise<ArrayBuffer>;
+    readModel(name: ModelFileName): ArrayBuffer;
 }
 
 /** What the page can ask of a worker. It asks one thing at a time. */

@@ -1,4 +1,5 @@
 import { supportsFeature } from '@litertjs/core';
+import { gunzipSync } from 'fflate';
 import { toUint8Array } from 'js-base64';
 
 import type { AssetName, ModelFileName } from '../models/assets';
@@ -10,28 +11,25 @@ export interface WorkerKit {
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
     /** Not a Blob, because in WebKit a worker of a local page can read none. */
-    readModel(name: ModelFileName): Promise<ArrayBuffer>;
+    readModel(name: ModelFileName): ArrayBuffer;
 }
 
 /** Takes an asset out of the page, which frees the memory of its text. */
-const unpack = (name: AssetName): Promise<ArrayBuffer> => {
+const unpack = (name: AssetName): ArrayBuffer => {
     const element = document.getElementById(name);
     if (!element) throw new Error(`The analyser was built without ${name}.`);
     element.remove();
-    const bytes = toUint8Array(element.textContent) as Uint8Array<ArrayBuffer>;
-    const gzipped = new Blob([bytes]).stream();
-    discard(bytes);
-    return new Response(gzipped.pipeThrough(new DecompressionStream('gzip'))).arrayBuffer();
+    const gzipped = toUint8Array(element.textContent);
+    const { buffer } = gunzipSync(gzipped);
+    discard(gzipped);
+    return buffer as ArrayBuffer;
 };
 
 export const unpackWorkerKit = async (): Promise<WorkerKit> => {
     const build = (await supportsFeature('relaxedSimd')) ? 'fast' : 'compat';
-    const [loader, worker, runtime] = await Promise.all([
-        unpack(`litert-${build}-js`),
-        unpack('worker'),
-        unpack(`litert-${build}-wasm`).then((wasm) => WebAssembly.compile(wasm)),
-    ]);
-    const models: Partial<Record<ModelFileName, Promise<ArrayBuffer>>> = {};
+    const runtime = await WebAssembly.compile(unpack(`litert-${build}-wasm`));
+    const [loader, worker] = [unpack(`litert-${build}-js`), unpack('worker')];
+    const models: Partial<Record<ModelFileName, ArrayBuffer>> = {};
     const script = new Blob([loader, '\n;', worker], { type: 'text/javascript' });
     return {
         scriptUrl: URL.createObjectURL(script),

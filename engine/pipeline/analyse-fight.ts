@@ -4,6 +4,7 @@ import type { Setup, Sighting } from '~/contract/setup';
 
 import { buildReport } from '../findings';
 import { chooseKeyFrameTimes } from '../findings/key-frames';
+import { damageKind } from '../measures/damage';
 import type { PoseTracker } from '../pose/tracker';
 import { fingerprint } from '../track/fingerprint';
 import type { TrackStore } from '../track/store';
@@ -21,6 +22,8 @@ import { createWorkMeter, type Workload } from './workload';
 
 export interface FightJob {
     durationSec: number;
+    /** Where a damaged file stops. `durationSec` then ends just short of it. */
+    brokeAtSec?: number;
     setup: Setup;
     tracker: PoseTracker;
     track: TrackStore;
@@ -105,6 +108,10 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
             measurements: known ?? (await measure(basis)),
         })),
     );
+    if (job.brokeAtSec !== undefined) {
+        const damage = { tSec: job.brokeAtSec, value: 'broke', confidence: 1, detail: {} } as const;
+        measurements.push(damageKind.write(damage));
+    }
     const report = buildReport(measurements, setup);
     const { followed, targetTrackId } = following;
     return {

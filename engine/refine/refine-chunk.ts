@@ -38,11 +38,14 @@ const chooseLongSide = (visits: Visit[], aspectRatio: number): number => {
 /** Looks at a step, and at the frames up to the next one if either fighter may be striking. */
 const refineStep = async (sights: Sight[], next: Sight | null, models: PoseModels) => {
     if (sights.length === 0) return [];
-    const [{ target, opponent }] = sights;
+    const [{ target, opponent, jumps }] = sights;
     const pictures = [...sights, next].flatMap((sight) => sight?.picture ?? []);
-    const targetMoves = fastMotionNear(pictures, target, opponent) >= STRIKING_MOTION;
+    const targetMoves =
+        jumps?.target || fastMotionNear(pictures, target, opponent) >= STRIKING_MOTION;
     const dense =
-        targetMoves || (opponent && fastMotionNear(pictures, opponent, target) >= STRIKING_MOTION);
+        targetMoves ||
+        jumps?.opponent ||
+        (opponent && fastMotionNear(pictures, opponent, target) >= STRIKING_MOTION);
 
     const seen: { frame: DetailFrame; picture: Picture; targetMoves: boolean }[] = [];
     for (const sight of dense ? sights : sights.slice(0, 1)) {

@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import { distance } from '../pose/geometry';
 import { torsoCentre, torsoLength, type Detection } from '../pose/skeleton';
 import type { PlanStep, RefinePlan } from './detail';
+import { findArmJumps } from './jumps';
 import { expectBetween } from './match';
 
 /** A punch lasts about 230 ms, so it shows on three or four of these frames. */
@@ -16,6 +17,8 @@ export interface Visit {
     tSec: number;
     /** On a step the first pass has already found the people. */
     isStep: boolean;
+    /** On a step: whose arm has jumped by the next one. */
+    jumps?: Record<'target' | 'opponent', boolean>;
     target: Detection;
     opponent: Detection | null;
 }
@@ -43,10 +46,13 @@ const visitsBetween = (from: PlanStep, to: PlanStep): Visit[] => {
 };
 
 /** Every step with a target, and the frames between steps on which either fighter may strike. */
-export const scheduleVisits = ({ steps, endSec }: RefinePlan): Visit[] =>
-    steps.flatMap((step, index) => {
+export const scheduleVisits = ({ steps, endSec }: RefinePlan): Visit[] => {
+    const [ofTarget, ofOpponent] = [findArmJumps(steps, 'target'), findArmJumps(steps, 'opponent')];
+    return steps.flatMap((step, index) => {
         const { tSec, target, opponent, contact } = step;
         if (!target || contact === 'ground' || tSec >= endSec) return [];
         const next = steps[index + 1] ?? { ...step, tSec: endSec, afterCut: false };
-        return [{ tSec, isStep: true, target, opponent }, ...visitsBetween(step, next)];
+        const jumps = { target: ofTarget[index], opponent: ofOpponent[index] };
+        return [{ tSec, isStep: true, jumps, target, opponent }, ...visitsBetween(step, next)];
     });
+};

@@ -47,14 +47,12 @@ export const describeAnalysis = async (
         ...report,
         mainStance: mainStanceOf(evidence),
         moments: (await Promise.all(pages.map((page) => readMomentPage(track, page)))).flat(),
-        strikes: evidence
-            .rows(strikeKind)
-            .map(({ tSec, value, confidence, detail }) => ({
-                tSec,
-                type: value,
-                confidence,
-                ...detail,
-            })),
+        strikes: evidence.rows(strikeKind).map(({ tSec, value, confidence, detail }) => ({
+            tSec,
+            type: value,
+            confidence,
+            ...detail,
+        })),
         measurements,
     };
 };
@@ -66,14 +64,7 @@ export const analyseFile = async (analyser: Analyser<string>, job: FileJob) => {
     const { signal } = new AbortController();
     const result = await analyser.analyse(job.video, { setup, track, signal, onProgress });
     const wallSec = Math.round(performance.now() - startedMs) / 1000;
-    const { brokeAtSec, stageSec } = result;
-    return {
-        wallSec,
-        brokeAtSec,
-        stageSec,
-        ...(await describeAnalysis(result, setup, track)),
-        setup,
-    };
+    return { wallSec, ...(await describeAnalysis(result, setup, track)), setup };
 };
 
 export type FileAnalysis = Awaited<ReturnType<typeof analyseFile>>;

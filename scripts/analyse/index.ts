@@ -49,7 +49,7 @@ const main = async () => {
     const analyser = await openAnalyser();
     const analysis = await analyseFile(analyser, job).finally(() => analyser.close());
     await writeFile(out, JSON.stringify(analysis));
-    if (analysis.brokeAtSec !== null)
+    if (analysis.brokeAtSec !== undefined)
         console.error(
             `The video is damaged at ${formatClock(analysis.brokeAtSec)}. The report ends there.`,
         );

@@ -9,6 +9,7 @@ import {
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { MODEL_FILE_NAMES } from '~/analyser/models/assets';
 import { PAGE_POLICY } from '~/analyser/page/policy';
 
 import { bundle } from './bundle';
@@ -17,8 +18,12 @@ import { ROOT, sha256 } from './sources';
 
 const GENERATED = path.join(ROOT, 'generated');
 
-const embed = (name: string, content: string | Uint8Array) =>
-    `<script type="text/plain" id="${name}">${gzipSync(content).toString('base64')}</script>`;
+const embed = (name: string, content: string | Uint8Array) => {
+    // Weights hardly shrink, and stored as they are they unpack at once.
+    const level = MODEL_FILE_NAMES.some((model) => model === name) ? 0 : 6;
+    const text = gzipSync(content, { level }).toString('base64');
+    return `<script type="text/plain" id="${name}">${text}</script>`;
+};
 
 /** Makes the file again only when its inputs changed. Builds that run at once never see half a file. */
 const generate = (name: string, inputs: string[], make: () => string[]): string => {
