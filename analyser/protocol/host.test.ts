@@ -97,6 +97,32 @@ test('waits less for a silent page after a return to the foreground', async () =
     expect(await result).toBe('report');
 });
 
+test.each([
+    ['a report that was cut short', () => ({ brokeAtSec: 40 })],
+    ['a refusal', () => Promise.reject(refuse.cannotDecode('HEVC'))],
+])('does not believe %s while the phone was locked', async (_what, failure) => {
+    const whole = { brokeAtSec: null };
+    const { host, pages } = hostWith((_page, number) => ({
+        analyse: number === 1 ? failure : () => whole,
+    }));
+    const result = host.analyse('a', jobWith());
+    host.leave();
+    await beats(2);
+    expect(pages).toHaveLength(1);
+
+    host.wake();
+    expect(await result).toEqual(whole);
+});
+
+test('believes damage that is still there in the foreground', async () => {
+    const { host, pages } = hostWith(() => ({ analyse: () => ({ brokeAtSec: 40 }) }));
+    const result = host.analyse('a', jobWith());
+    host.leave();
+    host.wake();
+    expect(await result).toEqual({ brokeAtSec: 40 });
+    expect(pages).toHaveLength(2);
+});
+
 test('cancels without waiting for the page, and takes no more of its writes', async () => {
     const cancel = jest.fn();
     const { host, pages } = hostWith(() => ({ analyse: forever, cancel }));

@@ -10,8 +10,11 @@ import {
     type PageSession,
     startPageSession,
 } from './page-session';
+import { createPresence } from './presence';
 
 export interface AnalyserHost extends Analyser<string> {
+    /** For when the app leaves the foreground. */
+    leave(): void;
     /** For a return to the foreground: the system may have stopped the page without a word. */
     wake(): void;
     close(): void;
@@ -25,6 +28,7 @@ const cancelled = () => Object.assign(new Error('Cancelled'), { name: 'AbortErro
 /** The analyser on a page that starts when it is needed, and starts again when it dies. */
 export const createAnalyserHost = (carrier: Carrier): AnalyserHost => {
     const jobs = new Map<number, AnalysisJob>();
+    const presence = createPresence();
     let lastJobId = 0;
     let session: PageSession | null = null;
 
@@ -44,7 +48,7 @@ export const createAnalyserHost = (carrier: Carrier): AnalyserHost => {
         progress: (jobId, progress) => jobs.get(jobId)?.onProgress(progress),
     };
 
-    const call = async <T>(
+    const callPage = async <T>(
         name: string,
         work: (page: Page, video: VideoRef) => Promise<T>,
         headway: () => number = () => 0,
@@ -60,6 +64,12 @@ export const createAnalyserHost = (carrier: Carrier): AnalyserHost => {
             }
         }
     };
+
+    const call: typeof callPage = (...request) =>
+        presence.confirmDamage(
+            () => callPage(...request),
+            () => session?.end(new PageDied()),
+        );
 
     /** Cancelling does not wait for the page, which may be busy. */
     const analyse = (name: string, job: AnalysisJob) =>
@@ -103,7 +113,11 @@ export const createAnalyserHost = (carrier: Carrier): AnalyserHost => {
         stills: (name, times, longSidePx) =>
             call(name, (page, video) => page.stills(video, times, longSidePx)),
         analyse,
-        wake: () => session?.doubt(),
+        leave: presence.leave,
+        wake: () => {
+            presence.comeBack();
+            session?.doubt();
+        },
         close: () => session?.end(cancelled()),
     };
 };

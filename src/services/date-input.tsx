@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 
+import { formatDate } from '@/helpers/format';
+
 import type { DateInputProps } from './types';
 
 const styles = StyleSheet.create({
@@ -14,7 +16,7 @@ const styles = StyleSheet.create({
 export const DateInput = (props: DateInputProps) => {
     const { label, placeholder, value, onChange, scheme, accentColor, style, textStyle } = props;
     const [open, setOpen] = useState(false);
-    const shown = value ? dayjs(value).format('D MMM YYYY') : placeholder;
+    const shown = value ? formatDate(value) : placeholder;
     const choose = (date: Date) => onChange(dayjs(date).format('YYYY-MM-DD'));
 
     const calendar = {

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { openSettings } from 'expo-linking';
 
 import type { Analyser } from '~/analyser/protocol/analyser';
@@ -6,12 +5,13 @@ import { createAnalyserHost } from '~/analyser/protocol/host';
 
 import { PDF_FONTS } from './bundled';
 import { createPhoneCheck } from './check-phone';
+import { copy } from './clipboard';
 import { haptics } from './haptics';
 import { whileAwake } from './keep-awake';
 import { openStore } from './key-value';
 import { createPlatformParts } from './platform';
 import { createPreviews } from './previews';
-import { signals } from './signals';
+import { onAppState, signals } from './signals';
 import type { DeviceServices } from './types';
 import { createVideos } from './videos';
 
@@ -21,7 +21,8 @@ export const createDeviceServices = (): DeviceServices => {
         createPlatformParts();
 
     const host = createAnalyserHost(carrier);
-    signals.onForeground(host.wake);
+    onAppState('background', host.leave);
+    onAppState('active', host.wake);
     const analyser: Analyser<string> = {
         ...host,
         analyse: (name, job) => whileAwake(() => host.analyse(name, job)),
@@ -35,7 +36,7 @@ export const createDeviceServices = (): DeviceServices => {
         openStore,
         previews: createPreviews((name, tSec) => preview(name, tSec, analyser)),
         haptics,
-        sharing: { shareLink, sharePdf, copy: async (text) => void (await setStringAsync(text)) },
+        sharing: { shareLink, sharePdf, copy },
         loadPdfFonts: () =>
             Promise.all(
                 PDF_FONTS.map(async ({ weight, asset }) => ({

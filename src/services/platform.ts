@@ -3,8 +3,9 @@ import { runInBackground } from './phone/background';
 import { files } from './phone/files';
 import { assetFile } from './phone/folders';
 import { shareLink, sharePdf } from './phone/sharing';
+import { createThumbnails } from './phone/thumbnails';
 import { token } from './phone/token';
-import { createVideoStore, thumbnailOf } from './phone/video-store';
+import { createVideoStore } from './phone/video-store';
 import { createWebViewCarrier } from './phone/web-view';
 import type { PlatformParts } from './platform-parts';
 
@@ -13,7 +14,7 @@ export const createPlatformParts = (): PlatformParts => ({
     videoStore: createVideoStore(SAMPLE_VIDEO),
     files,
     token,
-    preview: thumbnailOf,
+    preview: createThumbnails(),
     shareLink,
     sharePdf,
     assetAsBase64: async (asset) => (await assetFile(asset)).base64(),

@@ -51,7 +51,6 @@ export interface AnalysisFiles {
     track: TrackStore;
     readText(name: string): Promise<string | null>;
     writeText(name: string, text: string): Promise<void>;
-    readImage(name: string): Promise<string | null>;
     writeImage(name: string, jpegBase64: string): Promise<void>;
     imageUri(name: string): Promise<string | null>;
     remove(name: string): Promise<void>;

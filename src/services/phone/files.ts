@@ -24,7 +24,6 @@ const filesOf = (analysisId: string): AnalysisFiles => {
         track: { read: async (name) => find(name)?.bytes() ?? null, write },
         readText: async (name) => find(name)?.text() ?? null,
         writeText: write,
-        readImage: async (name) => find(name)?.base64() ?? null,
         writeImage: (name, jpegBase64) => write(name, jpegBase64, 'base64'),
         imageUri: async (name) => find(name)?.uri ?? null,
         remove: async (name) => [finished(name), new File(folder, name)].forEach(discard),

@@ -10,6 +10,7 @@ import { stringChannel } from '~/analyser/protocol/channel';
 import { createAnalyserHost } from '~/analyser/protocol/host';
 
 import { files } from './files';
+import { videoFile } from './folders';
 import { createVideoStore } from './video-store';
 import { createWebViewCarrier } from './web-view';
 
@@ -57,6 +58,13 @@ test('a picked video moves out of the cache, under a relative name', async () =>
     expect(await store.playableUri(name)).toBeNull();
 });
 
+test('a video whose checks never finished is gone at the next launch', async () => {
+    await pickVideo();
+    expect(await files.usedBytes()).toBe(10);
+    createVideoStore();
+    expect(await files.usedBytes()).toBe(0);
+});
+
 test('only iOS needs the permission to pick', async () => {
     galleryGives(async () => ({ assets: null }), false);
     expect(await createVideoStore().fromGallery()).toBe(
@@ -93,7 +101,7 @@ test('an analysis keeps its own files until it is removed', async () => {
     await ours.track.write('scan-0', Uint8Array.of(0, 255));
     await ours.writeImage('frame.jpg', '/9j/');
     expect([...(await ours.track.read('scan-0'))]).toEqual([0, 255]);
-    expect(await ours.readImage('frame.jpg')).toBe('/9j/');
+    expect(await new File(await ours.imageUri('frame.jpg')).base64()).toBe('/9j/');
     expect(await files.of('two').imageUri('frame.jpg')).toBeNull();
 
     await ours.removeAll();
@@ -141,7 +149,7 @@ test('the web view may read the video, serves its ranges, and is replaced when i
     const { instance, props } = screen.UNSAFE_getByType(WebView);
     expect(await new File(props.source.uri).text()).toBe('the page');
     expect(props.source.uri).toContain(props.allowingReadAccessToURL);
-    expect(await createVideoStore().playableUri(name)).toContain(props.allowingReadAccessToURL);
+    expect(videoFile(name).uri).toContain(props.allowingReadAccessToURL);
 
     await act(async () =>
         Platform.OS === 'ios' ? props.onContentProcessDidTerminate() : props.onRenderProcessGone(),

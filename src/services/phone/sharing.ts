@@ -1,10 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { toFileName } from '../file-name';
 import type { Sharing } from '../types';
+import { discard, made } from './folders';
 
 const A4_POINTS = { width: 595, height: 842 };
 /** For iOS, which ignores the document's `@page` margins. Android ignores these. */
@@ -19,7 +20,10 @@ export const shareLink: Sharing['shareLink'] = async (url, title) => {
 
 export const sharePdf: Sharing['sharePdf'] = async (html, title) => {
     const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
-    const named = new File(Paths.cache, `${toFileName(title)}.pdf`);
+    // Each PDF stays until the next, since the app that it goes to may read it after the sheet closes.
+    const folder = new Directory(Paths.cache, 'pdf');
+    discard(folder);
+    const named = new File(made(folder), `${toFileName(title)}.pdf`);
     await new File(uri).move(named, { overwrite: true });
     await shareAsync(named.uri, {
         mimeType: 'application/pdf',

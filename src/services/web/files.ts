@@ -30,7 +30,6 @@ const filesOf = (analysisId: string): AnalysisFiles => {
         },
         readText: (name) => read(name, (file) => file.text()),
         writeText: write,
-        readImage: (name) => read(name, toBase64),
         writeImage: (name, jpegBase64) => write(name, toUint8Array(jpegBase64)),
         imageUri: (name) => read(name, async (file) => toJpegUri(await toBase64(file))),
         remove: (name) => locked('exclusive', () => folder.remove(name)),

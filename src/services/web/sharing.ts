@@ -1,12 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
-
+import { copy } from '../clipboard';
 import { toFileName } from '../file-name';
 import type { Sharing } from '../types';
 
 const PRINT_FRAME_ID = 'print-frame';
 
-export const shareLink: Sharing['shareLink'] = async (url) =>
-    (await setStringAsync(url)) ? 'copied' : 'dismissed';
+export const shareLink: Sharing['shareLink'] = (url) => copy(url).then(() => 'copied');
 
 /** Opens the browser's print dialog, which can save a PDF. */
 export const sharePdf: Sharing['sharePdf'] = async (html, title) => {

@@ -6,6 +6,9 @@ import { refuse } from '~/analyser/protocol/refusal';
 import type { Candidate, VideoStore } from '../platform-parts';
 import { folderAt } from './folders';
 
+/** A stalled connection would hold up every other upload. */
+const PIECE_TIMEOUT_MS = 5 * 60_000;
+
 const checkRoom = async (bytes: number) => {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     if (bytes > quota - usage) throw refuse.noRoom();
@@ -59,10 +62,16 @@ export const createVideoStore = (loadSample: () => Promise<Blob>) => {
             playableUris.set(name, uri);
             return uri;
         },
-        remove: folder.remove,
+        remove: (name) => {
+            URL.revokeObjectURL(playableUris.get(name) ?? '');
+            playableUris.delete(name);
+            return folder.remove(name);
+        },
         uploadPiece: async (name, { url, headers, startByte, endByte, signal }) => {
             const body = (await blobOf(name)).slice(startByte, endByte);
-            const reply = await fetch(url, { method: 'PUT', headers, body, signal });
+            const timeout = AbortSignal.timeout(PIECE_TIMEOUT_MS);
+            const stop = signal ? AbortSignal.any([signal, timeout]) : timeout;
+            const reply = await fetch(url, { method: 'PUT', headers, body, signal: stop });
             return {
                 status: reply.status,
                 headers: Object.fromEntries(reply.headers),
