@@ -15,7 +15,6 @@ const keptReportSchema = keyFramesSchema.extend({
     preview: z.boolean(),
     /** Empty on a device that did not do the analysis. */
     followed: z.array(sightingSchema),
-    brokeAtSec: z.number().nullable(),
 });
 export type KeptReport = z.infer<typeof keptReportSchema>;
 

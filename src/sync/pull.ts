@@ -19,7 +19,6 @@ export const pullReport = async (
         keyFrames,
         preview: false,
         followed: own?.followed ?? [],
-        brokeAtSec: own?.brokeAtSec ?? null,
     };
     const madeElsewhere = analyses.get(id)?.setup === null;
     if (madeElsewhere && keyFrames[0]) await reports.keepPoster(id, keyFrames[0].jpegBase64);

@@ -55,7 +55,6 @@ export const memoryDevice = (disk: Disk, beforeWrite: () => void = () => {}) => 
                 },
                 readText,
                 writeText,
-                readImage: readText,
                 writeImage: writeText,
                 imageUri: async (name) => (disk.has(at(name)) ? `memory:${at(name)}` : null),
                 remove: async (name) => erase(at(name)),

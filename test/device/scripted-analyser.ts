@@ -66,7 +66,6 @@ export const scriptedAnalyser = (
             keyFrames,
             followed: [],
             targetTrackId: 1,
-            brokeAtSec: null,
         };
     },
 });
