@@ -2,7 +2,6 @@ import { range } from 'd3-array';
 
 import { drill } from './drill';
 import { drawExamples, type Example } from './examples';
-import type { Lesson } from './lesson';
 import { makeLuck, type Luck } from './luck';
 import type { readRecordings, Recording } from './recordings';
 import { replay } from './replay';

@@ -16,7 +16,7 @@ interface Staging {
 }
 
 /** The body standing over the origin and facing along x. */
-export const centred = (body: Body, facing: Vector): Body => {
+const centred = (body: Body, facing: Vector): Body => {
     const [forward, , right] = axesFacing(facing);
     const origin = onFloor(hipsOf(body));
     return mapBody(body, (place) => {
@@ -26,7 +26,7 @@ export const centred = (body: Body, facing: Vector): Body => {
 };
 
 /** The mirror image of a body that faces along x. */
-export const mirror = (body: Body): Body =>
+const mirror = (body: Body): Body =>
     mapBody(body, (_, name) => {
         const [x, y, z] = body[opposite(name)];
         return [x, y, -z];

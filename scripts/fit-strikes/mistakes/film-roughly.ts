@@ -19,7 +19,6 @@ interface Conditions {
 }
 
 const EVERYWHERE = { left: -9, top: -9, right: 9, bottom: 9 };
-const STEP_SEC = 0.2;
 const NO_DEPTH = mapJoints(() => ({ x: 0, y: 0, z: 0 }));
 
 // Strikes are read from neither feet nor depth, so those are not imitated.
