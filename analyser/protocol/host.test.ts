@@ -98,10 +98,10 @@ test('waits less for a silent page after a return to the foreground', async () =
 });
 
 test.each([
-    ['a report that was cut short', () => ({ brokeAtSec: 40 })],
+    ['a report that was cut short', () => ({ report: { brokeAtSec: 40 } })],
     ['a refusal', () => Promise.reject(refuse.cannotDecode('HEVC'))],
 ])('does not believe %s while the phone was locked', async (_what, failure) => {
-    const whole = { brokeAtSec: null };
+    const whole = { report: {} };
     const { host, pages } = hostWith((_page, number) => ({
         analyse: number === 1 ? failure : () => whole,
     }));
@@ -115,11 +115,11 @@ test.each([
 });
 
 test('believes damage that is still there in the foreground', async () => {
-    const { host, pages } = hostWith(() => ({ analyse: () => ({ brokeAtSec: 40 }) }));
+    const { host, pages } = hostWith(() => ({ analyse: () => ({ report: { brokeAtSec: 40 } }) }));
     const result = host.analyse('a', jobWith());
     host.leave();
     host.wake();
-    expect(await result).toEqual({ brokeAtSec: 40 });
+    expect(await result).toEqual({ report: { brokeAtSec: 40 } });
     expect(pages).toHaveLength(2);
 });
 
