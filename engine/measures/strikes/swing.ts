@@ -8,6 +8,7 @@ import { LIMBS } from './limbs';
 import type { Look } from './looks';
 
 const LONGEST_OUT_SEC = { arm: 0.35, leg: 0.55 };
+const LINGERS = { sec: 0.25, out: 0.07 };
 const LONGEST_BACK_SEC = 1.2;
 /** The strike has begun once the limb has gone this share of the way out. */
 const BEGUN_SHARE = 0.15;
@@ -18,6 +19,14 @@ const HOME_WITHIN = { arm: 0.3, leg: 0.5 };
 const SEEN_SCORE = 0.4;
 /** With the limb unseen for longer, it may have come back at any time. */
 const LONGEST_UNSEEN_SEC = 0.25;
+
+/** A limb may linger near full extension. The strike's time is when it got there. */
+const findArrival = (peak: Candidate, looks: readonly Look[]): Candidate => {
+    const before = between(looks, peak.tSec - LINGERS.sec, peak.tSec);
+    const there = outOf(peak, peak.look) - LINGERS.out;
+    const look = before[before.findLastIndex((each) => outOf(peak, each) < there) + 1] ?? peak.look;
+    return { ...peak, look, tSec: look.tSec };
+};
 
 const findStart = (peak: Candidate, looks: readonly Look[]): number => {
     const before = between(looks, peak.tSec - LONGEST_OUT_SEC[peak.kind], peak.tSec);
@@ -62,6 +71,7 @@ export const timeSwing = (
     peak: Candidate,
     looks: readonly Look[],
 ): Pick<Strike, 'startSec' | 'tSec' | 'returnSec'> => {
-    const startSec = findStart(peak, looks);
-    return { startSec, tSec: peak.tSec, returnSec: findReturn(peak, startSec, looks) };
+    const arrival = findArrival(peak, looks);
+    const startSec = findStart(arrival, looks);
+    return { startSec, tSec: arrival.tSec, returnSec: findReturn(arrival, startSec, looks) };
 };
