@@ -18,12 +18,14 @@ import { TopHabits } from './top-habits';
 /** All that belongs to the whole fight and not to one tab. */
 export const Summary = ({ habits }: { habits: Finding[] }) => {
     const { t } = useTranslation('report');
-    const { analysis, report, brokeAtSec, corrections } = useOpenReport();
+    const { analysis, report, corrections } = useOpenReport();
     const video = useVideo(analysis);
     return (
         <>
             <Masthead />
-            {brokeAtSec !== null && <Notice kind="warning" message={damageWarning(brokeAtSec)} />}
+            {report.brokeAtSec !== undefined && (
+                <Notice kind="warning" message={damageWarning(report.brokeAtSec)} />
+            )}
             {report.reliability !== 'not_assessed' && <TopHabits habits={habits} />}
             <Section title={t('footage')}>
                 <PictureCard picture={viewsStrip(report)} />

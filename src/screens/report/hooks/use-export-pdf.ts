@@ -10,7 +10,7 @@ import { useOpenReport } from './use-open-report';
 
 export const useExportPdf = () => {
     const { t } = useTranslation('report');
-    const { analysis, report, keyFrames, brokeAtSec } = useOpenReport();
+    const { analysis, report, keyFrames } = useOpenReport();
     const { sharing, loadPdfFonts } = useServices();
     const { notes } = useNotes(analysis);
     const toast = useToast();
@@ -24,7 +24,6 @@ export const useExportPdf = () => {
                 report,
                 keyFrames,
                 notes,
-                brokeAtSec,
             };
             const html = renderPrintDocument(content, await loadPdfFonts());
             await sharing.sharePdf(html, printTitle(content));
