@@ -1,12 +1,15 @@
+import { meanConfidence } from '../assess-finding';
 import { wellSeenPhases } from '../evidence';
 import { defineFinding } from '../rule';
 import { capitalised, listed, percent, phaseName } from '../words';
 import { seenPhases, type SeenPhase } from './punch-stats';
 import { HIDES_STRIKES, liveStrikes, strikesWord } from './strikes';
 
-/** A change of pace is named from this size on, and only beyond two standard errors of chance. */
+/** A change of pace is named from this size on, and only well beyond chance. */
 const LEAST_CHANGE = 0.25;
-const LEAST_STANDARD_ERRORS = 2;
+const LEAST_STANDARD_ERRORS = 3;
+/** Where strikes are read less clearly, the count follows the view as much as the fighter. */
+const LEAST_TREND_CONFIDENCE = 0.5;
 /** Strikes come in bursts, so a shorter phase says little about pace. */
 const LEAST_TREND_MINUTES = 0.5;
 const WHOLLY_SEEN = 0.9;
@@ -26,7 +29,8 @@ const trendOf = (first: SeenPhase, last: SeenPhase): 'rose' | 'fell' | null => {
     const errors =
         Math.abs(last.live.length - total * share) / Math.sqrt(total * share * (1 - share));
     const changed = Math.abs(after - before) >= LEAST_CHANGE * before;
-    if (total === 0 || !changed || errors < LEAST_STANDARD_ERRORS) return null;
+    const clear = meanConfidence([...first.live, ...last.live]) >= LEAST_TREND_CONFIDENCE;
+    if (!clear || !changed || errors < LEAST_STANDARD_ERRORS) return null;
     return after > before ? 'rose' : 'fell';
 };
 

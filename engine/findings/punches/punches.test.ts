@@ -76,8 +76,8 @@ test('slow motion gives neither strikes nor minutes to the pace', () => {
 });
 
 test.each([
-    [30, 12, /^Output fell from the first third to the last third\./],
-    [12, 30, /^Output rose/],
+    [36, 12, /^Output fell from the first third to the last third\./],
+    [12, 36, /^Output rose/],
     [
         12,
         8,
@@ -86,6 +86,11 @@ test.each([
 ])('%i strikes and then %i: a change is named only beyond chance', (first, last, text) => {
     const { finding } = threeMinutes([...evenly(first, 0, 60), ...evenly(last, 120, 180)]);
     expect(finding('punches.pace').text).toMatch(text);
+});
+
+test('unclear readings show no change of pace, however large', () => {
+    const rows = evenly(40, 0, 60).map((row) => ({ ...row, confidence: 0.45 }));
+    expect(threeMinutes(rows).finding('punches.pace').text).toMatch(/^Punches seen a minute: 40/);
 });
 
 test('a fighter who leaves the picture is not said to slow down', () => {
