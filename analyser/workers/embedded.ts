@@ -10,7 +10,7 @@ export interface WorkerKit {
     scriptUrl: string;
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
-    /** Not a Blob, because in WebKit a worker of a local page can read none. */
+    /** A fresh copy. Not a Blob, because in WebKit a worker of a local page can read none. */
     readModel(name: ModelFileName): ArrayBuffer;
 }
 
@@ -34,6 +34,6 @@ export const unpackWorkerKit = async (): Promise<WorkerKit> => {
     return {
         scriptUrl: URL.createObjectURL(script),
         runtime,
-        readModel: (name) => (models[name] ??= unpack(name)),
+        readModel: (name) => (models[name] ??= unpack(name)).slice(0),
     };
 };

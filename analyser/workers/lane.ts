@@ -30,9 +30,19 @@ export interface Lane {
     close(): void;
 }
 
+const isHandedOver = (part: unknown) => part instanceof ArrayBuffer || part instanceof MessagePort;
+
 export const openLane = ({ scriptUrl, runtime, readModel }: WorkerKit): Lane => {
     const thread = new Worker(scriptUrl);
-    const worker = createBirpc<WorkerFunctions, PageFunctions>({ readModel }, portChannel(thread));
+    const worker = createBirpc<WorkerFunctions, PageFunctions>(
+        { readModel },
+        {
+            ...portChannel(thread),
+            // A model is handed over, not cloned: a clone's message lingers until it is collected.
+            post: (message: { a?: unknown[]; r?: unknown }) =>
+                thread.postMessage(message, [...(message.a ?? []), message.r].filter(isHandedOver)),
+        },
+    );
     thread.addEventListener('error', ({ message }) => worker.$close(new Error(message)));
     const started = worker.start(runtime);
     let videoId: string | null = null;
