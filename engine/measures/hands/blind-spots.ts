@@ -3,8 +3,6 @@ import type { Side } from '~/contract/charts';
 import { distance } from '../../pose/geometry';
 import type { Fighter } from '../../tracking/fight';
 
-const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
-
 type Body = Pick<Fighter, 'joints' | 'torso'>;
 
 /** In torso lengths: how wide a back is, and how far the upper arms hide things beside it. */
@@ -15,11 +13,11 @@ const CROSSING = { elbowsWithin: 0.15, wristsBeyond: 0.4 };
 export const isBehindBody = ({ joints, torso }: Body, side: Side): boolean => {
     const [left, right] = [joints.leftShoulder.x, joints.rightShoulder.x];
     const { x } = joints[`${side}Wrist`];
-    const beside = (P.ba ?? BACK.arm) * torso;
-    return right - left > (P.bw ?? BACK.width) * torso && x > left - beside && x < right + beside;
+    const beside = BACK.arm * torso;
+    return right - left > BACK.width * torso && x > left - beside && x < right + beside;
 };
 
 /** With one elbow behind the other, either forearm could belong to either arm. */
 export const areArmsConfusable = ({ joints, torso }: Body): boolean =>
-    distance(joints.leftElbow, joints.rightElbow) < (P.ce ?? CROSSING.elbowsWithin) * torso &&
+    distance(joints.leftElbow, joints.rightElbow) < CROSSING.elbowsWithin * torso &&
     Math.abs(joints.leftWrist.y - joints.rightWrist.y) > CROSSING.wristsBeyond * torso;

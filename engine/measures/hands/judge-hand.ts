@@ -8,9 +8,9 @@ const FOREARM = { usualRise: 0.15, gloveShare: 0.3 };
 
 /** For each sign of a wrist truly seen: the value of a guess, and of a clear view. */
 const SIGNS = {
-    coarseScore: [0.2, 0.3],
+    coarseScore: [0.17, 0.3],
     visibility: [0.33, 0.7],
-    forearmLength: [0.21, 0.35],
+    forearmLength: [0.15, 0.35],
 } as const;
 
 /** The chance of being right, at the line and far from it; the margin is in torso lengths. */

@@ -5,15 +5,19 @@ import { roleSchema, sideSchema, type Side } from '~/contract/charts';
 import { strikeTypeSchema } from '~/contract/disciplines';
 
 import { otherSide } from '../../pose/skeleton';
-import { indexesBetween } from '../../spans';
+import { indexesBetween, spanAt } from '../../spans';
 import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
 import { limbOf, typeOf } from '../strikes/strike-type';
+import { closeLookAt } from './close-look';
 import { isDown } from './height-scale';
+import { busySpans } from './read-hand';
 import { isSureStrike } from './sure-strike';
 import { typicalReading } from './typical-reading';
 
 const AROUND_EXTENSION_SEC = 0.1;
+/** A hand that is never seen this near the strike is on the hidden side. */
+const IN_VIEW_SEC = 1.5;
 /** Where the hand was is read this long before the strike starts. */
 const BEFORE_SEC = { from: 0.7, to: 0.15 };
 /** In torso lengths. A hand that sank less was hovering at the line, not dropped. */
@@ -35,10 +39,24 @@ export const otherHandKind = defineKind('other_hand', stateSchema, {
 const readingsBetween = ({ frames, guards }: Scene, side: Side, from: number, to: number) =>
     indexesBetween(frames, from, to).map((index) => guards[index]?.[side] ?? null);
 
-/** `null` unless the hand was seen on most frames around full extension. */
-export const otherHandAt = (scene: Scene, { tSec, side }: Strike): HandReading | null => {
-    const [from, to] = [tSec - AROUND_EXTENSION_SEC, tSec + AROUND_EXTENSION_SEC];
-    return typicalReading(readingsBetween(scene, otherSide(side), from, to));
+/**
+ * The hand that is not striking, by the frames around full extension and by the closer look.
+ * `null` when neither saw it, or when they disagree.
+ */
+export const otherHandAt = (scene: Scene, strike: Strike): HandReading | null => {
+    const [{ tSec }, side] = [strike, otherSide(strike.side)];
+    const within = (reachSec: number) =>
+        readingsBetween(scene, side, tSec - reachSec, tSec + reachSec);
+    const alsoStriking = spanAt(busySpans(scene.strikes, side), tSec);
+    if (!isSureStrike(strike, scene) || alsoStriking || !within(IN_VIEW_SEC).some(Boolean))
+        return null;
+    const [around, close] = [
+        typicalReading(within(AROUND_EXTENSION_SEC)),
+        closeLookAt(scene, side, tSec),
+    ];
+    if (!around?.guard || !close) return close ?? around;
+    if (around.guard !== close.guard) return null;
+    return { ...close, confidence: Math.max(around.confidence, close.confidence) };
 };
 
 const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeof stateSchema> => {
@@ -56,7 +74,7 @@ const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeo
 export const otherHand: Measure = (scene) =>
     scene.strikes.flatMap((strike) => {
         const [limb, hand] = [limbOf(scene, strike), otherHandAt(scene, strike)];
-        if (!limb || !hand?.guard || !isSureStrike(strike, scene)) return [];
+        if (!limb || !hand?.guard) return [];
         return otherHandKind.write({
             tSec: strike.tSec,
             value: stateOf(scene, strike, hand),

@@ -4,8 +4,6 @@ import type { Footage, GuardReading, Strike } from '../scene';
 import { GLOVE } from './height-scale';
 import { readHand } from './read-hand';
 
-const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
-
 /** In torso lengths. */
 const NOSE_TO_CHIN = 0.15;
 const HEAD_SEEN_SCORE = 0.3;
@@ -32,7 +30,7 @@ export const readGuards = (
             ? null
             : {
                   chinY,
-                  downY: chinY + (P[rules.gloves] ?? GLOVE[rules.gloves]) * frame.target.torso,
+                  downY: chinY + GLOVE[rules.gloves] * frame.target.torso,
               };
     });
     const left = readHand(frames, lines, strikes, 'left');

@@ -10,8 +10,6 @@ import { isLegStrike } from '../strikes/strike-type';
 import { judgeHand } from './judge-hand';
 import { sightWrist, steadySighting } from './wrist-sighting';
 
-const P = (globalThis as unknown as { P?: Record<string, number> }).P ?? {};
-
 /** After this, a hand that is not back up counts as down, not as still punching. */
 const RETURN_SEC = 0.3;
 /** The arm swings before the leg leaves the floor and after it lands. */
@@ -29,7 +27,7 @@ export const SPELL_BRIDGE_SEC = 0.5;
 const REAL_SPELL = { seconds: 0.2, confidence: 0.75 };
 
 /** When an arm is punching, or swinging with a kick of the same side. */
-const busySpans = (strikes: readonly Strike[], side: Side): Span[] =>
+export const busySpans = (strikes: readonly Strike[], side: Side): Span[] =>
     joinSpans(
         strikes
             .filter((strike) => strike.side === side)
@@ -44,15 +42,11 @@ const busySpans = (strikes: readonly Strike[], side: Side): Span[] =>
     );
 
 const withoutJitter = (frames: readonly FightFrame[], hands: (HandReading | null)[]) => {
-    const isSure = (index: number) =>
-        (hands[index]?.confidence ?? 0) >= (P.sc ?? REAL_SPELL.confidence);
+    const isSure = (index: number) => (hands[index]?.confidence ?? 0) >= REAL_SPELL.confidence;
     const jitter = new Set(
         findRuns(frames, (_, index) => hands[index]?.guard ?? null, SPELL_BRIDGE_SEC)
             .filter(({ value }) => value === 'down')
-            .filter(
-                ({ seenSec, indexes }) =>
-                    seenSec < (P.ss ?? REAL_SPELL.seconds) || !indexes.some(isSure),
-            )
+            .filter(({ seenSec, indexes }) => seenSec < REAL_SPELL.seconds || !indexes.some(isSure))
             .flatMap(({ indexes }) => indexes),
     );
     return hands.map((hand, index) =>
@@ -76,8 +70,7 @@ export const readHand = (
     );
     const sightings = frames.map(({ tSec, target }, index) => {
         const line = lines[index];
-        const readable =
-            line && (inView[index] ?? 0) >= (P.cl ?? IN_VIEW.score) && !spanAt(busy, tSec);
+        const readable = line && (inView[index] ?? 0) >= IN_VIEW.score && !spanAt(busy, tSec);
         return readable ? sightWrist(target, side, line.downY) : null;
     });
     return withoutJitter(

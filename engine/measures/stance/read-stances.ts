@@ -19,7 +19,7 @@ const SUPPORT = { reachSec: 4, least: 0.3, ample: 1.2 };
 /** A reading is withheld where the votes right around it lean this far the other way. */
 const DISSENT = { reachSec: 0.75, lean: 0.4 };
 /** Where little can be read, the lead side, but not the stance, is kept from the time around. */
-const CARRIED = { reachSec: 9, lean: 0.1 };
+const CARRIED = { reachSec: 9, lean: 0.05 };
 const FEET_REACH_SEC = 0.75;
 /** Feet this nearly level, in torso lengths, for this long are square. */
 const SQUARE = { feetApart: 0.16, reachSec: 0.25, holdSec: 0.9 };
