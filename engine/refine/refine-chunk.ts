@@ -40,8 +40,9 @@ const refineStep = async (sights: Sight[], next: Sight | null, models: PoseModel
     if (sights.length === 0) return [];
     const [{ target, opponent, jumps }] = sights;
     const pictures = [...sights, next].flatMap((sight) => sight?.picture ?? []);
+    // A chunk's last step cannot be judged, since the frame after it belongs to the next chunk.
     const targetMoves =
-        jumps?.target || fastMotionNear(pictures, target, opponent) >= STRIKING_MOTION;
+        !next || jumps?.target || fastMotionNear(pictures, target, opponent) >= STRIKING_MOTION;
     const dense =
         targetMoves ||
         jumps?.opponent ||
