@@ -1,17 +1,17 @@
-import { greatest } from 'd3-array';
+import { greatest, min, sum } from 'd3-array';
 
 import type { FighterPick } from '~/contract/setup';
 
 import { boxOverlap } from '../../pose/geometry';
 import type { Figure } from '../summary';
 import { learnCast, type Cast } from './cast';
-import { nearestDistance, type Look } from './looks';
+import { meanLook, nearestDistance, type Look } from './looks';
 import type { Pointed } from './pointed';
 import { trailOf, type Trail } from './trails';
 
 /** Referees stand like fighters about a tenth of the time, and fighters over a third. */
 export const BYSTANDER_POISE = 0.2;
-const SHARED_BOX = { overlap: 0.2, steps: 1 };
+const SHARED_BOX = { overlap: 0.2, steps: 3 };
 
 interface Seeded {
     cast: Cast;
@@ -43,15 +43,17 @@ export const growFromPick = (
         .slice(Math.max(0, index - SHARED_BOX.steps), index + SHARED_BOX.steps + 1)
         .flatMap(({ figures }) => figures)
         .filter(({ box }) => boxOverlap(box, figure.box) >= SHARED_BOX.overlap);
-    const other = greatest(
-        inTheBox,
-        ({ look, score }) => score * nearestDistance(look, tapped.cast.target) ** 2,
-    );
+    // On the shared frame itself every look is a mixture, so only a trail that leads out of it counts.
+    const other = greatest(inTheBox, (candidate) => {
+        const { figures = [], looks = [] } = trailOf(trails, candidate) ?? {};
+        const unlike = min(looks, (look) => nearestDistance(look, tapped.cast.target)) ?? 0;
+        return unlike * sum(figures, ({ poised }) => poised);
+    });
     if (!other) return tapped;
     const meant = growFrom(other, other.look);
     const { target, opponent, others, poised } = meant.cast;
-    const wasNeitherFighter = tapped.cast.target.every(
-        (look) => nearestDistance(look, others) < nearestDistance(look, [...target, ...opponent]),
-    );
+    const usual = meanLook(tapped.cast.target);
+    const wasNeitherFighter =
+        nearestDistance(usual, others) < nearestDistance(usual, [...target, ...opponent]);
     return poised >= BYSTANDER_POISE && wasNeitherFighter ? meant : tapped;
 };
