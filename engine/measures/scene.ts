@@ -41,6 +41,8 @@ export interface HandReading {
     band: GuardBand;
     /** `null` too near the threshold to call. */
     guard: 'up' | 'down' | null;
+    /** The whole forearm was seen beyond doubt. */
+    plain: boolean;
     confidence: number;
 }
 

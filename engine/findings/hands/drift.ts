@@ -9,6 +9,7 @@ import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
 import { duration, phaseName } from '../words';
 import { heightsOf, seenSecOf, type HeightRow } from './carry';
 import { HAND_BLOCKERS, handName } from './naming';
+import { rearDoubt } from './rear-doubt';
 
 /** Both must change by this much: the height in torso lengths, and the share of time down. */
 const DRIFT = { height: 0.15, share: 0.15 };
@@ -30,6 +31,7 @@ export const drift = defineFinding({
     blockedBy: HAND_BLOCKERS,
     state: (_, evidence) => {
         const trends = roleSchema.options.flatMap((role) => {
+            if (role === 'rear' && rearDoubt(evidence)) return [];
             const trend = trendOf(heightsOf(evidence, role), ({ value }) => value, evidence);
             return trend ? [{ ...trend, role, fall: trend.first.level - trend.last.level }] : [];
         });

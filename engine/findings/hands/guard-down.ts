@@ -7,6 +7,7 @@ import { defineFinding, type Observation } from '../rule';
 import { counted, duration, percent } from '../words';
 import { downTimeOf } from './down-time';
 import { HAND_BLOCKERS, handName, punchOver } from './naming';
+import { isSure, rearDoubt } from './rear-doubt';
 
 type Spell = RowOf<typeof guardDownKind>;
 
@@ -14,6 +15,9 @@ type Spell = RowOf<typeof guardDownKind>;
 const STYLE_SHARE = 0.65;
 /** An opening worth planning for is down this much, and for this long in range. */
 const OPENING = { share: 0.3, inRangeSec: 10 };
+
+/** A dip that is briefer adds to the time, but is too short to show as a drop. */
+const LEAST_SPELL_SEC = 0.4;
 
 const TITLES = {
     lead: 'Time with the guard down',
@@ -39,16 +43,28 @@ export const guardDown = (hands: Hands) =>
         needs: `moments with ${hands === 'both' ? 'both hands' : `the ${hands} hand`} in view`,
         blockedBy: HAND_BLOCKERS,
         state: (rows, evidence) => {
-            const spells = evidence.rows(guardDownKind).filter(({ value }) => value === hands);
+            const doubt = hands !== 'lead' && rearDoubt(evidence);
+            if (doubt) return doubt;
+            const spells = evidence
+                .rows(guardDownKind)
+                .filter(
+                    (spell) =>
+                        spell.value === hands &&
+                        isSure(spell) &&
+                        secondsOf(spell) >= LEAST_SPELL_SEC,
+                );
             const named = spells.length > 0 ? spells : rows;
             const hand = hands === 'both' ? 'both hands' : `the ${handName(hands, named)}`;
             const { seenSec, downSec, inRangeSec, share } = downTimeOf(evidence, hands);
             if (spells.length === 0) {
                 if (hands === 'both') return null;
+                const neverDown = downSec === 0;
                 return {
-                    text: `Keeps ${hand} up. No drops seen in ${duration(seenSec)}.`,
-                    examples: [],
-                    figures: [{ value: duration(0), label: 'down' }],
+                    text: neverDown
+                        ? `Keeps ${hand} up. No drops seen in ${duration(seenSec)}.`
+                        : `Keeps ${hand} up: ${duration(seenSec - downSec)} of the ${duration(seenSec)} in view, with no clear, lasting drop.`,
+                    examples: rows.filter(({ value }) => value === 0),
+                    figures: neverDown ? [{ value: duration(0), label: 'down' }] : [],
                     importance: 0,
                 };
             }
@@ -59,8 +75,8 @@ export const guardDown = (hands: Hands) =>
             return {
                 text:
                     share >= STYLE_SHARE
-                        ? `Carries ${hand} below the chin for ${amount}, which looks like a style, not a lapse.${inRange}`
-                        : `Has ${hand} down for ${amount}, in ${counted(spells.length, 'spell')}.${inRange}`,
+                        ? `Carries ${hand} below the chin: ${amount}. This looks like a style, not a lapse.${inRange}`
+                        : `Has ${hand} down ${share < OPENING.share ? 'now and then' : 'often'}: ${amount}, with ${counted(spells.length, 'clear spell')}.${inRange}`,
                 examples: spells.map(toExample),
                 figures: [
                     { value: duration(downSec), label: 'down' },

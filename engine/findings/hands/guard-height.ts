@@ -5,6 +5,7 @@ import { defineFinding } from '../rule';
 import { capitalised, duration, percent } from '../words';
 import { carryOf, heightsOf, inBand, seenSecOf, seenShareOf, type HeightRow } from './carry';
 import { HAND_BLOCKERS, handName } from './naming';
+import { rearDoubt } from './rear-doubt';
 
 const CARRIED: Record<GuardBand, string> = {
     high: 'high',
@@ -37,6 +38,8 @@ export const guardHeight = (role: Role) =>
         needs: `moments with the ${role} hand in view`,
         blockedBy: HAND_BLOCKERS,
         state: (rows, evidence) => {
+            const doubt = role === 'rear' && rearDoubt(evidence);
+            if (doubt) return doubt;
             const { usual } = carryOf(rows);
             return {
                 text: `Carries the ${handName(role, rows)} ${describe(rows)}.${byRange(rows)}`,

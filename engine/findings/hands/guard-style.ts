@@ -3,6 +3,7 @@ import { guardStyleKind, type GuardStyle } from '../../measures/hands/guard-styl
 import { defineFinding } from '../rule';
 import { isUsual } from '../words';
 import { HAND_BLOCKERS } from './naming';
+import { rearDoubt } from './rear-doubt';
 
 const STYLES: Record<GuardStyle, { name: string; habit: string; idea?: string }> = {
     high: {
@@ -28,7 +29,9 @@ export const guardStyle = defineFinding({
     chances: (evidence) => evidence.rows(guardStyleKind),
     needs: 'moments with both hands in view',
     blockedBy: HAND_BLOCKERS,
-    state: (rows) => {
+    state: (rows, evidence) => {
+        const doubt = rearDoubt(evidence);
+        if (doubt) return doubt;
         const usual = commonest(rows, ({ value }) => value);
         if (!usual || usual.items.length * 2 <= rows.length) return null;
         const { value: style, items: examples } = usual;

@@ -29,7 +29,7 @@ test('guard-down time is counted, and the longest spell is the first chip', () =
         { at: 26, lead: 'chin' },
     ]).finding('hands.lead-down');
     expect(text).toMatch(
-        /^Has the left \(lead\) hand down for 9 s of the 36 s in view, in 2 spells/,
+        /^Has the left \(lead\) hand down now and then: 9 s of the 36 s in view, with 2 clear spells/,
     );
     expect(figures[2]).toEqual({ value: '6 s', label: 'longest spell' });
     expect(timestamps.map((tSec) => (tSec > 20 && tSec < 26 ? 'long' : 'short'))).toEqual([

@@ -7,10 +7,13 @@ import type { Focus } from '~/contract/report';
 import { otherHandKind } from '../../measures/hands/other-hand';
 import type { RowOf } from '../../measures/kind';
 import { strikeKind } from '../../measures/strikes/kinds';
+import type { Evidence } from '../evidence';
+import type { Withheld } from '../obstacles';
 import { defineFinding, type Statement } from '../rule';
 import { listed } from '../words';
-import { isHabit, isStrongHabit } from './habit';
+import { isHabit, isStrongHabit } from '../habit';
 import { HAND_BLOCKERS, handName, punchOver } from './naming';
+import { rearDoubt } from './rear-doubt';
 
 type Thrown = RowOf<typeof otherHandKind>;
 
@@ -29,7 +32,11 @@ const nameHand = (rows: Thrown[], { types }: Occasion): string => {
     return types.includes('kick') ? 'hand opposite the kick' : 'other hand';
 };
 
-const stateOtherHand = (rows: Thrown[], occasion: Occasion): Statement => {
+const stateOtherHand = (
+    rows: Thrown[],
+    occasion: Occasion,
+    evidence: Evidence,
+): Statement | Withheld => {
     const { name, when, many } = occasion;
     const outOf = `of the ${rows.length} ${many} where it was visible`;
     const down = rows.filter(({ value }) => value !== 'up');
@@ -41,6 +48,9 @@ const stateOtherHand = (rows: Thrown[], occasion: Occasion): Statement => {
 
     if (!isHabit(down.length, rows.length)) {
         const up = rows.filter(({ value }) => value === 'up');
+        // A doubtful drop counts as not visible, which would flatter the hand.
+        const doubt = up.some(({ detail }) => detail.role === 'rear') && rearDoubt(evidence);
+        if (doubt) return doubt;
         return {
             text: `Keeps the ${nameHand(up, occasion)} up ${when}: ${up.length} ${outOf}.`,
             examples: up,
@@ -110,7 +120,7 @@ export const otherHandByStrike = BY_STRIKE.map((occasion) =>
             evidence.rows(strikeKind).filter(({ value }) => occasion.types.includes(value))
                 .length >= EVIDENCE_FLOOR.events,
         chances: (evidence) => ofTypes(evidence.rows(otherHandKind), occasion),
-        state: (rows) => stateOtherHand(rows, occasion),
+        state: (rows, evidence) => stateOtherHand(rows, occasion, evidence),
     }),
 );
 
@@ -126,8 +136,9 @@ const ANY_PUNCH: Occasion = {
 export const otherHandOnPunches = defineFinding({
     ...thrownOn(ANY_PUNCH),
     chances: (evidence) => ofTypes(evidence.rows(otherHandKind), ANY_PUNCH),
-    state: (rows) => {
-        const statement = stateOtherHand(rows, ANY_PUNCH);
+    state: (rows, evidence) => {
+        const statement = stateOtherHand(rows, ANY_PUNCH, evidence);
+        if ('reason' in statement) return statement;
         const toldApart = groups(rows, ({ detail }) => detail.strike)
             .filter(([type, same]) => type !== 'other' && same.length >= EVIDENCE_FLOOR.events)
             .flatMap(([, same]) => same);

@@ -6,7 +6,7 @@ import { punchReturnKind } from '../../measures/hands/punch-return';
 import type { RowOf } from '../../measures/kind';
 import { spanAt } from '../../spans';
 import { defineFinding, type Statement } from '../rule';
-import { isHabit, isStrongHabit } from './habit';
+import { isHabit, isStrongHabit } from '../habit';
 import { HAND_BLOCKERS, handName, punchOver } from './naming';
 
 type Return = RowOf<typeof punchReturnKind>;

@@ -6,8 +6,9 @@ import { retreatGuardKind } from '../../measures/hands/retreat-guard';
 import { defineFinding } from '../rule';
 import { percent } from '../words';
 import { downTimeOf } from './down-time';
-import { isHabit, isStrongHabit } from './habit';
+import { isHabit, isStrongHabit } from '../habit';
 import { HAND_BLOCKERS, handName } from './naming';
+import { rearDoubt } from './rear-doubt';
 
 /** It is a habit of retreating only when the hand is down this much more than at other times. */
 const MORE_THAN_USUAL = 0.25;
@@ -17,9 +18,9 @@ export const retreatGuard = defineFinding({
     title: 'Guard while retreating',
     focus: 'both_hands',
     chances: (evidence) =>
-        groups(evidence.rows(retreatGuardKind), ({ detail }) => detail.role).flatMap(([, rows]) =>
-            rows.length >= EVIDENCE_FLOOR.events ? rows : [],
-        ),
+        groups(evidence.rows(retreatGuardKind), ({ detail }) => detail.role)
+            .filter(([role]) => role === 'lead' || !rearDoubt(evidence))
+            .flatMap(([, rows]) => (rows.length >= EVIDENCE_FLOOR.events ? rows : [])),
     needs: 'retreats with a hand in view',
     blockedBy: [...HAND_BLOCKERS, 'feet_out', 'bad_angle'],
     state: (chances, evidence) => {

@@ -1,7 +1,7 @@
 import type { ChartOf } from '~/contract/charts';
 
 import type { Evidence } from '../evidence';
-import { isStrongHabit } from '../hands/habit';
+import { isStrongHabit } from '../habit';
 import type { FindingRule, Observation, Statement } from '../rule';
 import { isUsual, listed } from '../words';
 import { hasStrikes, sidewaysMoves } from './needs';

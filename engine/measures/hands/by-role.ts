@@ -2,12 +2,20 @@ import type { Role, Side } from '~/contract/charts';
 
 import { otherSide } from '../../pose/skeleton';
 import type { HandReading, Scene } from '../scene';
+import { isDown } from './height-scale';
 
 export interface SeenHand extends HandReading {
     side: Side;
     /** The frame's. */
     index: number;
 }
+
+/** The chance that a rear hand which reads as down is down, when it is not in plain view. */
+const DOUBTFUL_REAR = 0.55;
+
+/** A rear glove tucked under the chin hides its forearm, and the models then put the wrist low. */
+export const mayBeTucked = (role: Role | null, { height, plain }: HandReading): boolean =>
+    role !== 'lead' && isDown(height) && !plain;
 
 /** The hand that plays this role on a frame, so that lead and rear follow a stance switch. */
 export const handAt = (
@@ -19,7 +27,9 @@ export const handAt = (
     if (!leadSide) return null;
     const side = role === 'lead' ? leadSide : otherSide(leadSide);
     const reading = guards[index]?.[side];
-    return reading ? { ...reading, side, index } : null;
+    if (!reading) return null;
+    const confidence = mayBeTucked(role, reading) ? DOUBTFUL_REAR : reading.confidence;
+    return { ...reading, confidence, side, index };
 };
 
 export type Hands = Role | 'both';
@@ -29,5 +39,6 @@ export const handsAt = (scene: Scene, index: number, hands: Hands): SeenHand | n
     if (hands !== 'both') return handAt(scene, index, hands);
     const [lead, rear] = [handAt(scene, index, 'lead'), handAt(scene, index, 'rear')];
     if (!lead?.guard || !rear?.guard) return null;
-    return lead.height > rear.height ? lead : rear;
+    const confidence = Math.min(lead.confidence, rear.confidence);
+    return { ...(lead.height > rear.height ? lead : rear), confidence };
 };

@@ -9,7 +9,7 @@ import { bandOf, isDown } from './height-scale';
 
 const REACH_SEC = 0.14;
 /** Below these scores the wrist is as often a guess, and a guess is most often low. */
-const SEEN_SCORE = { up: 0.2, down: 0.3 };
+const SEEN_SCORE = { up: 0.2, down: 0.4 };
 const CHANCE = { least: 0.6, most: 0.92, perScore: 0.6 };
 
 /** A hand as the closer look at the upper body saw it, which is taken only where an arm peaks. */
@@ -32,5 +32,5 @@ export const closeLookAt = (
     const guard = isDown(height) ? 'down' : 'up';
     if (score < SEEN_SCORE[guard] || isBehindBody({ joints: arms, torso }, side)) return null;
     const confidence = Math.min(CHANCE.most, CHANCE.least + CHANCE.perScore * score);
-    return { height, band: bandOf(height), guard, confidence };
+    return { height, band: bandOf(height), guard, plain: score >= SEEN_SCORE.down, confidence };
 };

@@ -31,7 +31,10 @@ export const guardHeight: Measure = (scene) =>
                 return guardHeightKind.write({
                     tSec: scene.frames[typical.index].tSec,
                     value: typical.height,
-                    confidence: mean(seen, ({ confidence }) => confidence) ?? 0,
+                    confidence: Math.min(
+                        typical.confidence,
+                        mean(seen, ({ confidence }) => confidence) ?? 0,
+                    ),
                     detail: {
                         role,
                         side: typical.side,

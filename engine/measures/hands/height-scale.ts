@@ -5,7 +5,7 @@ import type { DisciplineRules } from '~/contract/disciplines';
  * In torso lengths. A glove that covers the chin has its wrist under it, so a wrist is down from
  * one glove below the chin line. Every hands measure gives heights from that "down" line.
  */
-export const GLOVE: Record<DisciplineRules['gloves'], number> = { padded: 0.42, open: 0.28 };
+export const GLOVE: Record<DisciplineRules['gloves'], number> = { padded: 0.4, open: 0.28 };
 
 const HIGH_FROM = 0.42;
 const LOW_BELOW = -0.35;

@@ -1,7 +1,7 @@
 import { median } from 'd3-array';
 import { z } from 'zod';
 
-import { roleSchema, sideSchema, type Side } from '~/contract/charts';
+import { roleSchema, sideSchema, type Role, type Side } from '~/contract/charts';
 import { strikeTypeSchema } from '~/contract/disciplines';
 
 import { otherSide } from '../../pose/skeleton';
@@ -9,6 +9,7 @@ import { indexesBetween, spanAt } from '../../spans';
 import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
 import { limbOf, typeOf } from '../strikes/strike-type';
+import { mayBeTucked } from './by-role';
 import { closeLookAt } from './close-look';
 import { isDown } from './height-scale';
 import { busySpans } from './read-hand';
@@ -39,6 +40,11 @@ export const otherHandKind = defineKind('other_hand', stateSchema, {
 const readingsBetween = ({ frames, guards }: Scene, side: Side, from: number, to: number) =>
     indexesBetween(frames, from, to).map((index) => guards[index]?.[side] ?? null);
 
+const otherRole = (scene: Scene, strike: Strike): Role | null => {
+    const limb = limbOf(scene, strike);
+    return limb && (limb === 'lead' ? 'rear' : 'lead');
+};
+
 /**
  * The hand that is not striking, by the frames around full extension and by the closer look.
  * `null` when neither saw it, or when they disagree.
@@ -54,7 +60,8 @@ export const otherHandAt = (scene: Scene, strike: Strike): HandReading | null =>
         typicalReading(within(AROUND_EXTENSION_SEC)),
         closeLookAt(scene, side, tSec),
     ];
-    if (!around?.guard || !close) return close ?? around;
+    if (!around?.guard) return close;
+    if (!close) return mayBeTucked(otherRole(scene, strike), around) ? null : around;
     if (around.guard !== close.guard) return null;
     return { ...close, confidence: Math.max(around.confidence, close.confidence) };
 };
@@ -73,15 +80,15 @@ const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeo
 
 export const otherHand: Measure = (scene) =>
     scene.strikes.flatMap((strike) => {
-        const [limb, hand] = [limbOf(scene, strike), otherHandAt(scene, strike)];
-        if (!limb || !hand?.guard) return [];
+        const [role, hand] = [otherRole(scene, strike), otherHandAt(scene, strike)];
+        if (!role || !hand?.guard) return [];
         return otherHandKind.write({
             tSec: strike.tSec,
             value: stateOf(scene, strike, hand),
             confidence: strike.confidence * hand.confidence,
             detail: {
-                strike: typeOf(strike, limb),
-                role: limb === 'lead' ? 'rear' : 'lead',
+                strike: typeOf(strike, limbOf(scene, strike)),
+                role,
                 side: otherSide(strike.side),
             },
         });
