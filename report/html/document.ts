@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { DISCIPLINES } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 
-import { BANNER } from '../labels';
+import { BANNER, damageWarning } from '../labels';
 import { LOGO } from '../logo';
 import { PALETTES } from '../tokens';
 import type { ReportContent } from './content';
@@ -23,7 +23,7 @@ export const logo = (): Markup =>
 export const brand = (): Markup => html`<p class="brand">${logo()} Tapework</p>`;
 
 export const masthead = (
-    { report, opponentName, fightDate }: ReportContent<unknown>,
+    { report, opponentName, fightDate, brokeAtSec = null }: ReportContent<unknown>,
     extra?: Content,
 ): Markup => {
     const facts = [
@@ -42,6 +42,7 @@ export const masthead = (
             ${badge(report.reliability)}
             <p class="facts">${report.reliabilityReason}</p>
         </div>
+        ${brokeAtSec !== null && html`<p>${damageWarning(brokeAtSec)}</p>`}
         <p class="banner">${BANNER}</p>
         ${extra}
     </header>`;

@@ -79,7 +79,12 @@ const figure = ({
         <p class="quiet">${footnote}</p>`;
 
 /** A labelled bar. With no `share` nothing was seen, and the track stays empty. */
-export const bar = (row: { label: string; share: number | null; figure: string }): Markup =>
+export const bar = (row: {
+    label: string;
+    share: number | null;
+    figure: string;
+    faint?: boolean;
+}): Markup =>
     html`<div class="bar">
         <p class="ends"><span>${row.label}</span> <b>${row.figure}</b></p>
         <svg height="8" aria-hidden="true">
@@ -88,7 +93,7 @@ export const bar = (row: { label: string; share: number | null; figure: string }
                 width="${((row.share ?? 0) * 100).toFixed(1)}%"
                 height="8"
                 rx="4"
-                class="fill-accent"
+                class="fill-${row.faint ? 'faint' : 'accent'}"
             />
         </svg>
     </div>`;

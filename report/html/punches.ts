@@ -14,11 +14,17 @@ const PHASES_PER_CARD = 12;
 const paceCard = (columns: PhaseColumn[], fastest: number): Markup =>
     html`<article class="card">
         <h3>${PUNCH_WORDS.pace}</h3>
-        ${columns.map(({ label, perMinute }) =>
+        ${columns.map(({ label, perMinute, barelySeen }) =>
             perMinute === null
                 ? bar({ label, share: null, figure: WORDS.notSeen })
-                : bar({ label, share: perMinute / fastest, figure: formatPace(perMinute) }),
+                : bar({
+                      label,
+                      share: perMinute / fastest,
+                      figure: formatPace(perMinute),
+                      faint: barelySeen,
+                  }),
         )}
+        ${columns.some(({ barelySeen }) => barelySeen) && html`<p class="quiet">${PUNCH_WORDS.barelySeenKey}</p>`}
     </article>`;
 
 const countsCard = (table: PunchTable, phases: number[]): Markup => {
