@@ -14,9 +14,9 @@ import { closerWindow } from './window';
 const WORTH_A_BOX = 0.1;
 /** In torso lengths. Boxes cannot tell: those of two people side by side overlap as much. */
 const SAME_PERSON = 0.35;
-/** A bottle can pass for someone standing, so unless a person is plain the close look must agree. */
+/** A bottle can pass for someone standing, so unless someone is plain the close look must agree. */
 const PLAINLY = { score: 0.42, poised: 0.3 };
-const CONFIRMED = 0.35;
+const CONFIRMED = 0.8;
 
 export interface Viewed {
     picture: Picture;
@@ -51,20 +51,25 @@ export const viewFrame = async (
     return { picture, content, people: rankAsFighters(people) };
 };
 
+const showsAnyone = async ({ people, picture }: Viewed, models: PoseModels): Promise<boolean> => {
+    if (people.some(({ score, poised }) => score >= PLAINLY.score || poised >= PLAINLY.poised))
+        return true;
+    for (const { joints } of people) {
+        if (((await models.refine(picture, joints))?.score ?? 0) >= CONFIRMED) return true;
+    }
+    return false;
+};
+
 /** The people that Fighter pick boxes on a frame, the likeliest fighters first. */
 export const findPeopleToPick = async (
     frame: DecodedFrame,
     aspectRatio: number,
     models: PoseModels,
 ): Promise<FighterPick[]> => {
-    const { picture, content, people } = await viewFrame(frame, aspectRatio, models, 'thorough');
-    const confirmed: Detection[] = [];
-    for (const person of people) {
-        const isPlain = person.score >= PLAINLY.score || person.poised >= PLAINLY.poised;
-        const closeScore = isPlain ? 1 : (await models.refine(picture, person.joints))?.score;
-        if ((closeScore ?? 0) >= CONFIRMED) confirmed.push(person);
-    }
-    return confirmed.map((person) => ({
+    const viewed = await viewFrame(frame, aspectRatio, models, 'thorough');
+    if (!(await showsAnyone(viewed, models))) return [];
+    const { picture, content, people } = viewed;
+    return people.map((person) => ({
         tSec: frame.tSec,
         box: toPictureBox(person.box, aspectRatio),
         look: readLook(picture, content, person),
