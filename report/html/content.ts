@@ -10,8 +10,6 @@ export interface ReportContent<Frame = KeyFrame> {
     hiddenFindingIds: readonly string[];
     notes: readonly { tSec: number; text: string }[];
     keyFrames: readonly Frame[];
-    /** Where a damaged video stopped. Only the device that analysed it knows. */
-    brokeAtSec?: number | null;
 }
 
 /** A KeyFrame, by its address or as a data URL. */

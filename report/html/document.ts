@@ -23,7 +23,7 @@ export const logo = (): Markup =>
 export const brand = (): Markup => html`<p class="brand">${logo()} Tapework</p>`;
 
 export const masthead = (
-    { report, opponentName, fightDate, brokeAtSec = null }: ReportContent<unknown>,
+    { report, opponentName, fightDate }: ReportContent<unknown>,
     extra?: Content,
 ): Markup => {
     const facts = [
@@ -42,7 +42,7 @@ export const masthead = (
             ${badge(report.reliability)}
             <p class="facts">${report.reliabilityReason}</p>
         </div>
-        ${brokeAtSec !== null && html`<p>${damageWarning(brokeAtSec)}</p>`}
+        ${report.brokeAtSec !== undefined && html`<p>${damageWarning(report.brokeAtSec)}</p>`}
         <p class="banner">${BANNER}</p>
         ${extra}
     </header>`;
