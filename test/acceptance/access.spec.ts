@@ -56,6 +56,10 @@ test('axe finds nothing serious on any screen', async ({ phone }) => {
     await audit(page, heading(page, 'Analysis cancelled'));
     await button(page, 'Back').click();
     await audit(page, button(page, /Cancelled/));
+    await button(page, `Options for ${LONGEST_NAME}`).click();
+    await button(page, 'Edit name and date').click();
+    await audit(page, button(page, 'Save'));
+    await button(page, 'Save').click();
 
     await button(page, /Ready/).click();
     await waitForReport(page);
