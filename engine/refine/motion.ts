@@ -81,7 +81,7 @@ const worstMismatch = (before: Patch, after: Patch): number => {
 
 /**
  * How much of the picture around a fighter moves too fast to be followed from frame to frame, in
- * units of its own contrast. It costs a thirtieth of a model run.
+ * units of its own contrast.
  */
 export const fastMotionNear = (
     pictures: Picture[],

@@ -70,11 +70,8 @@ export const refineChunk = async (
     const cutOuts: CutOut[] = [];
     let targetMoved = false;
     const finishStep = async (next: Sight | null) => {
-        for (const { frame, picture, targetMoves } of await refineStep(
-            sinceStep.splice(0),
-            next,
-            models,
-        )) {
+        const seen = await refineStep(sinceStep.splice(0), next, models);
+        for (const { frame, picture, targetMoves } of seen) {
             frames.push(frame);
             if ((targetMoves || targetMoved) && hasArmOut(frame))
                 cutOuts.push(cutOutArms(frame, picture, visits));
