@@ -51,9 +51,13 @@ test('the Library corrects a name', async () => {
     await describeFight();
     await press('Back');
     await press('Options for Red Corner');
-    await press('Edit name and date');
-    await fireEventAsync.changeText(screen.getByLabelText('Opponent’s name'), 'Blue Corner');
-    await press('Save');
+    // The stand-in for a sheet draws it inside the screen that it hides.
+    const inSheet = (label) => screen.findByLabelText(label, { includeHiddenElements: true });
+    await fireEventAsync.press(
+        screen.getByText('Edit name and date', { includeHiddenElements: true }),
+    );
+    await fireEventAsync.changeText(await inSheet('Opponent’s name'), 'Blue Corner');
+    await fireEventAsync.press(await inSheet('Save'));
     await sees('Blue Corner');
 });
 
@@ -83,7 +87,7 @@ test('Fighter pick asks for another frame when it finds one person, and warns of
     await describeFight();
 
     await sees('Only one person found');
-    await sees('Nothing can be assessed');
+    await sees(/^Nothing can be assessed in 25 s/);
     expect(screen.queryByRole('radio')).toBeNull();
     await press('Frame: more');
     await sees('Which one is Red Corner?');
