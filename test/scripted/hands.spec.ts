@@ -29,9 +29,10 @@ test('a tight guard reports no drops, though an arm swings with each kick', asyn
 });
 
 test('a hidden hand reports nothing', async ({ analyse }) => {
-    const { findings, moments } = await analyse(STANCE_CLIP);
+    const { findings, moments, strikes } = await analyse(STANCE_CLIP);
     const hands = findings.filter(({ aspect }) => aspect === 'hands').map(({ text }) => text);
-    expect(moments.filter(({ rear }) => rear)).toEqual([]);
+    expect(moments.filter(({ rear }) => rear === 'down')).toEqual([]);
+    expect(strikes.map(({ otherHand }) => otherHand)).not.toContain('down');
     expect(hands.join()).toContain('(lead) hand');
     expect(hands.join()).not.toMatch(/rear|both/);
 });

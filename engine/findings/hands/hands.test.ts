@@ -1,5 +1,10 @@
+import { film } from '~/test/bouts/film';
+import { openReport } from '~/test/bouts/report-on';
 import { scout } from '~/test/bouts/scout';
 import { advance, repeat, retreat } from '~/test/bouts/script';
+
+import { buildReport } from '..';
+import { measureFight } from '../../measures';
 
 const bout = (target, options = {}, durationSec = 36) =>
     scout({ durationSec, target }, { framesPerSec: 15, ...options });
@@ -126,4 +131,27 @@ test('drift is claimed only when the change exceeds the scatter', () => {
     const drift = (target) => bout(target, { framesPerSec: 5 }, 90).finding('hands.drift').text;
     expect(drift([{ at: 58, lead: 'chest' }])).toMatch(/^The left \(lead\) hand is lower later on/);
     expect(drift([{ at: 80, lead: 'low' }])).toMatch(/^No clear change/);
+});
+
+test('a rear hand that only seems low is not assessed, while the lead hand is', () => {
+    const fight = film(
+        { durationSec: 36, target: [{ at: 0, lead: 'low', rear: 'low' }] },
+        { framesPerSec: 5 },
+    );
+    for (const { target } of fight.shots[0].frames) {
+        target.coarse.leftWrist.score = target.coarse.rightWrist.score = 0.3;
+    }
+    const stretch = { startSec: 0, endSec: 36 };
+    const { finding } = openReport(
+        buildReport(measureFight(fight, 'boxing').measurements, {
+            discipline: 'boxing',
+            stretch,
+            rounds: null,
+        }),
+    );
+    expect(finding('hands.rear-down').reliabilityReason).toMatch(/^The rear hand often seemed low/);
+    expect(finding('hands.both-down').reliability).toBe('not_assessed');
+    expect(finding('hands.lead-down').text).toMatch(
+        /^Carries the left \(lead\) hand below the chin/,
+    );
 });

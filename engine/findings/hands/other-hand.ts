@@ -8,7 +8,7 @@ import { otherHandKind } from '../../measures/hands/other-hand';
 import type { RowOf } from '../../measures/kind';
 import { strikeKind } from '../../measures/strikes/kinds';
 import type { Evidence } from '../evidence';
-import type { Withheld } from '../obstacles';
+import { explain, type Withheld } from '../obstacles';
 import { defineFinding, type Statement } from '../rule';
 import { listed } from '../words';
 import { isHabit, isStrongHabit } from '../habit';
@@ -25,6 +25,9 @@ interface Occasion {
     types: readonly StrikeType[];
     focus: Focus;
 }
+
+const countThrown = (evidence: Evidence, { types }: Occasion) =>
+    evidence.rows(strikeKind).filter(({ value }) => types.includes(value)).length;
 
 const nameHand = (rows: Thrown[], { types }: Occasion): string => {
     const { role } = rows[0].detail;
@@ -48,7 +51,10 @@ const stateOtherHand = (
 
     if (!isHabit(down.length, rows.length)) {
         const up = rows.filter(({ value }) => value === 'up');
-        // A doubtful drop counts as not visible, which would flatter the hand.
+        // A dropped hand is harder to see than a raised one, so a thin sample flatters it.
+        if (rows.length * 2 < countThrown(evidence, occasion)) {
+            return explain(`The other hand was hidden on most ${many}.`, HAND_BLOCKERS, evidence);
+        }
         const doubt = up.some(({ detail }) => detail.role === 'rear') && rearDoubt(evidence);
         if (doubt) return doubt;
         return {
@@ -116,9 +122,7 @@ const BY_STRIKE: Occasion[] = [
 export const otherHandByStrike = BY_STRIKE.map((occasion) =>
     defineFinding({
         ...thrownOn(occasion),
-        applies: (evidence) =>
-            evidence.rows(strikeKind).filter(({ value }) => occasion.types.includes(value))
-                .length >= EVIDENCE_FLOOR.events,
+        applies: (evidence) => countThrown(evidence, occasion) >= EVIDENCE_FLOOR.events,
         chances: (evidence) => ofTypes(evidence.rows(otherHandKind), occasion),
         state: (rows, evidence) => stateOtherHand(rows, occasion, evidence),
     }),

@@ -7,6 +7,7 @@ type Body = Pick<Fighter, 'joints' | 'torso'>;
 
 /** In torso lengths: how wide a back is, and how far the upper arms hide things beside it. */
 const BACK = { width: 0.4, arm: 0.15 };
+const GUARD_REACH = 0.7;
 const CROSSING = { elbowsWithin: 0.15, wristsBeyond: 0.4 };
 
 /** The back is to the camera, and the hand is somewhere in front of the chest. */
@@ -21,3 +22,7 @@ export const isBehindBody = ({ joints, torso }: Body, side: Side): boolean => {
 export const areArmsConfusable = ({ joints, torso }: Body): boolean =>
     distance(joints.leftElbow, joints.rightElbow) < CROSSING.elbowsWithin * torso &&
     Math.abs(joints.leftWrist.y - joints.rightWrist.y) > CROSSING.wristsBeyond * torso;
+
+/** During a punch, another wrist this far out was most likely put on the punching arm. */
+export const isStretchedOut = ({ joints, torso }: Body, side: Side): boolean =>
+    Math.abs(joints[`${side}Wrist`].x - joints.nose.x) > GUARD_REACH * torso;

@@ -4,12 +4,12 @@ import type { Side } from '~/contract/charts';
 
 import { indexesBetween } from '../../spans';
 import type { HandReading, Scene } from '../scene';
-import { isBehindBody } from './blind-spots';
+import { isBehindBody, isStretchedOut } from './blind-spots';
 import { bandOf, isDown } from './height-scale';
 
 const REACH_SEC = 0.14;
-/** Below these scores the wrist is as often a guess, and a guess is most often low. */
-const SEEN_SCORE = { up: 0.2, down: 0.4 };
+/** Below `seen` the wrist is as often a guess. */
+const SCORE = { seen: 0.2, plain: 0.4 };
 const CHANCE = { least: 0.6, most: 0.92, perScore: 0.6 };
 
 /** A hand as the closer look at the upper body saw it, which is taken only where an arm peaks. */
@@ -30,7 +30,8 @@ export const closeLookAt = (
     const { y, score } = arms[`${side}Wrist`];
     const height = (lines.downY - y) / torso;
     const guard = isDown(height) ? 'down' : 'up';
-    if (score < SEEN_SCORE[guard] || isBehindBody({ joints: arms, torso }, side)) return null;
+    const strayed = guard === 'up' && isStretchedOut({ joints: arms, torso }, side);
+    if (score < SCORE.seen || strayed || isBehindBody({ joints: arms, torso }, side)) return null;
     const confidence = Math.min(CHANCE.most, CHANCE.least + CHANCE.perScore * score);
-    return { height, band: bandOf(height), guard, plain: score >= SEEN_SCORE.down, confidence };
+    return { height, band: bandOf(height), guard, plain: score >= SCORE.plain, confidence };
 };

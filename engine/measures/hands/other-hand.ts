@@ -5,10 +5,11 @@ import { roleSchema, sideSchema, type Role, type Side } from '~/contract/charts'
 import { strikeTypeSchema } from '~/contract/disciplines';
 
 import { otherSide } from '../../pose/skeleton';
-import { indexesBetween, spanAt } from '../../spans';
+import { indexesBetween, nearestIndex, spanAt } from '../../spans';
 import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
 import { limbOf, typeOf } from '../strikes/strike-type';
+import { isStretchedOut } from './blind-spots';
 import { mayBeTucked } from './by-role';
 import { closeLookAt } from './close-look';
 import { isDown } from './height-scale';
@@ -56,14 +57,19 @@ export const otherHandAt = (scene: Scene, strike: Strike): HandReading | null =>
     const alsoStriking = spanAt(busySpans(scene.strikes, side), tSec);
     if (!isSureStrike(strike, scene) || alsoStriking || !within(IN_VIEW_SEC).some(Boolean))
         return null;
-    const [around, close] = [
-        typicalReading(within(AROUND_EXTENSION_SEC)),
-        closeLookAt(scene, side, tSec),
-    ];
-    if (!around?.guard) return close;
-    if (!close) return mayBeTucked(otherRole(scene, strike), around) ? null : around;
-    if (around.guard !== close.guard) return null;
-    return { ...close, confidence: Math.max(around.confidence, close.confidence) };
+    const typical = typicalReading(within(AROUND_EXTENSION_SEC));
+    const { target } = scene.frames[nearestIndex(scene.frames, tSec)];
+    const around = typical?.guard === 'up' && isStretchedOut(target, side) ? null : typical;
+    const close = closeLookAt(scene, side, tSec);
+    const believe = (hand: HandReading | null) =>
+        hand && mayBeTucked(otherRole(scene, strike), hand) ? null : hand;
+    if (!around?.guard || !close) return believe(close ?? around);
+    const both = {
+        ...close,
+        plain: close.plain || around.plain,
+        confidence: Math.max(around.confidence, close.confidence),
+    };
+    return around.guard === close.guard ? believe(both) : null;
 };
 
 const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeof stateSchema> => {

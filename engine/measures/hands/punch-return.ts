@@ -8,9 +8,10 @@ import { defineKind } from '../kind';
 import type { Measure, Scene, Strike } from '../scene';
 import { limbOf } from '../strikes/strike-type';
 import { isDown } from './height-scale';
+import { judgeHand } from './judge-hand';
 import { isSureStrike } from './sure-strike';
+import { sightWrist } from './wrist-sighting';
 
-const SEEN_SCORE = 0.5;
 /** The way back is watched for this long after full extension. */
 const WAY_BACK_SEC = 0.6;
 const BEFORE_SEC = 0.4;
@@ -29,9 +30,9 @@ export const punchReturnKind = defineKind('punch_return', z.enum(['level', 'low'
 /** The guard's own readings leave a striking hand out, so its heights are read here. */
 const heightsBetween = ({ frames, guards }: Scene, { side }: Strike, from: number, to: number) =>
     indexesBetween(frames, from, to).flatMap((index) => {
-        const { joints, torso } = frames[index].target;
-        const [wrist, guard] = [joints[`${side}Wrist`], guards[index]];
-        return guard && wrist.score >= SEEN_SCORE ? [(guard.downY - wrist.y) / torso] : [];
+        const sighting =
+            guards[index] && sightWrist(frames[index].target, side, guards[index].downY);
+        return (sighting && judgeHand(sighting)?.height) ?? [];
     });
 
 const timeBack = ({ frames }: Scene, { tSec, returnSec }: Strike): number | null => {

@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { roleSchema, sideSchema } from '~/contract/charts';
 
-import { indexesBetween } from '../../spans';
+import { indexesBetween, nearestIndex } from '../../spans';
 import { defineKind } from '../kind';
 import { CLARITY, LEAST_MOVE } from '../movement/moves';
 import { findJourneys, readSteps } from '../movement/travel';
+import { isInRange } from '../range';
 import type { Measure } from '../scene';
 import { handAt } from './by-role';
 import { typicalReading } from './typical-reading';
@@ -17,19 +18,24 @@ export const retreatGuardKind = defineKind('retreat_guard', z.enum(['up', 'down'
 });
 
 export const retreatGuard: Measure = (scene) =>
-    findJourneys(readSteps(scene), 'forward', -1, LEAST_MOVE).flatMap(({ startSec, endSec }) =>
-        roleSchema.options.flatMap((role) => {
-            const hand = typicalReading(
-                indexesBetween(scene.frames, startSec, endSec).map((index) =>
-                    handAt(scene, index, role),
-                ),
-            );
-            if (!hand?.guard) return [];
-            return retreatGuardKind.write({
-                tSec: scene.frames[hand.index].tSec,
-                value: hand.guard,
-                confidence: hand.confidence * CLARITY.forward,
-                detail: { role, side: hand.side },
-            });
-        }),
-    );
+    findJourneys(readSteps(scene), 'forward', -1, LEAST_MOVE)
+        // From further out it may be a stroll during a break.
+        .filter(({ startSec }) =>
+            isInRange(scene.frames[nearestIndex(scene.frames, startSec)], scene),
+        )
+        .flatMap(({ startSec, endSec }) =>
+            roleSchema.options.flatMap((role) => {
+                const hand = typicalReading(
+                    indexesBetween(scene.frames, startSec, endSec).map((index) =>
+                        handAt(scene, index, role),
+                    ),
+                );
+                if (!hand?.guard) return [];
+                return retreatGuardKind.write({
+                    tSec: scene.frames[hand.index].tSec,
+                    value: hand.guard,
+                    confidence: hand.confidence * CLARITY.forward,
+                    detail: { role, side: hand.side },
+                });
+            }),
+        );
