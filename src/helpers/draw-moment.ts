@@ -5,7 +5,7 @@ import type { PictureBox } from '~/contract/setup';
 import { clamp } from '~/engine/pose/geometry';
 import { otherSide } from '~/engine/pose/skeleton';
 import type { Moment, PicturePoint } from '~/engine/track/moment';
-import { circlePath, type Drawing, type Mark } from '~/report/pictures/picture';
+import { circlePath, rectPath, type Drawing, type Mark } from '~/report/pictures/picture';
 
 export const FOCUSED_HANDS: Record<Focus, Role[]> = {
     fighter: [],
@@ -38,11 +38,19 @@ const corners = (box: PictureBox, size: Size): Mark => {
     return { d: d.join(''), stroke: 'accent', strokeWidth: STROKE };
 };
 
+/** Dims all but the fighter, since thin marks alone are lost among ropes and a crowd. */
+const spotlight = (box: PictureBox, size: Size): Mark => {
+    const { left, top, right, bottom } = edges(box, size);
+    const hole = `M${left} ${top}V${bottom}H${right}V${top}Z`;
+    return { d: rectPath(0, 0, size.width, size.height) + hole, fill: 'stage', opacity: 0.4 };
+};
+
 /** A dark edge under each mark keeps it readable on any picture. */
-const outlined = (marks: Mark[], size: Size): Drawing => ({
+const outlined = (box: PictureBox, marks: Mark[], size: Size): Drawing => ({
     ...size,
     captions: [],
     marks: [
+        spotlight(box, size),
         ...marks.map((mark): Mark => ({
             ...mark,
             stroke: 'stage',
@@ -54,11 +62,11 @@ const outlined = (marks: Mark[], size: Size): Drawing => ({
 });
 
 export const drawTarget = (box: PictureBox, size: Size): Drawing =>
-    outlined([corners(box, size)], size);
+    outlined(box, [corners(box, size)], size);
 
 /** Marks only what was read: a hand that was hidden or a foot that was not seen gets no ring. */
 export const drawMoment = (moment: Moment | null, focus: Focus, size: Size): Drawing => {
-    if (!moment?.box) return outlined([], size);
+    if (!moment?.box) return { ...size, marks: [], captions: [] };
     const { box, leadSide, lines, joints } = moment;
     const { left, top, right, bottom } = edges(box, size);
     const marks = [corners(box, size)];
@@ -83,5 +91,5 @@ export const drawMoment = (moment: Moment | null, focus: Focus, size: Size): Dra
             ring(joints[`${side}Wrist`], moment[role] === 'down' ? 'accent' : 'onStage');
         }
     }
-    return outlined(marks, size);
+    return outlined(box, marks, size);
 };

@@ -5,9 +5,12 @@ import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
 import { scout } from '~/test/bouts/scout';
 import { renderApp } from '~/test/phone/render-app';
 
-const press = async (text) => fireEvent.press(await screen.findByText(text));
+// The sheet's stand-in has no portal, so it lies in the screen that a sheet hides from screen readers.
+const IN_SHEET = { includeHiddenElements: true };
+
+const press = async (text, where) => fireEvent.press(await screen.findByText(text, where));
 const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const sees = async (text, where) => expect(await screen.findByText(text, where)).toBeOnTheScreen();
 
 /** Nothing is laid out under Jest, and the chart, the stage and the timeline wait for a size. */
 const layOut = () =>
@@ -50,11 +53,11 @@ test('a chip opens the Player on its finding, and a note made there reaches the 
     expect(screen.getByRole('radio', { name: '0.25×' })).toBeChecked();
 
     await press('Add note');
-    await sees(`Note at ${formatClock(timestamps[0] - 2)}`);
-    await press('Save note');
-    await sees('Write the note first.');
-    fireEvent.changeText(screen.getByLabelText('Note'), 'paws with the jab');
-    await press('Save note');
+    await sees(`Note at ${formatClock(timestamps[0] - 2)}`, IN_SHEET);
+    await press('Save note', IN_SHEET);
+    await sees('Write the note first.', IN_SHEET);
+    fireEvent.changeText(screen.getByLabelText('Note', IN_SHEET), 'paws with the jab');
+    await press('Save note', IN_SHEET);
     await sees('paws with the jab');
     layOut();
     expect(screen.getByTestId('note-markers', { includeHiddenElements: true }).props.d).not.toBe(
