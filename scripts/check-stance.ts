@@ -5,6 +5,7 @@ import { range } from 'd3-array';
 import { measureFight } from '~/engine/measures';
 import { switchKind } from '~/engine/measures/stance/switches';
 import { nearestIndex } from '~/engine/spans';
+import { makeShot } from '~/engine/tracking/assemble/shot';
 import { filmMotion } from '~/test/bouts/film';
 import type { Motion } from '~/test/bouts/motion';
 
@@ -60,17 +61,17 @@ const rows = Object.entries(ELEVATIONS).flatMap(([camera, elevationDegrees]) =>
     [0, 30, 60, 90].map((offSide) => {
         const yaws = YAWS.filter((yaw) => Math.min(yaw % 180, 180 - (yaw % 180)) === offSide);
         const watch = (motion: Motion) =>
-            yaws.map((yawDegrees) =>
-                measureFight(
-                    filmMotion(motion, {
-                        ...MISTAKES,
-                        yawDegrees,
-                        elevationDegrees,
-                        seed: yawDegrees,
-                    }),
-                    'boxing',
-                ),
-            );
+            yaws.map((yawDegrees) => {
+                const fight = filmMotion(motion, {
+                    ...MISTAKES,
+                    yawDegrees,
+                    elevationDegrees,
+                    seed: yawDegrees,
+                });
+                // Tracking repairs what swaps it can, as it does on video.
+                const shots = fight.shots.map((shot) => makeShot(shot, shot.frames, false));
+                return measureFight({ ...fight, shots }, 'boxing');
+            });
         const switchesIn = (motion: Motion) =>
             watch(motion)
                 .map(

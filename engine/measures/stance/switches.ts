@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { strikeTypeSchema } from '~/contract/disciplines';
 
-import { between } from '../../spans';
+import { between, TOUCHING_SEC } from '../../spans';
 import { defineKind } from '../kind';
 import { readSteps, travelOver } from '../movement/travel';
 import { findRuns, type Run } from '../runs';
@@ -15,6 +15,7 @@ import { staggeredSchema, type Staggered } from './stance-windows';
 export const HOLD_SEC = 2;
 /** With the feet unread for longer, the fighter was only found in the other stance. */
 export const UNSEEN_SEC = 2.5;
+const OPENING_SEC = 0.25;
 const BEFORE_SEC = 1.5;
 const AFTER_SEC = 8;
 /** In torso lengths. */
@@ -61,7 +62,10 @@ export const switches: Measure = (scene) => {
         frames,
         (_, index) => (stances[index].stance === 'square' ? null : stances[index].stance),
         UNSEEN_SEC,
-    ).filter(({ seenSec }, place) => seenSec + 1e-6 >= (place === 0 ? HOLD_SEC / 2 : HOLD_SEC));
+    ).filter(({ startSec, seenSec }) => {
+        const opens = startSec - scene.startSec < OPENING_SEC;
+        return seenSec + TOUCHING_SEC >= (opens ? HOLD_SEC / 2 : HOLD_SEC);
+    });
 
     return pairs(held).flatMap(([from, to]) => {
         if (from.value === to.value || to.startSec - from.endSec > UNSEEN_SEC) return [];
