@@ -41,8 +41,8 @@ export interface HandReading {
     band: GuardBand;
     /** `null` too near the threshold to call. */
     guard: 'up' | 'down' | null;
-    /** The whole forearm was seen beyond doubt. */
-    plain: boolean;
+    /** How well the whole forearm was seen. */
+    forearm: 'faint' | 'fair' | 'plain';
     confidence: number;
 }
 

@@ -14,8 +14,8 @@ export interface SeenHand extends HandReading {
 const DOUBTFUL_REAR = 0.55;
 
 /** A rear glove tucked under the chin hides its forearm, and the models then put the wrist low. */
-export const mayBeTucked = (role: Role | null, { height, plain }: HandReading): boolean =>
-    role !== 'lead' && isDown(height) && !plain;
+export const mayBeTucked = (role: Role | null, { height, forearm }: HandReading): boolean =>
+    role !== 'lead' && isDown(height) && forearm !== 'plain';
 
 /** The hand that plays this role on a frame, so that lead and rear follow a stance switch. */
 export const handAt = (
@@ -28,8 +28,10 @@ export const handAt = (
     const side = role === 'lead' ? leadSide : otherSide(leadSide);
     const reading = guards[index]?.[side];
     if (!reading) return null;
-    const confidence = mayBeTucked(role, reading) ? DOUBTFUL_REAR : reading.confidence;
-    return { ...reading, confidence, side, index };
+    if (!mayBeTucked(role, reading)) return { ...reading, side, index };
+    return reading.forearm === 'fair'
+        ? { ...reading, confidence: DOUBTFUL_REAR, side, index }
+        : null;
 };
 
 export type Hands = Role | 'both';

@@ -33,5 +33,11 @@ export const closeLookAt = (
     const strayed = guard === 'up' && isStretchedOut({ joints: arms, torso }, side);
     if (score < SCORE.seen || strayed || isBehindBody({ joints: arms, torso }, side)) return null;
     const confidence = Math.min(CHANCE.most, CHANCE.least + CHANCE.perScore * score);
-    return { height, band: bandOf(height), guard, plain: score >= SCORE.plain, confidence };
+    return {
+        height,
+        band: bandOf(height),
+        guard,
+        forearm: score >= SCORE.plain ? 'plain' : 'fair',
+        confidence,
+    };
 };

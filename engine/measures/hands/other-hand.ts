@@ -59,14 +59,16 @@ export const otherHandAt = (scene: Scene, strike: Strike): HandReading | null =>
         return null;
     const typical = typicalReading(within(AROUND_EXTENSION_SEC));
     const { target } = scene.frames[nearestIndex(scene.frames, tSec)];
-    const around = typical?.guard === 'up' && isStretchedOut(target, side) ? null : typical;
+    const misplaced =
+        typical?.guard === 'up' ? isStretchedOut(target, side) : typical?.forearm === 'faint';
+    const around = misplaced ? null : typical;
     const close = closeLookAt(scene, side, tSec);
     const believe = (hand: HandReading | null) =>
         hand && mayBeTucked(otherRole(scene, strike), hand) ? null : hand;
     if (!around?.guard || !close) return believe(close ?? around);
     const both = {
         ...close,
-        plain: close.plain || around.plain,
+        forearm: around.forearm === 'plain' ? around.forearm : close.forearm,
         confidence: Math.max(around.confidence, close.confidence),
     };
     return around.guard === close.guard ? believe(both) : null;

@@ -11,7 +11,7 @@ import { judgeHand } from './judge-hand';
 import { sightWrist, steadySighting } from './wrist-sighting';
 
 /** After this, a hand that is not back up counts as down, not as still punching. */
-const RETURN_SEC = 0.3;
+const RETURN_SEC = 0.2;
 /** The arm swings before the leg leaves the floor and after it lands. */
 const KICK_MARGIN_SEC = 0.2;
 
@@ -19,7 +19,7 @@ const KICK_MARGIN_SEC = 0.2;
  * Both models guess at a hidden wrist, now and then with a fair score, so being in view is judged
  * over a few seconds. The finding model's scores span a quarter of the other's range.
  */
-const IN_VIEW = { reachSec: 1.5, coarseWeight: 4, score: 1.33 };
+const IN_VIEW = { reachSec: 1.5, coarseWeight: 4, score: 1.3 };
 
 /** A spell carries on through a punch or a moment out of sight that is no longer than this. */
 export const SPELL_BRIDGE_SEC = 0.5;
