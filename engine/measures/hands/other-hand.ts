@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { greatest, median } from 'd3-array';
 import { z } from 'zod';
 
 import { roleSchema, sideSchema, type Role, type Side } from '~/contract/charts';
@@ -57,21 +57,18 @@ export const otherHandAt = (scene: Scene, strike: Strike): HandReading | null =>
     const alsoStriking = spanAt(busySpans(scene.strikes, side), tSec);
     if (!isSureStrike(strike, scene) || alsoStriking || !within(IN_VIEW_SEC).some(Boolean))
         return null;
-    const typical = typicalReading(within(AROUND_EXTENSION_SEC));
+    const around = typicalReading(within(AROUND_EXTENSION_SEC));
     const { target } = scene.frames[nearestIndex(scene.frames, tSec)];
-    const misplaced =
-        typical?.guard === 'up' ? isStretchedOut(target, side) : typical?.forearm === 'faint';
-    const around = misplaced ? null : typical;
-    const close = closeLookAt(scene, side, tSec);
-    const believe = (hand: HandReading | null) =>
-        hand && mayBeTucked(otherRole(scene, strike), hand) ? null : hand;
-    if (!around?.guard || !close) return believe(close ?? around);
-    const both = {
-        ...close,
-        forearm: around.forearm === 'plain' ? around.forearm : close.forearm,
-        confidence: Math.max(around.confidence, close.confidence),
-    };
-    return around.guard === close.guard ? believe(both) : null;
+    const onPunchingArm = around?.guard === 'up' && isStretchedOut(target, side);
+    const witnesses = [closeLookAt(scene, side, tSec), onPunchingArm ? null : around].filter(
+        (hand) => hand !== null,
+    );
+    if (new Set(witnesses.map(({ height }) => isDown(height))).size > 1) return null;
+    const role = otherRole(scene, strike);
+    const believed = witnesses.filter(
+        (hand) => hand.guard && hand.forearm !== 'faint' && !mayBeTucked(role, hand),
+    );
+    return greatest(believed, ({ confidence }) => confidence) ?? null;
 };
 
 const stateOf = (scene: Scene, strike: Strike, hand: HandReading): z.infer<typeof stateSchema> => {
