@@ -2,19 +2,24 @@ import { DISCIPLINES, type Discipline } from '~/contract/disciplines';
 
 import type { Fight } from '../tracking/fight';
 import { readGuards } from './hands/read-guards';
-import type { Scene } from './scene';
+import type { Footage, Scene, Strike, Who } from './scene';
 import { readStances } from './stance/read-stances';
 import { findStrikes } from './strikes/find-strikes';
 
-export const readScenes = ({ shots, aspectRatio }: Fight, discipline: Discipline): Scene[] => {
+/** Takes the readings that several measures share, once for each shot. */
+export const readScenes = (
+    { shots, aspectRatio }: Fight,
+    discipline: Discipline,
+    strikesOf: (footage: Footage, who: Who) => Strike[] = findStrikes,
+): Scene[] => {
     const struck = shots
         .filter((shot) => shot.frames.length > 0)
         .map((shot) => {
             const footage = { ...shot, aspectRatio, rules: DISCIPLINES[discipline] };
             return {
                 ...footage,
-                strikes: findStrikes(footage, 'target'),
-                opponentStrikes: findStrikes(footage, 'opponent'),
+                strikes: strikesOf(footage, 'target'),
+                opponentStrikes: strikesOf(footage, 'opponent'),
             };
         });
     const stances = readStances(struck, 'target');

@@ -4,6 +4,8 @@ import type { Measurement } from '~/contract/measurement';
 
 import type { Shot } from '../tracking/fight';
 
+export type Who = 'target' | 'opponent';
+
 /** A shot, with what is needed to read it. */
 export interface Footage extends Shot {
     aspectRatio: number;

@@ -1,8 +1,8 @@
 import { between } from '../../spans';
-import type { Footage, Strike } from '../scene';
+import type { Footage, Strike, Who } from '../scene';
 import { judgeCandidates } from './judge';
 import type { LimbKind } from './limbs';
-import { listLooks, type Who } from './looks';
+import { listLooks } from './looks';
 import { nameThrow } from './name-throw';
 import { timeSwing } from './swing';
 import { chooseThrows } from './throws';

@@ -3,11 +3,10 @@ import type { Side } from '~/contract/charts';
 import { midpoint, type Point } from '../../pose/geometry';
 import { hipCentre, shoulderCentre, torsoCentre } from '../../pose/skeleton';
 import type { Fighter, FightFrame } from '../../tracking/fight';
+import type { Who } from '../scene';
 import { lookAtLimb, readLimb, type LimbLook } from './limb-look';
 import type { LimbKind } from './limbs';
 import { offset, type Signals } from './signals';
-
-export type Who = 'target' | 'opponent';
 
 /** What one frame shows of one fighter, as the numbers that strikes are told from. */
 export interface Look extends Record<LimbKind, Record<Side, LimbLook>> {
