@@ -1,5 +1,6 @@
 import { formatClock } from '~/contract/time';
 
+import { jpegUri } from '../jpeg-uri';
 import { BANNER } from '../labels';
 import { PALETTES } from '../tokens';
 import type { Medium, ReportContent } from './content';
@@ -43,9 +44,8 @@ const PRINT_STYLES = `
 }
 :root { ${colours(PALETTES.light)} font-size: 12.5px; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 .opening, .row, .card, .frames, .note { break-inside: avoid; page-break-inside: avoid; }
-/* Inter's raised colon between digits has no Unicode value, so times could not be searched or copied. */
+/* Inter's raised colons and brackets have no Unicode value, so they could not be searched or copied. */
 body { font-feature-settings: 'calt' 0; padding: 0 2px; }
-bdi, [dir] { font-feature-settings: normal; }
 `;
 
 const fontFaces = (fonts: PrintFonts): string =>
@@ -63,7 +63,7 @@ export const printTitle = ({ opponentName, fightDate }: ReportContent): string =
 export const renderPrintDocument = (content: ReportContent, fonts: PrintFonts): string => {
     const keyFrames = content.keyFrames.map(({ tSec, jpegBase64 }) => ({
         tSec,
-        src: `data:image/jpeg;base64,${jpegBase64}`,
+        src: jpegUri(jpegBase64),
     }));
     return renderDocument(
         printTitle(content),
