@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import { ROOT } from './sources';
 
 /** The oldest web views that can decode video for us. */
-const TARGETS = ['chrome94', 'safari16.4'];
+const TARGETS = ['chrome97', 'safari16.4'];
 
 /** One classic script for a page or a worker, from an entry named from the repository's root. */
 export const bundle = async (entry: string, define?: Record<string, string>): Promise<string> => {
