@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { GuardBand, Role, Side, Stance } from '~/contract/charts';
 import type { StrikeType } from '~/contract/disciplines';
 import type { Phase, Reliability, Tab, View } from '~/contract/report';
@@ -75,6 +77,9 @@ const THIRD_LABELS = { early: 'Early', middle: 'Middle', late: 'Late' };
 
 export const phaseLabel = ({ label }: Pick<Phase, 'label'>): string =>
     typeof label === 'number' ? `Round ${label}` : THIRD_LABELS[label];
+
+/** Takes a day or an instant. "7 Jan 2027" reads the same in every country. */
+export const formatDate = (iso: string): string => dayjs(iso).format('D MMM YYYY');
 
 export const formatSpan = ({ startSec, endSec }: Span): string =>
     `${formatClock(startSec)}–${formatClock(endSec)}`;

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { ChoiceChips } from '@/components/forms/choice-chips';
-import { formatDate } from '@/helpers/format';
 import { useToast } from '@/hooks/use-toast';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { SHARED_VIDEO_DAYS, TRIAL_DAYS } from '~/contract/limits';
+import { formatDate } from '~/report/labels';
 
 import type { FakeStore, StoreMood } from './fake-store';
 import { Actions, Panel } from './panel';

@@ -1,9 +1,7 @@
-import dayjs from 'dayjs';
-
 import { DISCIPLINES } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 
-import { BANNER, damageWarning } from '../labels';
+import { BANNER, damageWarning, formatDate } from '../labels';
 import { LOGO } from '../logo';
 import { PALETTES } from '../tokens';
 import type { ReportContent } from './content';
@@ -29,7 +27,7 @@ export const masthead = (
     const facts = [
         'Scouting report',
         DISCIPLINES[report.discipline].label,
-        fightDate && dayjs(fightDate).format('D MMM YYYY'),
+        fightDate && formatDate(fightDate),
         formatClock(report.stretch.endSec - report.stretch.startSec),
     ];
     return html`<header class="masthead stack">

@@ -1,6 +1,5 @@
+import { failures } from '@/locale/en/failures';
 import { type ErrorCode, errorSchema } from '~/contract/errors';
-
-const NO_REPLY = 'The server did not answer. Check your connection and try again.';
 
 const TIMED_OUT = 408;
 const SIGNED_OUT = 401;
@@ -26,7 +25,7 @@ export class ApiError extends Error {
         super(
             message ??
                 said?.message ??
-                (reply ? `The server answered with error ${reply.status}. Try again.` : NO_REPLY),
+                (reply ? failures.serverError(reply.status) : failures.noReply),
         );
         this.status = reply?.status ?? null;
         this.code = said?.code ?? null;
@@ -58,10 +57,7 @@ export class ApiError extends Error {
 
 /** Asking again would not help, so it counts as a refusal. */
 export const unreadableReply = (): ApiError =>
-    new ApiError(
-        { status: UPGRADE_REQUIRED, body: null },
-        'This version of Tapework cannot read the server’s answer. Update the app.',
-    );
+    new ApiError({ status: UPGRADE_REQUIRED, body: null }, failures.unreadableReply);
 
 export const isRefused = (error: unknown): error is ApiError =>
     error instanceof ApiError && error.refused;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { failures } from '@/locale/en/failures';
 import { type Note, NOTES_PER_ANALYSIS, noteTextSchema } from '~/contract/note';
 
 import type { CrudOptions } from './options';
@@ -54,7 +55,7 @@ export const openNotes = ({ store, clock, newId, onEdit }: CrudOptions) => {
 
         add: (analysisId: string, tSec: number, text: string) => {
             if (of(analysisId).length >= NOTES_PER_ANALYSIS) {
-                throw new Error(`An analysis holds at most ${NOTES_PER_ANALYSIS} notes.`);
+                throw new Error(failures.tooManyNotes(NOTES_PER_ANALYSIS));
             }
             save({
                 id: newId(),
@@ -69,7 +70,7 @@ export const openNotes = ({ store, clock, newId, onEdit }: CrudOptions) => {
 
         edit: (id: string, text: string) => {
             const note = table.get(id);
-            if (!note) throw new Error('This note was deleted on another device.');
+            if (!note) throw new Error(failures.noteDeleted);
             save({ ...note, text: noteTextSchema.parse(text) });
         },
 

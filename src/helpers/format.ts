@@ -1,10 +1,5 @@
-import dayjs from 'dayjs';
-
 const MB = 1024 ** 2;
 const GB = 1024 ** 3;
-
-/** Takes a day or an instant. "7 Jan 2027" reads the same in every country. */
-export const formatDate = (iso: string): string => dayjs(iso).format('D MMM YYYY');
 
 export const formatBytes = (bytes: number): string => {
     const [amount, unit] = bytes >= 1000 * MB ? [bytes / GB, 'GB'] : [bytes / MB, 'MB'];

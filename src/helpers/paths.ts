@@ -21,6 +21,7 @@ export const paths = {
     phoneCheck: '/phone-check',
     licences: '/licences',
     fighterPick: ofAnalysis('pick'),
+    pickAgain: ofAnalysis('pick-again'),
     progress: ofAnalysis('progress'),
     report: ofAnalysis('report'),
     player: (id: string, { tSec, findingId, slow }: Moment = {}): Href => ({

@@ -1,5 +1,5 @@
 import type { Analysis } from '@/crud/records';
-import type { Correction, Setup } from '~/contract/setup';
+import type { Correction, FighterPick, Setup } from '~/contract/setup';
 
 import { useRevise } from './use-revise';
 import { useSaving } from './use-saving';
@@ -8,6 +8,7 @@ import { useVideo } from './use-video';
 export interface Corrections {
     setup: Setup;
     revise(change: Partial<Setup>): void;
+    follow(pick: FighterPick): void;
     add(correction: Correction): void;
     undo(correction: Correction): void;
 }
@@ -23,6 +24,12 @@ export const useCorrections = (analysis: Analysis): Corrections | null => {
     return {
         setup,
         revise,
+        // "Not my fighter" was said of the earlier pick, and could rule the new one out.
+        follow: (pick) =>
+            revise({
+                pick,
+                corrections: setup.corrections.filter(({ kind }) => kind !== 'not_my_fighter'),
+            }),
         add: (correction) => revise({ corrections: [...setup.corrections, correction] }),
         undo: (correction) =>
             revise({ corrections: setup.corrections.filter((other) => other !== correction) }),

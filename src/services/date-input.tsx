@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 
-import { formatDate } from '@/helpers/format';
+import { formatDate } from '~/report/labels';
 
 import type { DateInputProps } from './types';
 

@@ -1,9 +1,11 @@
+import { jpegUri } from '~/report/jpeg-uri';
+
 import { ANALYSER_PAGE, PDF_FONTS, SAMPLE_VIDEO } from './bundled';
 import type { PlatformParts } from './platform-parts';
 import { preloadAssets } from './web/assets';
 import { files } from './web/files';
 import { iframeCarrier } from './web/iframe';
-import { toBase64, toJpegUri } from './web/encoding';
+import { toBase64 } from './web/encoding';
 import { shareLink, sharePdf } from './web/sharing';
 import { token } from './web/token';
 import { createVideoStore } from './web/video-store';
@@ -26,7 +28,7 @@ export const createPlatformParts = (): PlatformParts => {
         token,
         preview: async (name, tSec, analyser) => {
             const [still] = await analyser.stills(name, [tSec], PREVIEW_PX);
-            return toJpegUri(still.jpegBase64);
+            return jpegUri(still.jpegBase64);
         },
         shareLink,
         sharePdf,

@@ -3,12 +3,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { hasOriginalVideo } from '@/crud/analyses';
 import type { Analysis } from '@/crud/records';
+import { failures } from '@/locale/en/failures';
 import { Refusal, refuse } from '~/analyser/protocol/refusal';
 
 import type { SyncContext } from './context';
 import { createRunner } from './runner';
-
-const STOPPED = 'The analysis stopped unexpectedly. Retry continues from where it was.';
 
 export interface Running {
     id: string;
@@ -66,7 +65,8 @@ export const createAnalysisQueue = (context: SyncContext, onAnalysed: () => void
         } catch (error) {
             if (turn.signal.aborted) return;
             if (!(error instanceof Refusal)) context.onError(error);
-            const failureReason = error instanceof Refusal ? error.message : STOPPED;
+            const failureReason =
+                error instanceof Refusal ? error.message : failures.analysisStopped;
             analyses.advance(analysis, { status: 'failed', failureReason });
         } finally {
             stopWatching();

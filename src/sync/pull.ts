@@ -1,5 +1,6 @@
 import { allowGone } from '@/api/error';
 import type { KeptReport } from '@/crud/reports';
+import { failures } from '@/locale/en/failures';
 import type { Analysis as RemoteAnalysis } from '~/contract/analysis';
 
 import type { SyncContext } from './context';
@@ -33,7 +34,7 @@ export const loadReport = async (context: SyncContext, id: string): Promise<Kept
     const kept =
         (revision ? await reports.read(id, revision) : null) ??
         (await pullReport(context, await api.call('getAnalysis', { params: { id } })));
-    if (!kept) throw new Error('This analysis has no report yet.');
+    if (!kept) throw new Error(failures.noReport);
     return kept;
 };
 

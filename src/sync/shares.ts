@@ -1,5 +1,6 @@
 import { allowGone, isRefused } from '@/api/error';
 import type { Analysis } from '@/crud/records';
+import { failures } from '@/locale/en/failures';
 import { refuse } from '~/analyser/protocol/refusal';
 import { type Share, VIDEO_PIECE_MAX_BYTES } from '~/contract/share';
 
@@ -7,9 +8,6 @@ import type { SyncContext } from './context';
 import { createRunner } from './runner';
 
 const PROCESSING_POLL_MS = 1500;
-
-const NOT_ON_SERVER =
-    'The latest version of this report has not reached the server yet. Share it once it has.';
 
 /** Links, and the upload of their videos, which has a runner of its own so that notes never wait. */
 export const createShares = (context: SyncContext) => {
@@ -71,7 +69,7 @@ export const createShares = (context: SyncContext) => {
         /** Call it only after the user's consent: the video starts to upload. Returns the link. */
         create: async (id: string): Promise<string> => {
             const analysis = analyses.get(id);
-            if (analysis?.status !== 'ready') throw new Error(NOT_ON_SERVER);
+            if (analysis?.status !== 'ready') throw new Error(failures.notOnServer);
             const videoBytes = (await videoOnDevice(analysis))?.facts.sizeBytes ?? null;
             const share = await api.call('createShare', {
                 body: { id: newId(), analysisId: id, consent: true, videoBytes },

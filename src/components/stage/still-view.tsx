@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Size } from '@/hooks/use-size';
 import type { Still } from '~/analyser/protocol/analyser';
+import { jpegUri } from '~/report/jpeg-uri';
 import type { Drawing } from '~/report/pictures/picture';
 
 import { DrawingView } from '../report/drawing-view';
@@ -26,9 +27,6 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-export const jpegUri = ({ jpegBase64 }: Pick<Still, 'jpegBase64'>): string =>
-    `data:image/jpeg;base64,${jpegBase64}`;
-
 /** A frame of the video. An upright one gets a square, so that it does not fill the screen. */
 export const StillView = ({ still, draw }: StillViewProps) => {
     const [loaded, setLoaded] = useState<Size>();
@@ -42,7 +40,7 @@ export const StillView = ({ still, draw }: StillViewProps) => {
             {still && (
                 <View aria-hidden style={FILL}>
                     <Image
-                        source={jpegUri(still)}
+                        source={jpegUri(still.jpegBase64)}
                         cachePolicy="none"
                         contentFit="contain"
                         style={FILL}

@@ -31,4 +31,5 @@ export const fighterPick = {
         endSec: 'To',
     },
     start: 'Start',
+    again: 'The report, and any link to it, will be about the person that you tap. Your notes, the rounds and the parts left out stay.',
 } as const;

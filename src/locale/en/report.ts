@@ -36,6 +36,7 @@ export const report = {
         disownDetail: 'Makes the report again without this person.',
     },
     corrections: {
+        pickAgain: 'Pick the fighter again',
         leaveOut: 'Leave a part out',
         setRounds: 'Set the rounds',
         each: '{{time}} each',

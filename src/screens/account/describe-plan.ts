@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Access } from '@/helpers/access';
-import { formatDate } from '@/helpers/format';
 import type { Entitlement } from '~/contract/account';
 import { TRIAL_DAYS } from '~/contract/limits';
+import { formatDate } from '~/report/labels';
 
 export const describePlan = (
     t: TFunction<['account', 'common']>,

@@ -1,7 +1,9 @@
 import { toUint8Array } from 'js-base64';
 
+import { jpegUri } from '~/report/jpeg-uri';
+
 import type { AnalysisFiles, Files } from '../types';
-import { toBase64, toJpegUri } from './encoding';
+import { toBase64 } from './encoding';
 import { folderAt } from './folders';
 
 const ANALYSES = 'analyses';
@@ -31,7 +33,7 @@ const filesOf = (analysisId: string): AnalysisFiles => {
         readText: (name) => read(name, (file) => file.text()),
         writeText: write,
         writeImage: (name, jpegBase64) => write(name, toUint8Array(jpegBase64)),
-        imageUri: (name) => read(name, async (file) => toJpegUri(await toBase64(file))),
+        imageUri: (name) => read(name, async (file) => jpegUri(await toBase64(file))),
         remove: (name) => locked('exclusive', () => folder.remove(name)),
         removeAll: () => locked('exclusive', () => folderAt([ANALYSES]).remove(analysisId)),
     };

@@ -9,40 +9,33 @@ import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Notice } from '@/components/feedback/notice';
 import { RoundsField } from '@/components/forms/rounds-field';
-import { StepSlider } from '@/components/forms/step-slider';
 import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { Stack } from '@/components/primitives/stack';
 import type { Analysis } from '@/crud/records';
 import { goBack } from '@/helpers/go-back';
 import { paths } from '@/helpers/paths';
-import { useServices } from '@/hooks/use-services';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { EVIDENCE_FLOOR } from '~/contract/limits';
-import type { FighterPick, Rounds } from '~/contract/setup';
-import { formatClock, type Span } from '~/contract/time';
+import type { Rounds } from '~/contract/setup';
+import type { Span } from '~/contract/time';
 import { planPhases } from '~/engine/phases';
 import { lengthOf } from '~/engine/spans';
 
 import { useFrame } from '../use-frame';
+import { FighterField } from './fighter-field';
 import { Outlook } from './outlook';
-import { Prompt } from './prompt';
-import { Stage } from './stage';
 import { StretchField } from './stretch-field';
-
-const FRAME_STEP_SEC = 1;
 
 export const Picker = ({ analysis, videoName }: { analysis: Analysis; videoName: string }) => {
     const { t } = useTranslation('fighterPick');
-    const { id, opponentName, discipline, video } = analysis;
-    const { haptics } = useServices();
+    const { id, discipline, video } = analysis;
     const { analyses, reports } = useWorkspace();
     const frame = useFrame(videoName);
-    const [tapped, setTapped] = useState<FighterPick | null>(null);
     const [part, setPart] = useState<Span | null>(null);
     const [rounds, setRounds] = useState<Rounds | null>(null);
 
-    const pick = frame.people?.find((person) => person === tapped) ?? null;
+    const { pick } = frame;
     const stretch = part ?? { startSec: 0, endSec: video.durationSec };
     const fightSec = Math.floor(sum(planPhases({ stretch, rounds }), lengthOf) + 0.01);
 
@@ -83,32 +76,7 @@ export const Picker = ({ analysis, videoName }: { analysis: Analysis; videoName:
             header={<Header title={t('title')} onBack={goBack} actions={edit} />}
             footer={footer}
         >
-            <Stack gap={3}>
-                <Stage
-                    frame={frame}
-                    shape={video}
-                    pick={pick}
-                    onPick={(person) => {
-                        haptics.tap();
-                        setTapped(person);
-                    }}
-                />
-                <StepSlider
-                    label={t('frame')}
-                    value={frame.tSec}
-                    max={Math.max(0, video.durationSec - 1 / video.framesPerSec)}
-                    step={FRAME_STEP_SEC}
-                    format={formatClock}
-                    onChange={frame.drag}
-                    onCommit={frame.goTo}
-                />
-                <Prompt
-                    frame={frame}
-                    name={opponentName}
-                    picked={pick !== null}
-                    onEdit={editDetails}
-                />
-            </Stack>
+            <FighterField analysis={analysis} frame={frame} onOtherVideo={editDetails} />
             <Outlook videoName={videoName} discipline={discipline} enabled={!frame.searching} />
             <Stack gap={3}>
                 <StretchField

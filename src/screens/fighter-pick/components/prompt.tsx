@@ -11,12 +11,12 @@ import { PEOPLE_NEEDED } from './stage';
 interface PromptProps {
     frame: Frame;
     name: string;
-    picked: boolean;
-    onEdit(): void;
+    onOtherVideo?(): void;
 }
 
 /** Says what to do with the frame on show. */
-export const Prompt = ({ frame: { people, error, retry }, name, picked, onEdit }: PromptProps) => {
+export const Prompt = ({ frame, name, onOtherVideo }: PromptProps) => {
+    const { people, pick, error, retry } = frame;
     const { t } = useTranslation('fighterPick');
     if (error) {
         return (
@@ -25,8 +25,8 @@ export const Prompt = ({ frame: { people, error, retry }, name, picked, onEdit }
                 title={t('frameFailed')}
                 message={error.message}
                 action={
-                    error instanceof Refusal
-                        ? { label: t('otherVideo'), onPress: onEdit }
+                    error instanceof Refusal && onOtherVideo
+                        ? { label: t('otherVideo'), onPress: onOtherVideo }
                         : { label: t('retry'), onPress: retry }
                 }
             />
@@ -46,10 +46,10 @@ export const Prompt = ({ frame: { people, error, retry }, name, picked, onEdit }
         <Text
             aria-live="polite"
             variant="subheading"
-            tone={picked ? 'accentText' : people ? 'text' : 'muted'}
+            tone={pick ? 'accentText' : people ? 'text' : 'muted'}
             center
         >
-            {people ? t(picked ? 'chosen' : 'ask', { name }) : t('finding')}
+            {people ? t(pick ? 'chosen' : 'ask', { name }) : t('finding')}
         </Text>
     );
 };

@@ -10,13 +10,13 @@ import { Icon } from '@/components/primitives/icon';
 import { Spinner } from '@/components/primitives/spinner';
 import { Touchable } from '@/components/primitives/touchable';
 import type { FighterPick, PictureBox } from '~/contract/setup';
+import { jpegUri } from '~/report/jpeg-uri';
 
 import type { Frame } from '../use-frame';
 
 interface StageProps {
     frame: Frame;
     shape: { width: number; height: number };
-    pick: FighterPick | null;
     onPick(person: FighterPick): void;
 }
 
@@ -94,10 +94,10 @@ const Boxes = ({ people, pick }: { people: FighterPick[]; pick: FighterPick | nu
     );
 };
 
-export const Stage = ({ frame, shape, pick, onPick }: StageProps) => {
+export const Stage = ({ frame, shape, onPick }: StageProps) => {
     const { t } = useTranslation('fighterPick');
-    const { still, previewUri, people } = frame;
-    const uri = previewUri ?? (still && `data:image/jpeg;base64,${still.jpegBase64}`);
+    const { still, previewUri, people, pick } = frame;
+    const uri = previewUri ?? (still && jpegUri(still.jpegBase64));
     const fromLeft = sort(people ?? [], ({ box }) => box[0] + box[2]);
     // The small lie over the large, so that everyone can be tapped.
     const largestFirst = sort(fromLeft, ({ box }) => -area(box));

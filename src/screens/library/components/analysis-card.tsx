@@ -12,10 +12,10 @@ import { Row, Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import type { Analysis } from '@/crud/records';
-import { formatDate } from '@/helpers/format';
 import { useActivity } from '@/hooks/use-activity';
 import { DISCIPLINES } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
+import { formatDate } from '~/report/labels';
 
 interface AnalysisCardProps {
     analysis: Analysis;

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Scissors from 'lucide-react-native/icons/scissors';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,6 +10,7 @@ import { ListRow, RowGroup } from '@/components/layout/list-row';
 import { Row, Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { TimeChip } from '@/components/report/time-chip';
+import { paths } from '@/helpers/paths';
 import type { Corrections } from '@/hooks/use-corrections';
 import type { Correction } from '~/contract/setup';
 import { formatClock } from '~/contract/time';
@@ -29,7 +32,7 @@ const styles = StyleSheet.create((theme) => ({ offer: { paddingVertical: theme.s
 
 export const CorrectionRows = ({ corrections, onLeaveOut, onRounds }: CorrectionRowsProps) => {
     const { t } = useTranslation('report');
-    const { report } = useOpenReport();
+    const { analysis, report } = useOpenReport();
     const { openAt } = useOpenPlayer();
     const { rounds, corrections: made } = corrections.setup;
 
@@ -60,6 +63,11 @@ export const CorrectionRows = ({ corrections, onLeaveOut, onRounds }: Correction
                     </Row>
                 </Stack>
             ))}
+            <ListRow
+                icon={UserSearch}
+                label={t('corrections.pickAgain')}
+                onPress={() => router.push(paths.pickAgain(analysis.id))}
+            />
             <ListRow icon={Scissors} label={t('corrections.leaveOut')} onPress={onLeaveOut} />
             <ListRow
                 icon={Bell}

@@ -7,12 +7,12 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { DrawingView } from '@/components/report/drawing-view';
 import { FILL } from '@/components/stage/stage';
-import { jpegUri } from '@/components/stage/still-view';
 import { drawTarget } from '@/helpers/draw-moment';
 import type { Still } from '~/analyser/protocol/analyser';
 import type { PictureBox, Sighting } from '~/contract/setup';
 import { formatClock } from '~/contract/time';
 import { clamp } from '~/engine/pose/geometry';
+import { jpegUri } from '~/report/jpeg-uri';
 
 interface FollowedThumbProps {
     sighting: Sighting;
@@ -60,7 +60,7 @@ export const FollowedThumb = ({ sighting, still, onPress }: FollowedThumbProps) 
             <View aria-hidden style={styles.tile}>
                 {place && (
                     <View style={place}>
-                        <Image source={jpegUri(still)} cachePolicy="none" style={FILL} />
+                        <Image source={jpegUri(still.jpegBase64)} cachePolicy="none" style={FILL} />
                         <View style={styles.layer}>
                             <DrawingView drawing={drawTarget(sighting.box, place)} />
                         </View>

@@ -5,11 +5,10 @@ import { Icon } from '@/components/primitives/icon';
 import { Row, Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { ReliabilityBadge } from '@/components/report/reliability-badge';
-import { formatDate } from '@/helpers/format';
 import { DISCIPLINES } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 import { lengthOf } from '~/engine/spans';
-import { BANNER } from '~/report/labels';
+import { BANNER, formatDate } from '~/report/labels';
 
 import { useOpenReport } from '../hooks/use-open-report';
 

@@ -15,8 +15,8 @@ import { fieldStyles } from '@/components/forms/field';
 import { ListRow, RowGroup } from '@/components/layout/list-row';
 import { Row, Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
-import { formatDate } from '@/helpers/format';
 import type { useShare } from '@/hooks/use-share';
+import { formatDate } from '~/report/labels';
 
 interface LiveLinkProps {
     share: NonNullable<ReturnType<typeof useShare>['share']>;
