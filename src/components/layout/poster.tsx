@@ -36,6 +36,7 @@ export const Picture = ({ uri, focus = WHOLE, style }: PictureProps) => (
             <Image
                 source={{ uri }}
                 recyclingKey={uri}
+                cachePolicy="memory"
                 contentPosition={{
                     left: `${(focus[0] + focus[2]) * 50}%`,
                     top: `${(focus[1] + focus[3]) * 50}%`,

@@ -5,7 +5,7 @@ import {
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -84,8 +84,10 @@ export const Sheet = (props: SheetProps) => {
     useEffect(() => {
         if (open === shown.current) return;
         shown.current = open;
-        if (open) modal.current?.present();
-        else modal.current?.dismiss();
+        if (!open) return modal.current?.dismiss();
+        // A sheet rises only above the keyboard of its own field.
+        Keyboard.dismiss();
+        modal.current?.present();
     }, [open]);
 
     const onDraggedAway = () => {

@@ -13,6 +13,9 @@ export const videosFolder = (): Directory => new Directory(mediaFolder(), 'video
 
 export const analysesFolder = (): Directory => new Directory(Paths.document, 'analyses');
 
+/** Where the gallery's picker makes its copy, and leaves it when the copy fails. */
+export const pickerFolder = (): Directory => new Directory(Paths.cache, 'ImagePicker');
+
 export const videoFile = (name: string): File => new File(videosFolder(), name);
 
 export const made = (folder: Directory): Directory => {

@@ -4,7 +4,15 @@ import { Directory, File } from 'expo-file-system';
 import { refuse } from '~/analyser/protocol/refusal';
 
 import type { Candidate, VideoStore } from '../platform-parts';
-import { assetFile, discard, isDiskFull, made, videoFile, videosFolder } from './folders';
+import {
+    assetFile,
+    discard,
+    isDiskFull,
+    made,
+    pickerFolder,
+    videoFile,
+    videosFolder,
+} from './folders';
 import { chooseFromGallery } from './gallery';
 import { withRange } from './ranges';
 
@@ -25,8 +33,9 @@ const candidateAt = (file: File, label: string | null): Candidate => ({
 
 export const createVideoStore = (sampleAsset: number): VideoStore => {
     const incoming = new Directory(videosFolder(), INCOMING);
-    // Anything here now was left by an app that was killed during the checks.
+    // Anything here now was left by an app that was killed during the copy or the checks.
     discard(incoming);
+    discard(pickerFolder());
 
     /** iOS tells a video's container by its extension. */
     const placeFor = (source: File) =>
