@@ -10,7 +10,7 @@ import type { Environment } from '~/server/config';
 import { startDevBackend } from './server/backend';
 import { readEnvironment, ROOT } from './server/environment';
 import { TEST_LOGINS } from './server/logins';
-import { claimPort } from './server/ports';
+import { claimPort, untilAnswering } from './server/ports';
 import { ensureDatabase, findDatabaseUrl } from './server/postgres';
 import { seedLogins } from './server/seed';
 
@@ -74,6 +74,7 @@ const main = async () => {
     void expoEnded.then(() => expo.killed || close());
 
     await seedLogins(backend);
+    await untilAnswering(`http://localhost:${webPort}/status`);
     console.log(`
 Tapework is running. The first page load builds the app, which can take a minute or two.
 
