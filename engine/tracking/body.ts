@@ -1,6 +1,6 @@
 import { mean } from 'd3-array';
 
-import { boxArea, clamp, type Box, type Point } from '../pose/geometry';
+import { boxArea, clamp, distance, type Box, type Point } from '../pose/geometry';
 import {
     hipCentre,
     JOINT_NAMES,
@@ -17,6 +17,8 @@ const FOUND = 0.15;
 export const AT_EDGE = 0.04;
 /** A standing person's torso is a little more than this share of their height. */
 const LEAST_TORSO_SHARE = 0.24;
+/** In torso lengths: near enough to someone to vanish behind them. */
+const BESIDE = 1.5;
 
 // Where each sign of posture begins, and where it is plain. Lengths are in torsos.
 const WRIST_OVER_HIPS = [0.25, 0.65] as const;
@@ -42,10 +44,27 @@ export interface Body extends Place {
     grounded: number;
 }
 
+export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
+
 export const pointBetween = (a: Point, b: Point, share: number): Point => ({
-    x: a.x + (b.x - a.x) * share,
-    y: a.y + (b.y - a.y) * share,
+    x: mix(a.x, b.x, share),
+    y: mix(a.y, b.y, share),
 });
+
+export const boxBetween = (a: Box, b: Box, share: number): Box => {
+    const side = (name: keyof Box) => mix(a[name], b[name], share);
+    return { left: side('left'), top: side('top'), right: side('right'), bottom: side('bottom') };
+};
+
+export const isGrounded = ({ grounded }: Body): boolean => grounded >= 0.5;
+
+export const meanSize = (a: Place, b: Place): number => (a.size + b.size) / 2;
+
+export const torsosApart = (a: Place, b: Place): number =>
+    distance(a.centre, b.centre) / meanSize(a, b);
+
+export const areBeside = (a: Place, b: Place): boolean =>
+    distance(a.centre, b.centre) <= BESIDE * Math.max(a.size, b.size);
 
 export const movePlace = ({ box, centre, size }: Place, dx: number): Place => ({
     box: { ...box, left: box.left + dx, right: box.right + dx },

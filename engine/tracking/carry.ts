@@ -1,5 +1,5 @@
-import { distance, type Box } from '../pose/geometry';
-import { AT_EDGE, pointBetween, type Place } from './body';
+import { distance } from '../pose/geometry';
+import { areBeside, boxBetween, mix, pointBetween } from './body';
 import { ROLES, seenFighters, type FollowedStep, type Role, type Whereabouts } from './following';
 import { stretchesWhere } from './nearby';
 
@@ -7,32 +7,21 @@ import { stretchesWhere } from './nearby';
 const LONGEST_DROP_SEC = { alone: 1.1, covered: 2.5 };
 /** In torso lengths. Someone who turns up farther away did not go there in a straight line. */
 const FARTHEST_TRAVEL = 2;
-/** In torso lengths: near enough to the other fighter to vanish behind them. */
-const BESIDE = 1.5;
 
-export const isAtSide = ({ box }: Place, content: Box): boolean =>
-    box.left <= content.left + AT_EDGE || box.right >= content.right - AT_EDGE;
-
-const areBeside = ({ target, opponent }: FollowedStep) =>
-    !!target &&
-    !!opponent &&
-    distance(target.centre, opponent.centre) <= BESIDE * Math.max(target.size, opponent.size);
+const areClose = ({ target, opponent }: FollowedStep) =>
+    !!target && !!opponent && areBeside(target, opponent);
 
 /** With the camera lost and neither fighter among the people found, there is nothing to go by. */
 const isAdrift = (step: FollowedStep) =>
     !step.camera && step.figures.length > 0 && seenFighters(step).length === 0;
 
-const placeBetween = (a: Whereabouts, b: Whereabouts, share: number): Whereabouts => {
-    const mix = (from: number, to: number) => from + (to - from) * share;
-    const side = (name: keyof Box) => mix(a.box[name], b.box[name]);
-    return {
-        person: null,
-        chance: Math.min(a.chance, b.chance),
-        centre: pointBetween(a.centre, b.centre, share),
-        size: mix(a.size, b.size),
-        box: { left: side('left'), top: side('top'), right: side('right'), bottom: side('bottom') },
-    };
-};
+const placeBetween = (a: Whereabouts, b: Whereabouts, share: number): Whereabouts => ({
+    person: null,
+    chance: Math.min(a.chance, b.chance),
+    centre: pointBetween(a.centre, b.centre, share),
+    size: mix(a.size, b.size, share),
+    box: boxBetween(a.box, b.box, share),
+});
 
 const bridge = (take: readonly FollowedStep[], role: Role): void => {
     for (const [start, end] of stretchesWhere(take, (step) => !step[role])) {
@@ -41,7 +30,7 @@ const bridge = (take: readonly FollowedStep[], role: Role): void => {
         if (!from || !to) continue;
         const seconds = after.tSec - before.tSec;
         const longestSec =
-            LONGEST_DROP_SEC[areBeside(before) && areBeside(after) ? 'covered' : 'alone'];
+            LONGEST_DROP_SEC[areClose(before) && areClose(after) ? 'covered' : 'alone'];
         const wentFar = distance(from.centre, to.centre) > FARTHEST_TRAVEL * from.size;
         if (seconds > longestSec || wentFar || take.slice(start, end).some(isAdrift)) continue;
         for (const step of take.slice(start, end)) {

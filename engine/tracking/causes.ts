@@ -1,9 +1,9 @@
 import { max, mean } from 'd3-array';
 
-import { isAtSide } from './carry';
+import { AT_EDGE } from './body';
 import type { Gap } from './fight';
 import { seenFighters, type FollowedStep } from './following';
-import { CLEAR_PERSON, isSquaredUp, looksLikeAFight } from './likely-fighters';
+import { BYSTANDER_POISE, CLEAR_PERSON, isSquaredUp, looksLikeAFight } from './likely-fighters';
 import { nearbyMeans, stretchesWhere } from './nearby';
 import type { Figure } from './summary';
 
@@ -11,8 +11,8 @@ import type { Figure } from './summary';
 const FROZEN_SEC = 1.5;
 /** With neither fighter in view for this long, the camera is on something else. */
 const ELSEWHERE_SEC = 2;
-/** Fighters have their hands up or their trunks bent far more of the time than this; walkers less. */
-const FIGHTING = { poised: 0.2, nearbySec: 10 };
+/** Fighters drop their hands now and then, so their posture is judged over this long either way. */
+const POISE_NEARBY_SEC = 10;
 /** A torso under this share of the picture's long side is about a dozen pixels to the models. */
 const SMALL = { torso: 0.02, nearbySec: 1 };
 
@@ -22,6 +22,10 @@ const secondsOf = (steps: readonly FollowedStep[]) =>
 const exclude = (step: FollowedStep, cause: Gap['cause']) =>
     Object.assign(step, { target: null, opponent: null, contact: 'apart', cause });
 
+const isAtSide = ({ target, content }: FollowedStep) =>
+    target !== null &&
+    (target.box.left <= content.left + AT_EDGE || target.box.right >= content.right - AT_EDGE);
+
 const facesAStranger = ({ opponent, figures }: FollowedStep) =>
     opponent !== null &&
     figures.some((figure, person) => person !== opponent.person && isSquaredUp(figure, opponent));
@@ -30,9 +34,7 @@ const facesAStranger = ({ opponent, figures }: FollowedStep) =>
 export const explainAbsences = (take: readonly FollowedStep[]): void => {
     for (const [start, end] of stretchesWhere(take, ({ target }) => !target)) {
         const sightings = [take[start - 1], take[end]].filter((step) => step !== undefined);
-        const leftThePicture =
-            sightings.length === 0 ||
-            sightings.some(({ target, content }) => target && isAtSide(target, content));
+        const leftThePicture = sightings.length === 0 || sightings.some(isAtSide);
         for (const step of take.slice(start, end)) {
             if (facesAStranger(step)) step.cause = 'identity_doubtful';
             if (leftThePicture && step.cause === 'hidden') step.cause = 'off_frame';
@@ -69,11 +71,11 @@ export const excludeUnreadable = (take: readonly FollowedStep[], aspectRatio: nu
         const steps = take.slice(start, end);
         if (secondsOf(steps) >= FROZEN_SEC) steps.forEach((step) => exclude(step, 'no_fight'));
     }
-    const poised = nearbyMeans(take, FIGHTING.nearbySec, poiseOf);
+    const poised = nearbyMeans(take, POISE_NEARBY_SEC, poiseOf);
     const sizes = nearbyMeans(take, SMALL.nearbySec, ({ target }) => target?.size ?? null);
     take.forEach((step, index) => {
         const torso = (sizes[index] ?? Infinity) / Math.max(1, aspectRatio);
-        if (step.target && (poised[index] ?? 1) < FIGHTING.poised) exclude(step, 'no_fight');
+        if (step.target && (poised[index] ?? 1) < BYSTANDER_POISE) exclude(step, 'no_fight');
         else if (torso < SMALL.torso) exclude(step, 'too_small');
     });
 };

@@ -82,6 +82,30 @@ describe('who is who', () => {
         expect(follow([referee(KITS.red, slide(1.06, 0.7, 1.5, 3)), blue()]).target()).toEqual([0]);
     });
 
+    describe('after a pick that lasts one step', () => {
+        const tinted = (actor, kit) => ({
+            kit,
+            at: (t) => actor.at(t) && { ...actor.at(t), kit: t === 1 ? kit : actor.kit },
+        });
+
+        it('is the person whom its movement leads to, whatever the light made of them', () => {
+            const { target } = follow([tinted(red(), [240, 220, 60]), blue()], { cuts: [6] });
+            expect(target()).toEqual([0]);
+        });
+
+        it('is never the opponent, whom the light made it look like', () => {
+            const overlooked = blue(except(1, 1.1, () => ({ x: 1.1 })));
+            const { target } = follow([tinted(red(), KITS.blue), overlooked], { cuts: [6] });
+            expect(target()).not.toContain(1);
+        });
+
+        it('is nobody, when both fighters had just merged into its box', () => {
+            const both = { kit: KITS.red, at: (t) => (t === 1 ? { x: 0.9 } : null) };
+            const [left, right] = [0.8, 1].map((x) => except(1, 1.1, () => ({ x })));
+            expect(follow([both, red(left), blue(right)]).target()).toEqual(['identity_doubtful']);
+        });
+    });
+
     it('is not a spectator in nearly the same colours, however long the camera stays', () => {
         const spectator = { kit: [190, 45, 110], at: (t) => (t >= 4 ? { x: 0.7 } : null) };
         const fighters = [red, blue].map((kit) => kit(except(4, 12, kit().at)));
@@ -191,6 +215,14 @@ describe('contact', () => {
             ['clinch'],
             ['carried'],
         ]);
+    });
+
+    it.each([
+        ['a clinch when they rush in', slide(0.55, 0.82, 3.2, 3.8), 'clinch'],
+        ['no clinch when one is dropped at the same distance', () => ({ x: 0.82 }), 'apart'],
+    ])('is %s, and a cut comes before both are found again', (_, at, expected) => {
+        const { contact } = follow([red(except(4, 5.6, at)), blue()], { cuts: [5.6] });
+        expect(contact(4, 5.6)).toEqual([expected]);
     });
 
     it('is no clinch when one passes behind the other', () => {

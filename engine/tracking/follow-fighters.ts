@@ -6,15 +6,13 @@ import { carryOverDropOuts } from './carry';
 import { excludeRefused, excludeUnreadable, explainAbsences } from './causes';
 import { markClinches } from './clinch';
 import { findCuts } from './cuts';
-import type { FollowedStep, Following, Whereabouts } from './following';
+import { SURE_IDENTITY, type FollowedStep, type Following, type Whereabouts } from './following';
 import { markGround } from './ground';
 import { identify } from './identity/identify';
 import { STEP_SEC } from './scan';
 import { chooseSightings } from './sightings';
 import type { ScanSummary, Step } from './summary';
 
-/** Under this chance of being the right person, a fighter is left out. */
-const SURE_IDENTITY = 0.8;
 /** With this chance that they are one of the people in view, they are not hidden but in doubt. */
 const MAYBE_IN_VIEW = 0.4;
 
@@ -60,14 +58,15 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
     const { beliefs, picked, refused } = identify(takes, setup, aspectRatio);
     const steps = takes.flatMap((scannedTake) => {
         const take = scannedTake.map((step, index): FollowedStep => {
-            const { target = [], opponent = [] } = beliefs.get(step) ?? {};
+            const { target = [], opponent = [] } = beliefs?.get(step) ?? {};
+            const mayBeInView = beliefs ? sum(target) >= MAYBE_IN_VIEW : step.figures.length > 0;
             return {
                 ...step,
                 afterCut: index === 0,
                 target: likeliest(step, target),
                 opponent: likeliest(step, opponent),
                 contact: 'apart',
-                cause: sum(target) >= MAYBE_IN_VIEW ? 'identity_doubtful' : 'hidden',
+                cause: mayBeInView ? 'identity_doubtful' : 'hidden',
             };
         });
         carryOverDropOuts(take);

@@ -33,6 +33,9 @@ export interface Following {
     followed: Sighting[];
 }
 
+/** Under this chance of being the right person, a fighter is left out. */
+export const SURE_IDENTITY = 0.8;
+
 export const ROLES: readonly Role[] = ['target', 'opponent'];
 
 /** The fighters whom the finding model itself saw on a step. */

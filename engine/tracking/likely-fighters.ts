@@ -1,18 +1,18 @@
 import { greatest, max } from 'd3-array';
 
-import { clamp, distance } from '../pose/geometry';
-import type { Body, Place } from './body';
+import { clamp } from '../pose/geometry';
+import { torsosApart, type Body, type Place } from './body';
 
 /** Gym equipment scores up to here, so a detection this strong is a person. */
 export const SURE_PERSON = 0.25;
 /** Weaker detections are often two people in one, or a lamp. */
 export const CLEAR_PERSON = 0.18;
+/** Referees stand like fighters about a tenth of the time, and fighters over a third. */
+export const BYSTANDER_POISE = 0.2;
 
 /** How well two people fit as opponents, 0 to 1: near each other, and of like size. */
-export const pairFit = (a: Place, b: Place): number => {
-    const apart = distance(a.centre, b.centre) / ((a.size + b.size) / 2);
-    return Math.exp(-2 * Math.log(a.size / b.size) ** 2) / (1 + (apart / 4) ** 4);
-};
+export const pairFit = (a: Place, b: Place): number =>
+    Math.exp(-2 * Math.log(a.size / b.size) ** 2) / (1 + (torsosApart(a, b) / 4) ** 4);
 
 /** The people in order of how much they look like one of the two fighters, the likeliest pair first. */
 export const rankAsFighters = <Someone extends Body>(people: readonly Someone[]): Someone[] => {

@@ -1,5 +1,5 @@
 import { distance } from '../pose/geometry';
-import type { Place } from './body';
+import { meanSize, type Place } from './body';
 import { moveWith } from './pixels/camera';
 import type { CameraMove } from './scan';
 
@@ -16,7 +16,7 @@ export const linkFit = (before: Place, after: Place, camera: CameraMove | null):
         camera ? distance(moveWith(before.centre, camera), after.centre) : Infinity,
     );
     const surprise =
-        (travel / ((before.size + after.size) / 2) / USUAL.travel) ** 2 +
+        (travel / meanSize(before, after) / USUAL.travel) ** 2 +
         (Math.log(after.size / before.size) / USUAL.growth) ** 2;
     return (1 + surprise / 5) ** -4;
 };

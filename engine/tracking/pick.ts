@@ -3,8 +3,8 @@ import type { FighterPick } from '~/contract/setup';
 import { distance, toPictureBox, type Box } from '../pose/geometry';
 import type { DecodedFrame, Picture, PoseModels } from '../pose/models';
 import type { Detection } from '../pose/skeleton';
-import { describeBody, isSound, type Body } from './body';
-import { rankAsFighters } from './likely-fighters';
+import { describeBody, isGrounded, isSound, torsosApart, type Body } from './body';
+import { BYSTANDER_POISE, pairFit, rankAsFighters } from './likely-fighters';
 import { readLook } from './pixels/look';
 import { findContent, toThumbnail } from './pixels/thumbnail';
 import { PICTURE_PX, THUMBNAIL_PX } from './scan-chunk';
@@ -17,6 +17,10 @@ const SAME_PERSON = 0.35;
 /** A bottle can pass for someone standing, so unless someone is plain the close look must agree. */
 const PLAINLY = { score: 0.42, poised: 0.3 };
 const CONFIRMED = 0.8;
+/** How well two must fit to pass for both fighters. Hands are down on a referee too, who stands back. */
+const PAIR_FIT = { handsUp: 0.2, handsDown: 0.65 };
+/** In torso lengths. Any nearer, and each box holds much of the other person. */
+const TOLD_APART = 0.6;
 
 export interface Viewed {
     picture: Picture;
@@ -60,16 +64,30 @@ const showsAnyone = async ({ people, picture }: Viewed, models: PoseModels): Pro
     return false;
 };
 
-/** The people that Fighter pick boxes on a frame, the likeliest fighters first. */
+const mayBeBothFighters = (a: Body, b: Body): boolean => {
+    const hands = Math.min(a.poised, b.poised) >= BYSTANDER_POISE ? 'handsUp' : 'handsDown';
+    return torsosApart(a, b) >= TOLD_APART && pairFit(a, b) >= PAIR_FIT[hands];
+};
+
+/** A fighter with no box of their own may be in the other's. On the ground they nearly always are. */
+const boxesBoth = ([likeliest, ...rest]: readonly Body[]): boolean =>
+    isGrounded(likeliest) || rest.some((other) => mayBeBothFighters(likeliest, other));
+
+/**
+ * The people on a frame, the likeliest fighters first. Fighter pick asks for another frame when
+ * there is only one, so `needsBoth` leaves out bystanders where they would pass for the second.
+ */
 export const findPeopleToPick = async (
     frame: DecodedFrame,
     aspectRatio: number,
     models: PoseModels,
+    { needsBoth = false } = {},
 ): Promise<FighterPick[]> => {
     const viewed = await viewFrame(frame, aspectRatio, models, 'thorough');
     if (!(await showsAnyone(viewed, models))) return [];
     const { picture, content, people } = viewed;
-    return people.map((person) => ({
+    const boxed = needsBoth && !boxesBoth(people) ? people.slice(0, 1) : people;
+    return boxed.map((person) => ({
         tSec: frame.tSec,
         box: toPictureBox(person.box, aspectRatio),
         look: readLook(picture, content, person),

@@ -83,6 +83,22 @@ describe('a pick frame', () => {
     });
 
     it.each([
+        ['a referee who stands back', { x: 1.4, pose: 'hands_down' }, 1],
+        ['a distant spectator', { x: 0.9, torso: 0.05 }, 1],
+        ['a fighter right behind', { x: 0.69 }, 1],
+        ['a fighter across the ring', { x: 1.4 }, 2],
+        ['a fighter with their hands down', { x: 1, pose: 'hands_down' }, 2],
+    ])(
+        'shows a second box only for someone who may be the opponent: %s',
+        async (_, other, boxes) => {
+            const { models } = video(() => [{ x: 0.6 }, other]);
+            const find = (options) => findPeopleToPick(frameAt(3), STAGE_RATIO, models, options);
+            expect(await find({ needsBoth: true })).toHaveLength(boxes);
+            expect(await find()).toHaveLength(2);
+        },
+    );
+
+    it.each([
         [null, 0],
         [{ score: 0.9 }, 1],
     ])('boxes a faint, upright shape only if the close look agrees: %j', async (fine, boxes) => {

@@ -7,6 +7,7 @@ import { boxOverlap, clamp } from '../pose/geometry';
 import type { FrameSource, PoseModels } from '../pose/models';
 import type { JointName } from '../pose/skeleton';
 import { viewOf } from './assemble/in-view';
+import { isGrounded } from './body';
 import { CLEAR_PERSON, pairFit, SURE_PERSON } from './likely-fighters';
 import { viewFrame, type Viewed } from './pick';
 
@@ -70,7 +71,7 @@ const judge = (tSec: number, { people, content }: Viewed): Sample => {
             ({ score, poised, grounded }) =>
                 score >= CLEAR_PERSON && Math.max(poised, grounded) >= 0.5,
         ),
-        standing: pair.length > 0 && pair.every(({ grounded }) => grounded < 0.5),
+        standing: pair.length > 0 && !pair.some(isGrounded),
         pair: pair.length === 2,
         feet: shows('leftAnkle', 'rightAnkle'),
         hands: shows('leftWrist') || shows('rightWrist'),

@@ -8,8 +8,9 @@ import { changeOver, gather, hasLasted } from './lasting';
 
 /** A spike is this many times the usual change of the frames around it. */
 const SPIKE = { least: 0.14, overUsual: 2.1, nearbySec: 0.8 };
-/** A cut is over in one frame, while a pan builds up or dies down. A faint one must stand out more. */
-const OVER_NEIGHBOURS = { plain: 1.6, faint: 2.5, faintUnder: 0.25 };
+/** A cut is over in one frame, while a pan goes on. A faint one must stand out more, from more glances. */
+const SHARP = { plain: { over: 1.6, reach: 1 }, faint: { over: 2.5, reach: 2 } };
+const FAINT = 0.25;
 /** Repeated frames change by less than this, and say nothing of what is usual. */
 const REPEATED_FRAME = 0.005;
 /** Spikes this close belong to one flash, pan or transition. */
@@ -24,14 +25,18 @@ interface Spike extends Glance {
     isFlash: boolean;
 }
 
+const around = (glances: readonly Glance[], index: number, reach: number) =>
+    glances
+        .slice(Math.max(0, index - reach), index + reach + 1)
+        .filter((other) => other !== glances[index]);
+
 const isFlashAt = (glances: readonly Glance[], index: number): boolean => {
     const { brighter } = glances[index];
     if (index === 0 && brighter <= -FLASH.atVideoEnd) return true;
     if (index === glances.length - 1 && brighter >= FLASH.atVideoEnd) return true;
     const undoes = (other: Glance) =>
         Math.min(-other.brighter / brighter, -brighter / other.brighter) >= FLASH.undone;
-    const around = glances.slice(Math.max(0, index - 2), index + 3);
-    return Math.abs(brighter) >= FLASH.brighter && around.some(undoes);
+    return Math.abs(brighter) >= FLASH.brighter && around(glances, index, 2).some(undoes);
 };
 
 const findSpikes = (glances: readonly Glance[]): Spike[] =>
@@ -43,10 +48,12 @@ const findSpikes = (glances: readonly Glance[]): Spike[] =>
             other !== glance && other.change > REPEATED_FRAME ? other.change : undefined,
         );
         if (change < SPIKE.overUsual * (usual ?? 0)) return [];
-        const beside = Math.max(glances[index - 1]?.change ?? 0, glances[index + 1]?.change ?? 0);
+        const { over, reach } = SHARP[change < FAINT ? 'faint' : 'plain'];
+        const standsOut = around(glances, index, reach).every(
+            (other) => change >= over * other.change,
+        );
         const isFlash = isFlashAt(glances, index);
-        const over = OVER_NEIGHBOURS[change < OVER_NEIGHBOURS.faintUnder ? 'faint' : 'plain'];
-        return [{ ...glance, isFlash, isSharp: !isFlash && change >= over * beside }];
+        return [{ ...glance, isFlash, isSharp: standsOut && !isFlash }];
     });
 
 /** One sharp spike is a cut. Anything else is one only if another picture is there afterwards. */

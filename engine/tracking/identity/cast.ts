@@ -12,11 +12,10 @@ import {
     typicalLooks,
     type Look,
 } from './looks';
-import type { Trail } from './trails';
+import { isLasting, type Trail } from './trails';
 
 const ROUNDS = 5;
 const MOST_LOOKS = { fighter: 5, others: 8, examples: 300 };
-const SHORTEST_EXAMPLE = 3;
 /** A trail teaches a fighter's look when it is this near it, and this many times farther from any other. */
 const CLEAR_MATCH = { distance: 0.085, lead: 1.4 };
 /** Between these distances of their mean looks, two fighters go from alike to plainly different. */
@@ -38,6 +37,8 @@ export interface Cast {
     telling: number;
     /** How much of the time the target stands like a fighter. */
     poised: number;
+    /** The longest trail that the target's looks were learnt from. */
+    longest: Trail;
 }
 
 const spread = <Item>(items: readonly Item[]): Item[] => {
@@ -115,14 +116,21 @@ const compare = (target: Look[], opponent: Look[]): Pick<Cast, 'weights' | 'tell
 
 /** Grows the looks of both fighters and of everyone else outward from the pick, on plain matches only. */
 export const learnCast = (allTrails: readonly Trail[], picked: Trail, refused: Trail[]): Cast => {
-    const trails = allTrails.filter(({ figures }) => figures.length >= SHORTEST_EXAMPLE);
+    const trails = allTrails.filter(isLasting);
     const allowed = trails.filter((trail) => !refused.includes(trail));
     const typical = (looks: Look[]) => typicalLooks(looks, MOST_LOOKS.fighter);
     // Someone refused who looks just like the pick says nothing about any other moment.
     const strangers = typical(looksOf(refused)).filter(
         (look) => nearestDistance(look, picked.looks) > TELLING.full,
     );
-    let cast: Cast = { target: [], opponent: [], others: [], poised: 1, ...compare([], []) };
+    let cast: Cast = {
+        target: [],
+        opponent: [],
+        others: [],
+        poised: 1,
+        longest: picked,
+        ...compare([], []),
+    };
     let opponents: Trail[] = [];
     for (let round = 0; round < ROUNDS; round++) {
         const notTarget = [...cast.opponent, ...cast.others, ...strangers];
@@ -151,6 +159,7 @@ export const learnCast = (allTrails: readonly Trail[], picked: Trail, refused: T
                 ...strangers.filter((look) => nearestDistance(look, opponent) > TELLING.full),
             ],
             poised: mean(targetSteps.values(), (figure) => figure.poised) ?? 1,
+            longest: greatest(targets, ({ figures }) => figures.length) ?? picked,
             ...compare(looksOf(targets), looksOf(opponents)),
         };
     }

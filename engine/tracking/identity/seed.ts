@@ -3,14 +3,14 @@ import { greatest, min, sum } from 'd3-array';
 import type { FighterPick } from '~/contract/setup';
 
 import { boxOverlap } from '../../pose/geometry';
+import { BYSTANDER_POISE } from '../likely-fighters';
 import type { Figure } from '../summary';
 import { learnCast, type Cast } from './cast';
+import { relearnCast } from './fleeting-pick';
 import { meanLook, nearestDistance, type Look } from './looks';
 import type { Pointed } from './pointed';
-import { trailOf, type Trail } from './trails';
+import { isLasting, trailOf, type Trail } from './trails';
 
-/** Referees stand like fighters about a tenth of the time, and fighters over a third. */
-export const BYSTANDER_POISE = 0.2;
 const SHARED_BOX = { overlap: 0.2, steps: 3 };
 
 interface Seeded {
@@ -19,21 +19,18 @@ interface Seeded {
 }
 
 /**
- * Learns everyone's looks from the pick. A fighter and the referee beside them can share one box,
- * so when the pick turns out to be a bystander, a fighter in that box is taken instead.
+ * A fighter and the referee beside them can share one box, so when the pick turns out to be a
+ * bystander, a fighter in that box is taken instead.
  */
-export const growFromPick = (
+const findMeant = (
     pick: FighterPick,
     pointed: Pointed | null,
     trails: readonly Trail[],
-    refused: Trail[],
+    learnFrom: (trail: Trail) => Cast,
 ): Seeded => {
     const growFrom = (picked: Figure | undefined, look: Look): Seeded => {
         const { first = 0, figures = [], looks = [] } = trailOf(trails, picked) ?? {};
-        return {
-            picked,
-            cast: learnCast(trails, { first, figures, looks: [look, ...looks] }, refused),
-        };
+        return { picked, cast: learnFrom({ first, figures, looks: [look, ...looks] }) };
     };
     const tapped = growFrom(pointed?.figure, Uint8Array.from(pick.look));
     if (!pointed || tapped.cast.poised >= BYSTANDER_POISE) return tapped;
@@ -56,4 +53,18 @@ export const growFromPick = (
     const wasNeitherFighter =
         nearestDistance(usual, others) < nearestDistance(usual, [...target, ...opponent]);
     return poised >= BYSTANDER_POISE && wasNeitherFighter ? meant : tapped;
+};
+
+/** Learns everyone's looks from the pick. There is no cast where the pick may be either fighter. */
+export const growFromPick = (
+    pick: FighterPick,
+    pointed: Pointed | null,
+    trails: readonly Trail[],
+    refused: Trail[],
+): { cast: Cast | null; picked: Figure | undefined } => {
+    const learnFrom = (trail: Trail) => learnCast(trails, trail, refused);
+    const { cast, picked } = findMeant(pick, pointed, trails, learnFrom);
+    const lasting = trails.filter(isLasting);
+    const isFleeting = pointed && pointed.figure === picked && !trailOf(lasting, picked);
+    return { picked, cast: isFleeting ? relearnCast(pointed, cast, lasting, learnFrom) : cast };
 };

@@ -8,6 +8,7 @@ import { lookDistance, meanLook, type Look } from './looks';
 /** A look that changes by more than this in one step may be someone else's. */
 const STEADY_LOOK = 0.13;
 const SIGHTINGS_PER_LOOK = 8;
+const LASTING_SIGHTINGS = 3;
 
 /** Sightings on successive steps that are certainly of one person. */
 export interface Trail {
@@ -48,6 +49,9 @@ export const findTrails = (takes: readonly Step[][]): Trail[] => {
         return { first, figures, looks };
     });
 };
+
+/** A shorter trail is often a blur, half a person or two in one, and teaches no look. */
+export const isLasting = ({ figures }: Trail): boolean => figures.length >= LASTING_SIGHTINGS;
 
 export const trailOf = (trails: readonly Trail[], figure: Figure | undefined): Trail | undefined =>
     figure && trails.find(({ figures }) => figures.includes(figure));

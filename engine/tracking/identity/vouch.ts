@@ -1,13 +1,11 @@
 import { mean, quantile } from 'd3-array';
 
-import { ROLES, type Role } from '../following';
-import { looksLikeAFight, pairFit } from '../likely-fighters';
+import { ROLES } from '../following';
+import { BYSTANDER_POISE, looksLikeAFight, pairFit } from '../likely-fighters';
 import { stretchesWhere } from '../nearby';
-import type { Figure, Step } from '../summary';
 import type { Cast } from './cast';
-import type { Belief } from './hindsight';
 import { nearestDistance } from './looks';
-import { BYSTANDER_POISE } from './seed';
+import { believedAs, type Beliefs } from './weigh-take';
 
 /** The best fifth of a run's sightings must be this near the fighter's look. */
 const RECOGNISED = { share: 0.2, distance: 0.075 };
@@ -18,12 +16,9 @@ const OTHERS_FIGHT_SHARE = 0.15;
  * Someone who only stays in view gathers odds with time, as a spectator does in a crowd shot. So a
  * run of sightings stands only if it looks like the fighter, or is beside the other, who does.
  */
-export const dropUnvouched = (take: readonly Step[], beliefs: Belief[], cast: Cast): void => {
-    const figuresOf = (role: Role): (Figure | undefined)[] =>
-        take.map(({ figures }, index) =>
-            figures.find((_, person) => beliefs[index][role][person] > 0.5),
-        );
-    const figures = { target: figuresOf('target'), opponent: figuresOf('opponent') };
+export const dropUnvouched = (take: Beliefs, cast: Cast): void => {
+    const beliefs = [...take.values()];
+    const figures = { target: believedAs('target', take), opponent: believedAs('opponent', take) };
     const runs = ROLES.flatMap((role) =>
         stretchesWhere(figures[role], Boolean).map(([start, end]) => {
             const seen = figures[role].slice(start, end).filter((figure) => figure !== undefined);
@@ -48,7 +43,7 @@ export const dropUnvouched = (take: readonly Step[], beliefs: Belief[], cast: Ca
 };
 
 /** Whether the target only looks on while two others fight: the tap was on the referee. */
-export const isOnlooker = (beliefs: Map<Step, Belief>, cast: Cast): boolean => {
+export const isOnlooker = (beliefs: Beliefs, cast: Cast): boolean => {
     if (cast.poised >= BYSTANDER_POISE) return false;
     const othersFight = mean(beliefs, ([{ figures }, { target }]) => {
         const rest = figures.filter((_, person) => target[person] <= 0.5);
