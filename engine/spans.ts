@@ -27,21 +27,24 @@ export const joinSpans = (spans: readonly Span[], gapSec = TOUCHING_SEC): Span[]
     return joined;
 };
 
-export const subtractSpans = (spans: readonly Span[], holes: readonly Span[]): Span[] =>
-    holes
-        .filter((hole) => lengthOf(hole) > 0)
-        .reduce<Span[]>(
-            (rest, hole) =>
-                rest
-                    .flatMap(({ startSec, endSec }) => [
-                        { startSec, endSec: Math.min(endSec, hole.startSec) },
-                        { startSec: Math.max(startSec, hole.endSec), endSec },
-                    ])
-                    .filter((span) => lengthOf(span) > 0),
-            [...spans],
-        );
-
 const byStart = bisector((span: Span) => span.startSec);
+const byEnd = bisector((span: Span) => span.endSec);
+
+export const subtractSpans = (spans: readonly Span[], holes: readonly Span[]): Span[] => {
+    const joined = joinSpans(
+        holes.filter((hole) => lengthOf(hole) > 0),
+        0,
+    );
+    return spans.flatMap(({ startSec, endSec }) => {
+        const inside = joined.slice(byEnd.right(joined, startSec), byStart.left(joined, endSec));
+        return range(inside.length + 1)
+            .map((index) => ({
+                startSec: inside[index - 1]?.endSec ?? startSec,
+                endSec: inside[index]?.startSec ?? endSec,
+            }))
+            .filter((span) => lengthOf(span) > 0);
+    });
+};
 
 /** Of sorted spans that do not overlap, the one that holds the time. */
 export const spanAt = <S extends Span>(spans: readonly S[], tSec: number): S | undefined => {

@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import { viewKind } from '../measures/view/kinds';
 import { assessAspect } from './assess-aspect';
 import { gatherEvidence } from './evidence';
-import { isUsual } from './words';
+import { isUsual } from './habit';
 
 const seen = (count, confidence = 0.9) => range(count).map((tSec) => ({ tSec, confidence }));
 

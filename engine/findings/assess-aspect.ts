@@ -2,7 +2,7 @@ import { ASPECT_LABELS, type Aspect } from '~/contract/disciplines';
 import { EVIDENCE_FLOOR } from '~/contract/limits';
 import type { Tab } from '~/contract/report';
 
-import { assessFinding, findingId, notAssessed, type Assessment } from './assess-finding';
+import { assessFinding, findingId, notAssessed, tooFew, type Assessment } from './assess-finding';
 import type { Evidence } from './evidence';
 import { explain, type Withheld } from './obstacles';
 import type { AspectRule } from './rule';
@@ -20,9 +20,10 @@ export const tooLittleTracked = (evidence: Evidence): Withheld | null => {
 };
 
 const tooFewEvents = (rule: AspectRule, evidence: Evidence): Withheld | null =>
-    rule.chances(evidence).length < EVIDENCE_FLOOR.events
-        ? explain(`Too few ${rule.needs}.`, rule.blockedBy, evidence)
-        : null;
+    rule.chances(evidence).length < EVIDENCE_FLOOR.events ? tooFew(rule, evidence) : null;
+
+/** Above the standing of any other finding. */
+const PINNED = 3;
 
 const standing = ({ finding, confidence }: Assessment) =>
     confidence === null ? -1 : finding.importance + (finding.reliability === 'low' ? 0 : 1);
@@ -55,10 +56,10 @@ export const assessAspect = (
         if (!assessment) return [];
         if (assessment.confidence !== null) assessed.add(finding.name);
         const pinned = assessment.confidence !== null && index < (rule.pinned ?? 0);
-        return [{ assessment, rank: pinned ? 3 : standing(assessment) }];
+        return [{ assessment, rank: pinned ? PINNED : standing(assessment) }];
     });
     if (assessed.size === 0) {
-        return withhold(explain(`Too few ${rule.needs}.`, rule.blockedBy, evidence));
+        return withhold(tooFew(rule, evidence));
     }
     const charts = (rule.charts?.(evidence, assessed) ?? [])
         .filter(({ restsOn }) => restsOn.every((name) => assessed.has(name)))

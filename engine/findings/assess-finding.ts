@@ -35,6 +35,11 @@ export const notAssessed = (heading: Heading, { reason, advice }: Withheld): Ass
     },
 });
 
+export const tooFew = (
+    { needs, blockedBy }: Pick<FindingRule, 'needs' | 'blockedBy'>,
+    evidence: Evidence,
+): Withheld => explain(`Too few ${needs}.`, blockedBy, evidence);
+
 // Rounded, so that readings which all meet a threshold have a mean that meets it too.
 export const meanConfidence = (observations: readonly Pick<Observation, 'confidence'>[]): number =>
     Math.round((mean(observations, ({ confidence }) => confidence) ?? 0) * 1e6) / 1e6;
@@ -51,18 +56,16 @@ export const assessFinding = (
         title: rule.title,
         focus: rule.focus,
     };
-    const tooFew = () =>
-        notAssessed(heading, explain(`Too few ${rule.needs}.`, rule.blockedBy, evidence));
 
     const chances = rule.chances(evidence);
-    if (chances.length < EVIDENCE_FLOOR.events) return tooFew();
+    if (chances.length < EVIDENCE_FLOOR.events) return notAssessed(heading, tooFew(rule, evidence));
     const statement = rule.state(chances, evidence);
     if (!statement) return null;
     if ('reason' in statement) return notAssessed(heading, statement);
 
     const { text, examples, importance, figures = [], idea } = statement;
     const chips = chooseChips(examples.length > 0 ? examples : chances, evidence.tracked);
-    if (chips.length === 0) return tooFew();
+    if (chips.length === 0) return notAssessed(heading, tooFew(rule, evidence));
     const captions = chips.flatMap(({ caption }) => caption ?? []);
     const confidence = statement.confidence ?? meanConfidence(chances);
     const { coverage, cuts } = evidence;

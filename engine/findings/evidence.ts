@@ -11,7 +11,7 @@ import type { Kind, Row } from '../measures/kind';
 import { cutKind, slowMotionKind, viewKind } from '../measures/view/kinds';
 import { planPhases } from '../phases';
 import { clamp } from '../pose/geometry';
-import { joinSpans, lengthOf, secondsWithin } from '../spans';
+import { joinSpans, lengthOf, secondsWithin, spanAt } from '../spans';
 import { sumTime, type TimeAccount } from './time-account';
 
 /** All that a finding may draw on. */
@@ -20,7 +20,7 @@ export interface Evidence extends Bout, TimeAccount {
     phases: Phase[];
     cuts: number[];
     brokeAtSec: number | undefined;
-    /** Likely replays. They give no pace or timing. */
+    /** Likely replays. */
     slowMotion: Span[];
     /** In order of time. The list is shared: do not change it. */
     rows<Value, Facts>(kind: Kind<Value, Facts>): Row<Value, Facts>[];
@@ -68,3 +68,9 @@ export const gatherEvidence = (measurements: readonly Measurement[], bout: Bout)
 /** A phase seen for under half its length supports no trend. */
 export const wellSeenPhases = ({ phases }: Evidence): Phase[] =>
     phases.filter(({ seenShare }) => seenShare >= 0.5);
+
+/** Slow motion gives no pace or timing. */
+export const atTrueSpeed = <Timed extends { tSec: number }>(
+    rows: readonly Timed[],
+    { slowMotion }: Evidence,
+): Timed[] => rows.filter(({ tSec }) => !spanAt(slowMotion, tSec));

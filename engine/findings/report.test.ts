@@ -46,6 +46,12 @@ test.each([
     );
 });
 
+test('of a fighter who does nothing unusual, only the stance may lead the report', () => {
+    const { report } = scout({ durationSec: 32, target: [] }, { framesPerSec: 10 });
+    const leading = report.findings.filter(({ importance }) => importance > 0);
+    expect(leading.map(({ id }) => id)).toEqual(['stance.main']);
+});
+
 const at = fc.integer({ min: 10, max: 350 }).map((tenths) => tenths / 10);
 const move = fc.oneof(
     fc.record({
@@ -123,6 +129,7 @@ test('Measurements with rows missing or altered still give a well-formed report'
     const kinds = [...new Set(measurements.map(({ kind }) => kind))];
     const change = fc.constantFrom(
         { value: 0 },
+        { value: 1e308 },
         { value: 'unheard_of' },
         { detail: {} },
         { confidence: 0 },

@@ -22,6 +22,7 @@ export interface Statement {
      * measured zero leave it empty, and the chips show the chances.
      */
     examples: readonly Example[];
+    /** 0 for what is ordinary or said by another finding, which keeps it out of the top habits. */
     importance: number;
     figures?: Figure[];
     idea?: string;

@@ -1,7 +1,6 @@
-import { greatest, rollups, sum } from 'd3-array';
-
 import type { Span } from '~/contract/time';
 
+import { commonest } from '../commonest';
 import type { Row } from '../measures/kind';
 import { lengthOf } from '../spans';
 
@@ -24,12 +23,12 @@ export const drawStrip = <Value>(
         const [startSec, { endSec }] = [gathered[0].tSec, row];
         if (endSec - startSec < shortestSec && !isGap(endSec, rows[index + 1]?.tSec ?? Infinity))
             return;
-        const totals = rollups(
-            gathered,
-            (same) => sum(same, (each) => each.endSec - each.tSec),
-            (each) => each.value,
-        );
-        const value = greatest(totals, ([, seconds]) => seconds)?.[0] ?? row.value;
+        const { value } =
+            commonest(
+                gathered,
+                (each) => each.value,
+                (each) => each.endSec - each.tSec,
+            ) ?? row;
         const last = strip.at(-1);
         if (last && last.value === value && !isGap(last.endSec, startSec)) last.endSec = endSec;
         else strip.push({ startSec, endSec, value });

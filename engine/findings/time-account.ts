@@ -19,7 +19,6 @@ const TRACKED: readonly View[] = [
 export const LOST: readonly View[] = ['off_frame', 'hidden', 'too_small', 'identity_doubtful'];
 
 export interface TimeAccount {
-    views: Report['views'];
     viewSec: Report['viewSec'];
     tracked: Span[];
     trackedSec: number;
@@ -37,7 +36,6 @@ export const sumTime = (rows: Row<View>[]): TimeAccount => {
     const trackedSec = secondsIn(TRACKED);
     const fightSec = secondsIn([...TRACKED, ...LOST]);
     return {
-        views,
         viewSec: Object.fromEntries(
             viewSchema.options.map((view) => [view, secondsIn([view])]),
         ) as Report['viewSec'],
@@ -47,3 +45,7 @@ export const sumTime = (rows: Row<View>[]): TimeAccount => {
         coverage: fightSec > 0 ? trackedSec / fightSec : 0,
     };
 };
+
+/** The time that some windows stand for. */
+export const seenSecOf = (rows: readonly { detail: { seenSec: number } }[]): number =>
+    sum(rows, ({ detail }) => detail.seenSec);

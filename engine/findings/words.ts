@@ -22,10 +22,6 @@ export const listed = (items: readonly string[]): string =>
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Whether "usually" may be said of n out of N. */
-export const isUsual = (count: number, outOf: number): boolean =>
-    outOf >= 10 && count / outOf >= 0.6;
-
 const THIRD_NAMES = {
     early: 'the first third',
     middle: 'the middle third',

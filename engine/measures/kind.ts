@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { VIDEO_LIMITS } from '~/contract/limits';
 import type { Measurement } from '~/contract/measurement';
 
 type Detail = NonNullable<Measurement['detail']>;
@@ -23,6 +24,10 @@ export interface Kind<Value, Facts> {
 
 export type RowOf<K> = K extends Kind<infer Value, infer Facts> ? Row<Value, Facts> : never;
 
+/** A length of time. It is bounded, so that no sum of what a device sent can overflow. */
+export const secondsSchema = z.number().min(0).max(VIDEO_LIMITS.maxSec);
+
+/** Rounds to thousandths. Adding 0 turns -0 into 0, as JSON would. */
 const tidy = <Value>(value: Value): Value =>
     (typeof value === 'number' ? Math.round(value * 1000) / 1000 + 0 : value) as Value;
 

@@ -6,8 +6,8 @@ import type { Moment, PicturePoint } from '../track/moment';
 import type { Fight } from '../tracking/fight';
 import { handAt } from './hands/by-role';
 import type { Scene } from './scene';
+import { isSeen } from './seen';
 
-const SEEN_SCORE = 0.5;
 const UNTRACKED_STEP_SEC = 0.2;
 
 const UNTRACKED: Omit<Moment, 'tSec'> = {
@@ -26,7 +26,7 @@ const trackedMoments = ({ frames, stances, guards, aspectRatio }: Scene): Moment
     return frames.map(({ tSec, target }, index) => {
         const { stance, leadSide } = stances[index];
         const guard = guards[index];
-        const seen = JOINT_NAMES.filter((name) => target.joints[name].score >= SEEN_SCORE);
+        const seen = JOINT_NAMES.filter((name) => isSeen(target.joints[name]));
         return {
             tSec,
             box: toPictureBox(target.box, aspectRatio),

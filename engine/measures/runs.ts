@@ -18,6 +18,9 @@ export interface Run<Value> extends FrameGroup {
     value: Value;
 }
 
+export const middleItem = <Item>(items: readonly Item[]): Item =>
+    items[Math.floor(items.length / 2)];
+
 const toGroup = (frames: readonly FightFrame[], indexes: number[]): FrameGroup => {
     const last = frames[indexes[indexes.length - 1]];
     return {
@@ -48,13 +51,12 @@ export const findRuns = <Value>(
     return runs.map(({ value, indexes }) => ({ value, ...toGroup(frames, indexes) }));
 };
 
-/** The frames that pass the test, grouped on a grid that is fixed to the video's clock. */
+/** The frames that pass the test, in windows on a grid that is fixed to the video's clock. */
 export const findWindows = (
     frames: readonly FightFrame[],
-    windowSec: number,
     counts: (frame: FightFrame, index: number) => boolean,
 ): FrameGroup[] =>
     groups(
         frames.flatMap((frame, index) => (counts(frame, index) ? [index] : [])),
-        (index) => Math.floor(frames[index].tSec / windowSec),
+        (index) => Math.floor(frames[index].tSec / LOOK_SEC),
     ).map(([, indexes]) => toGroup(frames, indexes));

@@ -1,10 +1,10 @@
 import { isLegStrike } from '~/engine/measures/strikes/strike-type';
+import { otherSide } from '~/engine/pose/skeleton';
 
 import { stage } from '../motion/stage';
 import type { Lesson } from './lesson';
 import type { Luck } from './luck';
 import type { Recording } from './recordings';
-import { otherSide } from '~/engine/pose/skeleton';
 
 const LONGEST_SEC = 5;
 /** People who perform for a camera move more slowly than people who fight. */

@@ -1,6 +1,6 @@
-import { clinchEntryKind } from '../../measures/clinch-ground/kinds';
+import { clinchEntryKind } from '../../measures/clinch-ground/clinch-entries';
 import { meanConfidence } from '../assess-finding';
-import { stateChoice, type Choices } from '../movement/choices';
+import { stateChoice, type Choices } from '../choices';
 import { defineFinding } from '../rule';
 import { times } from '../words';
 import { IN_CONTACT } from './windows';

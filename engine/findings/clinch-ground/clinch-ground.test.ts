@@ -1,11 +1,8 @@
 import { reportOn, rowsOf } from '~/test/bouts/report-on';
 
-import {
-    clinchEntryKind,
-    clinchKind,
-    groundKind,
-    takedownKind,
-} from '../../measures/clinch-ground/kinds';
+import { clinchEntryKind } from '../../measures/clinch-ground/clinch-entries';
+import { clinchKind, groundKind } from '../../measures/clinch-ground/contact-time';
+import { takedownKind } from '../../measures/clinch-ground/takedowns';
 
 const clinch = (windows) => rowsOf(clinchKind, { clinch: windows }, { seenSec: 2 });
 const ground = (windows) => rowsOf(groundKind, windows, { seenSec: 2 });

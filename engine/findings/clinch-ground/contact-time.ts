@@ -3,13 +3,13 @@ import type { ChartOf } from '~/contract/charts';
 import { meanConfidence } from '../assess-finding';
 import type { Evidence } from '../evidence';
 import { defineFinding, type Statement } from '../rule';
+import { seenSecOf } from '../time-account';
 import { capitalised, duration, percent } from '../words';
 import {
     clinchWindows,
     groundWindows,
     IN_CONTACT,
     mostlyHeld,
-    secondsIn,
     shareOfFight,
     type ContactWindow,
 } from './windows';
@@ -24,7 +24,7 @@ const stateTime = (
 ): Statement | null => {
     const examples = mostlyHeld(windows);
     if (examples.length === 0) return null;
-    const seconds = secondsIn(windows);
+    const seconds = seenSecOf(windows);
     const share = shareOfFight(seconds, evidence);
     return {
         text: `Was seen ${where} for ${duration(seconds)} of the ${duration(evidence.trackedSec)} on camera (${percent(share)}).`,
@@ -56,7 +56,7 @@ export const groundTime = defineFinding({
 
 export const contactChart = (evidence: Evidence): ChartOf<'shares'> => {
     const [clinchSec, groundSec] = [clinchWindows(evidence), groundWindows(evidence)].map(
-        secondsIn,
+        seenSecOf,
     );
     const row = (label: string, seconds: number) => ({
         label,

@@ -1,8 +1,9 @@
-import type { Position } from '../../measures/clinch-ground/kinds';
+import type { Position } from '../../measures/clinch-ground/position';
 import { meanConfidence } from '../assess-finding';
 import { defineFinding } from '../rule';
+import { seenSecOf } from '../time-account';
 import { duration, percent } from '../words';
-import { groundWindows, mostlyHeld, secondsIn } from './windows';
+import { groundWindows, mostlyHeld } from './windows';
 
 /** Tangled bodies are easier to find on the ground than to tell apart there. */
 const POSITION_CLARITY = 0.8;
@@ -21,13 +22,13 @@ export const groundPosition = defineFinding({
         const inPosition = (position: Position) => clear.filter(({ value }) => value === position);
         const [top, bottom] = [inPosition('top'), inPosition('bottom')];
         const [most, where] =
-            secondsIn(top) >= secondsIn(bottom) ? [top, 'On top'] : [bottom, 'Underneath'];
-        const share = secondsIn(most) / secondsIn(clear);
-        const unclearSec = Math.round(secondsIn(groundWindows(evidence)) - secondsIn(clear));
+            seenSecOf(top) >= seenSecOf(bottom) ? [top, 'On top'] : [bottom, 'Underneath'];
+        const share = seenSecOf(most) / seenSecOf(clear);
+        const unclearSec = Math.round(seenSecOf(groundWindows(evidence)) - seenSecOf(clear));
         const unclear =
             unclearSec > 0 ? ` For another ${duration(unclearSec)} it could not be told.` : '';
         return {
-            text: `${where} for ${duration(secondsIn(most))} of the ${duration(secondsIn(clear))} on the ground in which the position was clear.${unclear}`,
+            text: `${where} for ${duration(seenSecOf(most))} of the ${duration(seenSecOf(clear))} on the ground in which the position was clear.${unclear}`,
             examples: most,
             confidence: POSITION_CLARITY * meanConfidence(clear),
             importance: share >= ONE_SIDED ? 0.65 * share : 0,

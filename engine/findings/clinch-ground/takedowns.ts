@@ -1,4 +1,5 @@
-import { takedownKind, type Position } from '../../measures/clinch-ground/kinds';
+import type { Position } from '../../measures/clinch-ground/position';
+import { takedownKind } from '../../measures/clinch-ground/takedowns';
 import { meanConfidence } from '../assess-finding';
 import { defineFinding } from '../rule';
 import { listed, times } from '../words';
@@ -20,8 +21,8 @@ export const takedowns = defineFinding({
         if (seen.length === 0) {
             return mostlyHeld(groundWindows(evidence)).length > 0
                 ? {
-                      reason: 'The fighters were already on the ground when they came into view.',
-                      advice: 'Use a video that starts with both fighters standing.',
+                      reason: 'The fighters were seen on the ground, but not on the way there.',
+                      advice: 'Use a video that follows the fighters from standing, with no cut.',
                   }
                 : { text: 'No clinch was seen to go to the ground.', examples: [], importance: 0 };
         }

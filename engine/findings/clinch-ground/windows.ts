@@ -1,6 +1,4 @@
-import { sum } from 'd3-array';
-
-import { clinchKind, groundKind } from '../../measures/clinch-ground/kinds';
+import { clinchKind, groundKind } from '../../measures/clinch-ground/contact-time';
 import type { Row } from '../../measures/kind';
 import { LOOK_SEC } from '../../measures/runs';
 import { clamp } from '../../pose/geometry';
@@ -15,9 +13,6 @@ export const groundWindows = ({ rows, rules }: Evidence) => (rules.ground ? rows
 /** A window is a chance to observe, or an example, when most of it was spent in contact. */
 export const mostlyHeld = <Window extends ContactWindow>(windows: Window[]): Window[] =>
     windows.filter(({ detail }) => detail.seenSec >= LOOK_SEC / 2);
-
-export const secondsIn = (windows: ContactWindow[]): number =>
-    sum(windows, ({ detail }) => detail.seenSec);
 
 export const shareOfFight = (seconds: number, { trackedSec }: Evidence): number =>
     clamp(seconds / trackedSec);

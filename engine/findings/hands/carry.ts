@@ -1,4 +1,4 @@
-import { greatest, sum } from 'd3-array';
+import { greatest } from 'd3-array';
 
 import { guardBandSchema, type GuardBand, type Role } from '~/contract/charts';
 
@@ -7,14 +7,12 @@ import { bandOf } from '../../measures/hands/height-scale';
 import type { RowOf } from '../../measures/kind';
 import { clamp } from '../../pose/geometry';
 import type { Evidence } from '../evidence';
+import { seenSecOf } from '../time-account';
 
 export type HeightRow = RowOf<typeof guardHeightKind>;
 
 /** Such glimpses are mostly guesses, and no fair sample of where the hand lives. */
 const GLIMPSED = { share: 0.2, seconds: 30 };
-
-export const seenSecOf = (rows: readonly { detail: { seenSec: number } }[]): number =>
-    sum(rows, ({ detail }) => detail.seenSec);
 
 /** Of the time that the fighter was tracked and standing apart. */
 export const seenShareOf = (rows: HeightRow[], { trackedSec, viewSec }: Evidence): number =>

@@ -5,7 +5,8 @@ import { roleSchema } from '~/contract/charts';
 import type { Hands } from '../../measures/hands/by-role';
 import { guardTimeKind } from '../../measures/hands/guard-down';
 import type { Evidence } from '../evidence';
-import { heightsOf, seenSecOf } from './carry';
+import { seenSecOf } from '../time-account';
+import { heightsOf } from './carry';
 
 /** Time with a hand down, out of the time in which it was seen to be up or down. */
 export const downTimeOf = (evidence: Evidence, hands: Hands) => {

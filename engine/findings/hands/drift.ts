@@ -4,11 +4,13 @@ import { roleSchema } from '~/contract/charts';
 
 import { guardHeightKind } from '../../measures/hands/guard-height';
 import { isDown } from '../../measures/hands/height-scale';
+import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
+import { seenSecOf } from '../time-account';
 import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
 import { duration, phaseName } from '../words';
-import { heightsOf, seenSecOf, type HeightRow } from './carry';
-import { HAND_BLOCKERS, handName } from './naming';
+import { heightsOf, type HeightRow } from './carry';
+import { handName } from './naming';
 import { rearDoubt } from './rear-doubt';
 
 /** Both must change by this much: the height in torso lengths, and the share of time down. */
@@ -28,7 +30,7 @@ export const drift = defineFinding({
     focus: 'both_hands',
     chances: (evidence) => evidence.rows(guardHeightKind),
     needs: 'moments with a hand in view',
-    blockedBy: HAND_BLOCKERS,
+    blockedBy: HIDES_HANDS,
     state: (_, evidence) => {
         const trends = roleSchema.options.flatMap((role) => {
             if (role === 'rear' && rearDoubt(evidence)) return [];

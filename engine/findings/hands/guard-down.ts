@@ -3,10 +3,12 @@ import { max } from 'd3-array';
 import type { Hands } from '../../measures/hands/by-role';
 import { guardDownKind } from '../../measures/hands/guard-down';
 import type { RowOf } from '../../measures/kind';
+import { HIDES_HANDS } from '../needs';
+import type { Withheld } from '../obstacles';
 import { defineFinding, type Observation } from '../rule';
 import { counted, duration, percent } from '../words';
 import { downTimeOf } from './down-time';
-import { HAND_BLOCKERS, handName, punchOver } from './naming';
+import { handName, punchOver } from './naming';
 import { isSure, rearDoubt } from './rear-doubt';
 
 type Spell = RowOf<typeof guardDownKind>;
@@ -26,6 +28,11 @@ const TITLES = {
 };
 const WEIGHT = { lead: 0.75, rear: 0.8, both: 0.7 };
 
+const UNCLEAR_DROPS: Withheld = {
+    reason: 'The hand often seemed low, but never clearly for long enough to show.',
+    advice: 'Use a sharper or closer video.',
+};
+
 const secondsOf = ({ tSec, endSec }: Spell) => endSec - tSec;
 
 /** Long, clear spells in range come first. */
@@ -41,7 +48,7 @@ export const guardDown = (hands: Hands) =>
         focus: hands === 'both' ? 'both_hands' : `${hands}_hand`,
         chances: (evidence) => downTimeOf(evidence, hands).rows,
         needs: `moments with ${hands === 'both' ? 'both hands' : `the ${hands} hand`} in view`,
-        blockedBy: HAND_BLOCKERS,
+        blockedBy: HIDES_HANDS,
         state: (rows, evidence) => {
             const doubt = hands !== 'lead' && rearDoubt(evidence);
             if (doubt) return doubt;
@@ -58,6 +65,7 @@ export const guardDown = (hands: Hands) =>
             const { seenSec, downSec, inRangeSec, share } = downTimeOf(evidence, hands);
             if (spells.length === 0) {
                 if (hands === 'both') return null;
+                if (share >= OPENING.share) return UNCLEAR_DROPS;
                 const neverDown = downSec === 0;
                 return {
                     text: neverDown
@@ -70,7 +78,9 @@ export const guardDown = (hands: Hands) =>
             }
             const amount = `${duration(downSec)} of the ${duration(seenSec)} in view`;
             const inRange =
-                inRangeSec >= 1 ? ` At least ${duration(inRangeSec)} of that was in range.` : '';
+                inRangeSec >= 1
+                    ? ` At least ${duration(Math.floor(inRangeSec))} of that was in range.`
+                    : '';
             const opening = share >= OPENING.share && inRangeSec >= OPENING.inRangeSec;
             return {
                 text:

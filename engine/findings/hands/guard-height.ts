@@ -1,10 +1,13 @@
 import type { GuardBand, Role } from '~/contract/charts';
 import { EVIDENCE_FLOOR } from '~/contract/limits';
 
+import { isMost } from '../habit';
+import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
+import { seenSecOf } from '../time-account';
 import { capitalised, duration, percent } from '../words';
-import { carryOf, heightsOf, inBand, seenSecOf, seenShareOf, type HeightRow } from './carry';
-import { HAND_BLOCKERS, handName } from './naming';
+import { carryOf, heightsOf, inBand, seenShareOf, type HeightRow } from './carry';
+import { handName } from './naming';
 import { rearDoubt } from './rear-doubt';
 
 const CARRIED: Record<GuardBand, string> = {
@@ -17,7 +20,7 @@ const CARRIED: Record<GuardBand, string> = {
 const describe = (rows: HeightRow[]): string => {
     const { usual, shares } = carryOf(rows);
     const seconds = `${duration(seenSecOf(inBand(rows, usual)))} of ${duration(seenSecOf(rows))}`;
-    return `${shares[usual] < 0.6 ? 'most often ' : ''}${CARRIED[usual]} (${seconds})`;
+    return `${isMost(shares[usual], 1) ? '' : 'most often '}${CARRIED[usual]} (${seconds})`;
 };
 
 const byRange = (rows: HeightRow[]): string => {
@@ -36,7 +39,7 @@ export const guardHeight = (role: Role) =>
         focus: `${role}_hand`,
         chances: (evidence) => heightsOf(evidence, role),
         needs: `moments with the ${role} hand in view`,
-        blockedBy: HAND_BLOCKERS,
+        blockedBy: HIDES_HANDS,
         state: (rows, evidence) => {
             const doubt = role === 'rear' && rearDoubt(evidence);
             if (doubt) return doubt;
@@ -46,9 +49,13 @@ export const guardHeight = (role: Role) =>
                 examples: inBand(rows, usual),
                 figures: [
                     { value: capitalised(usual), label: 'commonest height' },
-                    { value: percent(seenShareOf(rows, evidence)), label: 'of the time in view' },
+                    {
+                        value: percent(seenShareOf(rows, evidence)),
+                        label: 'of the fight showed this hand',
+                    },
                 ],
-                importance: 0.1,
+                // A low hand is already told by the time that it is down.
+                importance: 0,
             };
         },
     });

@@ -1,8 +1,8 @@
-import { commonest } from '../../commonest';
+import { majority } from '../../commonest';
 import { guardStyleKind, type GuardStyle } from '../../measures/hands/guard-style';
+import { isUsual } from '../habit';
+import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
-import { isUsual } from '../words';
-import { HAND_BLOCKERS } from './naming';
 import { rearDoubt } from './rear-doubt';
 
 const STYLES: Record<GuardStyle, { name: string; habit: string; idea?: string }> = {
@@ -28,12 +28,12 @@ export const guardStyle = defineFinding({
     focus: 'both_hands',
     chances: (evidence) => evidence.rows(guardStyleKind),
     needs: 'moments with both hands in view',
-    blockedBy: HAND_BLOCKERS,
+    blockedBy: HIDES_HANDS,
     state: (rows, evidence) => {
         const doubt = rearDoubt(evidence);
         if (doubt) return doubt;
-        const usual = commonest(rows, ({ value }) => value);
-        if (!usual || usual.items.length * 2 <= rows.length) return null;
+        const usual = majority(rows, ({ value }) => value);
+        if (!usual) return null;
         const { value: style, items: examples } = usual;
         const { name, habit, idea } = STYLES[style];
         return {
@@ -41,7 +41,8 @@ export const guardStyle = defineFinding({
             examples,
             figures: [{ value: name, label: 'commonest guard' }],
             idea: isUsual(examples.length, rows.length) ? idea : undefined,
-            importance: idea ? 0.45 : 0.2,
+            // The other styles are ordinary, or told by the time that a hand is down.
+            importance: idea ? 0.45 : 0,
         };
     },
 });

@@ -1,10 +1,13 @@
 import { film } from '~/test/bouts/film';
-import { openReport } from '~/test/bouts/report-on';
+import { openReport, reportOn } from '~/test/bouts/report-on';
 import { scout } from '~/test/bouts/scout';
 import { advance, repeat, retreat } from '~/test/bouts/script';
 
-import { buildReport } from '..';
 import { measureFight } from '../../measures';
+import { guardTimeKind } from '../../measures/hands/guard-down';
+import { guardHeightKind } from '../../measures/hands/guard-height';
+import { retreatGuardKind } from '../../measures/hands/retreat-guard';
+import { buildReport } from '..';
 
 const bout = (target, options = {}, durationSec = 36) =>
     scout({ durationSec, target }, { framesPerSec: 15, ...options });
@@ -47,7 +50,7 @@ test('a hand always carried low is a style, and is not said to drop', () => {
     const { finding } = bout([{ at: 0, rear: 'low' }, ...ten((at) => ({ at, strike: 'jab' }))]);
     expect(finding('hands.rear-down').text).toContain('a style, not a lapse');
     expect(finding('hands.other-hand-jab').text).toBe(
-        'Has the right (rear) hand down when jabbing: 10 of the 10 jabs where it was visible. It was already low before 10.',
+        'Has the right (rear) hand down when jabbing: 10 of the 10 jabs where it was visible. It was already low 10 times.',
     );
 });
 
@@ -154,4 +157,35 @@ test('a rear hand that only seems low is not assessed, while the lead hand is', 
     expect(finding('hands.lead-down').text).toMatch(
         /^Carries the left \(lead\) hand below the chin/,
     );
+});
+
+test('two drops in five jabs are neither a habit nor a hand kept up', () => {
+    const { finding } = bout(jabsWithSixDrops.slice(4, 9));
+    expect(finding('hands.other-hand-jab').text).toBe(
+        'No clear habit when jabbing: the right (rear) hand was down on 2 of the 5 jabs where it was visible.',
+    );
+});
+
+const LEAD = {
+    role: 'lead',
+    hands: 'lead',
+    side: 'left',
+    seenSec: 2,
+    inRange: null,
+    downInRangeSec: 0,
+};
+const leadRows = (kind, value, detail = {}) =>
+    ten((tSec) => kind.write({ tSec, value, confidence: 0.9, detail: { ...LEAD, ...detail } }));
+
+test('a hand that is often down, but never clearly, is not said to be kept up', () => {
+    const { finding } = reportOn([...leadRows(guardHeightKind, 0), ...leadRows(guardTimeKind, 1)]);
+    expect(finding('hands.lead-down').reliabilityReason).toMatch(/^The hand often seemed low/);
+});
+
+test('a hand that was only glimpsed has no habit of retreating', () => {
+    const { finding } = reportOn([
+        ...leadRows(guardHeightKind, 0.2),
+        ...leadRows(retreatGuardKind, 'down', { role: 'rear', side: 'right' }),
+    ]);
+    expect(finding('hands.retreating').reliability).toBe('not_assessed');
 });

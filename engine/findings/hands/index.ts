@@ -2,20 +2,20 @@ import { groups } from 'd3-array';
 
 import { guardHeightKind } from '../../measures/hands/guard-height';
 import { LOOK_SEC } from '../../measures/runs';
+import { hasStrikes, HIDES_HANDS } from '../needs';
 import type { AspectRule } from '../rule';
 import { handsCharts } from './charts';
 import { drift } from './drift';
 import { guardDown } from './guard-down';
 import { guardHeight } from './guard-height';
 import { guardStyle } from './guard-style';
-import { HAND_BLOCKERS } from './naming';
 import { otherHandByStrike, otherHandOnPunches } from './other-hand';
 import { lowReturn, slowReturn } from './punch-return';
 import { retreatGuard } from './retreat-guard';
 
 export const handsAspect: AspectRule = {
-    ruledOut: ({ rules }) =>
-        rules.strikes.length > 0
+    ruledOut: (evidence) =>
+        hasStrikes(evidence)
             ? null
             : {
                   state: 'not_assessed',
@@ -27,16 +27,16 @@ export const handsAspect: AspectRule = {
             ([, [first]]) => first,
         ),
     needs: 'moments with the head and a hand in view',
-    blockedBy: HAND_BLOCKERS,
+    blockedBy: HIDES_HANDS,
     findings: [
         ...otherHandByStrike,
         otherHandOnPunches,
         guardDown('lead'),
         guardDown('rear'),
         guardDown('both'),
+        guardStyle,
         guardHeight('lead'),
         guardHeight('rear'),
-        guardStyle,
         lowReturn,
         slowReturn,
         retreatGuard,

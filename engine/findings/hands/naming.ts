@@ -1,7 +1,4 @@
 import type { Role, Side } from '~/contract/charts';
-import type { View } from '~/contract/report';
-
-export const HAND_BLOCKERS: readonly View[] = ['hands_hidden', 'clinch_ground'];
 
 type Sided = readonly { detail: { side: Side } }[];
 

@@ -6,13 +6,14 @@ import type { Focus } from '~/contract/report';
 
 import { otherHandKind } from '../../measures/hands/other-hand';
 import type { RowOf } from '../../measures/kind';
-import { strikeKind } from '../../measures/strikes/kinds';
 import type { Evidence } from '../evidence';
+import { isHabit, isRare, isStrongHabit } from '../habit';
+import { HIDES_HANDS } from '../needs';
 import { explain, type Withheld } from '../obstacles';
+import { countedStrikes } from '../punches/strikes';
 import { defineFinding, type Statement } from '../rule';
-import { listed } from '../words';
-import { isHabit, isStrongHabit } from '../habit';
-import { HAND_BLOCKERS, handName, punchOver } from './naming';
+import { listed, times } from '../words';
+import { handName, punchOver } from './naming';
 import { rearDoubt } from './rear-doubt';
 
 type Thrown = RowOf<typeof otherHandKind>;
@@ -26,12 +27,21 @@ interface Occasion {
     focus: Focus;
 }
 
-const countThrown = (evidence: Evidence, { types }: Occasion) =>
-    evidence.rows(strikeKind).filter(({ value }) => types.includes(value)).length;
+const thrownOn = (occasion: Occasion) => ({
+    name: `other-hand-${occasion.name}`,
+    title: `Other hand ${occasion.when}`,
+    focus: occasion.focus,
+    needs: `${occasion.many} with the other hand in view`,
+    blockedBy: HIDES_HANDS,
+});
 
-const nameHand = (rows: Thrown[], { types }: Occasion): string => {
+const countThrown = (evidence: Evidence, { types }: Occasion) =>
+    countedStrikes(evidence).filter(({ value }) => types.includes(value)).length;
+
+/** The count is out of all the rows, so a hand is named only when they all speak of one role. */
+const nameHand = (rows: Thrown[], shown: Thrown[], { types }: Occasion): string => {
     const { role } = rows[0].detail;
-    if (rows.every(({ detail }) => detail.role === role)) return handName(role, rows);
+    if (rows.every(({ detail }) => detail.role === role)) return handName(role, shown);
     return types.includes('kick') ? 'hand opposite the kick' : 'other hand';
 };
 
@@ -49,29 +59,36 @@ const stateOtherHand = (
         { value: `${count} of ${rows.length}`, label },
     ];
 
-    if (!isHabit(down.length, rows.length)) {
+    if (isRare(down.length, rows.length)) {
         const up = rows.filter(({ value }) => value === 'up');
         // A dropped hand is harder to see than a raised one, so a thin sample flatters it.
         if (rows.length * 2 < countThrown(evidence, occasion)) {
-            return explain(`The other hand was hidden on most ${many}.`, HAND_BLOCKERS, evidence);
+            return explain(`The other hand was hidden on most ${many}.`, HIDES_HANDS, evidence);
         }
         const doubt = up.some(({ detail }) => detail.role === 'rear') && rearDoubt(evidence);
         if (doubt) return doubt;
         return {
-            text: `Keeps the ${nameHand(up, occasion)} up ${when}: ${up.length} ${outOf}.`,
+            text: `Keeps the ${nameHand(rows, up, occasion)} up ${when}: ${up.length} ${outOf}.`,
             examples: up,
             figures: figure(up.length, `${many} with the hand up`),
-            importance: 0.05,
+            importance: 0,
+        };
+    }
+    if (!isHabit(down.length, rows.length)) {
+        return {
+            text: `No clear habit ${when}: the ${nameHand(rows, down, occasion)} was down on ${down.length} ${outOf}.`,
+            examples: down,
+            importance: 0,
         };
     }
     const drops = isHabit(dropped.length, rows.length) && dropped.length * 2 >= down.length;
     const examples = drops ? dropped : down;
     const share = examples.length / rows.length;
-    const hand = nameHand(examples, occasion);
+    const hand = nameHand(rows, examples, occasion);
     const parts = [
         alreadyLow.length > 0 &&
-            `was already low before ${alreadyLow.length}${drops ? ' more' : ''}`,
-        !drops && dropped.length > 0 && `dropped during ${dropped.length}`,
+            `was already low ${drops ? `on ${alreadyLow.length} more` : times(alreadyLow.length)}`,
+        !drops && dropped.length > 0 && `dropped ${times(dropped.length)}`,
     ].filter((part) => part !== false);
     return {
         text:
@@ -85,14 +102,6 @@ const stateOtherHand = (
         importance: (drops ? 0.6 : 0.4) + 0.4 * share,
     };
 };
-
-const thrownOn = (occasion: Occasion) => ({
-    name: `other-hand-${occasion.name}`,
-    title: `Other hand ${occasion.when}`,
-    focus: occasion.focus,
-    needs: `${occasion.many} with the other hand in view`,
-    blockedBy: HAND_BLOCKERS,
-});
 
 const ofTypes = (rows: Thrown[], { types }: Occasion) =>
     rows.filter(({ detail }) => types.includes(detail.strike));

@@ -4,10 +4,12 @@ import { EVIDENCE_FLOOR } from '~/contract/limits';
 
 import { punchReturnKind } from '../../measures/hands/punch-return';
 import type { RowOf } from '../../measures/kind';
-import { spanAt } from '../../spans';
-import { defineFinding, type Statement } from '../rule';
+import { atTrueSpeed, type Evidence } from '../evidence';
 import { isHabit, isStrongHabit } from '../habit';
-import { HAND_BLOCKERS, handName, punchOver } from './naming';
+import { HIDES_HANDS } from '../needs';
+import { explain, type Withheld } from '../obstacles';
+import { defineFinding, type Statement } from '../rule';
+import { handName, punchOver } from './naming';
 
 type Return = RowOf<typeof punchReturnKind>;
 
@@ -18,7 +20,8 @@ const stateReturns = (
     rows: Return[],
     isFault: (row: Return) => boolean,
     how: { fault: string; sound: string },
-): Statement | null => {
+    evidence: Evidence,
+): Statement | Withheld => {
     const worst = greatest(
         groups(rows, ({ detail }) => detail.role)
             .map(([role, thrown]) => ({ role, thrown, faults: thrown.filter(isFault) }))
@@ -28,7 +31,13 @@ const stateReturns = (
     );
     if (!worst) {
         const sound = rows.filter((row) => !isFault(row));
-        if (isHabit(rows.length - sound.length, rows.length)) return null;
+        if (isHabit(rows.length - sound.length, rows.length)) {
+            return explain(
+                'Too few head punches from one hand to tell a habit.',
+                HIDES_HANDS,
+                evidence,
+            );
+        }
         return {
             text: `Brings the hand back ${how.sound} after ${sound.length} of the ${rows.length} head punches that could be followed home.`,
             examples: sound,
@@ -55,12 +64,14 @@ export const lowReturn = defineFinding({
     focus: 'both_hands',
     chances: (evidence) => evidence.rows(punchReturnKind),
     needs: 'head punches that could be followed home',
-    blockedBy: HAND_BLOCKERS,
-    state: (rows) =>
-        stateReturns(rows, ({ value }) => value === 'low', {
-            fault: 'low',
-            sound: 'without a dip',
-        }),
+    blockedBy: HIDES_HANDS,
+    state: (rows, evidence) =>
+        stateReturns(
+            rows,
+            ({ value }) => value === 'low',
+            { fault: 'low', sound: 'without a dip' },
+            evidence,
+        ),
 });
 
 export const slowReturn = defineFinding({
@@ -68,16 +79,16 @@ export const slowReturn = defineFinding({
     title: 'Speed of the return',
     focus: 'both_hands',
     chances: (evidence) =>
-        evidence
-            .rows(punchReturnKind)
-            .filter(
-                ({ tSec, detail }) => detail.backSec !== null && !spanAt(evidence.slowMotion, tSec),
-            ),
+        atTrueSpeed(evidence.rows(punchReturnKind), evidence).filter(
+            ({ detail }) => detail.backSec !== null,
+        ),
     needs: 'head punches whose return could be timed',
-    blockedBy: HAND_BLOCKERS,
-    state: (rows) =>
-        stateReturns(rows, ({ detail }) => (detail.backSec ?? 0) > SLOW_SEC, {
-            fault: 'slowly',
-            sound: 'promptly',
-        }),
+    blockedBy: HIDES_HANDS,
+    state: (rows, evidence) =>
+        stateReturns(
+            rows,
+            ({ detail }) => (detail.backSec ?? 0) > SLOW_SEC,
+            { fault: 'slowly', sound: 'promptly' },
+            evidence,
+        ),
 });

@@ -2,7 +2,8 @@ import { isDown } from '../../measures/hands/height-scale';
 import type { Evidence } from '../evidence';
 import type { Withheld } from '../obstacles';
 import type { Observation } from '../rule';
-import { heightsOf, seenSecOf } from './carry';
+import { seenSecOf } from '../time-account';
+import { heightsOf } from './carry';
 
 /** With doubtful readings for more of the time than this, no share can be told. */
 const MOST_DOUBT = 0.2;

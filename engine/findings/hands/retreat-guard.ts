@@ -3,15 +3,18 @@ import { greatest, groups } from 'd3-array';
 import { EVIDENCE_FLOOR } from '~/contract/limits';
 
 import { retreatGuardKind } from '../../measures/hands/retreat-guard';
+import { isHabit, isStrongHabit } from '../habit';
+import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
 import { percent } from '../words';
 import { downTimeOf } from './down-time';
-import { isHabit, isStrongHabit } from '../habit';
-import { HAND_BLOCKERS, handName } from './naming';
+import { handName } from './naming';
 import { rearDoubt } from './rear-doubt';
 
 /** It is a habit of retreating only when the hand is down this much more than at other times. */
 const MORE_THAN_USUAL = 0.25;
+/** A hand that is down on no more of the retreats than this is kept up. */
+const KEPT_UP = 0.2;
 
 export const retreatGuard = defineFinding({
     name: 'retreating',
@@ -20,9 +23,11 @@ export const retreatGuard = defineFinding({
     chances: (evidence) =>
         groups(evidence.rows(retreatGuardKind), ({ detail }) => detail.role)
             .filter(([role]) => role === 'lead' || !rearDoubt(evidence))
+            // A hand that was only glimpsed has no share of the whole fight to compare with.
+            .filter(([role]) => downTimeOf(evidence, role).seenSec > 0)
             .flatMap(([, rows]) => (rows.length >= EVIDENCE_FLOOR.events ? rows : [])),
     needs: 'retreats with a hand in view',
-    blockedBy: [...HAND_BLOCKERS, 'feet_out', 'bad_angle'],
+    blockedBy: [...HIDES_HANDS, 'feet_out', 'bad_angle'],
     state: (chances, evidence) => {
         const worst = greatest(
             groups(chances, ({ detail }) => detail.role).map(([role, rows]) => {
@@ -35,7 +40,7 @@ export const retreatGuard = defineFinding({
         if (!worst) return null;
         const { role, rows, down, usual, excess } = worst;
         const outOf = `of the ${rows.length} retreats where it was visible`;
-        if (down.length / rows.length <= 0.2) {
+        if (down.length / rows.length <= KEPT_UP) {
             const up = rows.filter(({ value }) => value === 'up');
             return {
                 text: `Keeps the ${handName(role, up)} up when backing away: ${up.length} ${outOf}.`,
@@ -43,7 +48,14 @@ export const retreatGuard = defineFinding({
                 importance: 0,
             };
         }
-        const lowers = excess >= MORE_THAN_USUAL && isHabit(down.length, rows.length);
+        if (!isHabit(down.length, rows.length)) {
+            return {
+                text: `No clear habit when backing away: the ${handName(role, down)} was down on ${down.length} ${outOf}.`,
+                examples: down,
+                importance: 0,
+            };
+        }
+        const lowers = excess >= MORE_THAN_USUAL;
         return {
             text: `Has the ${handName(role, down)} down when backing away: ${down.length} ${outOf}. Over the whole fight it is down ${percent(usual)} of the time.`,
             examples: down,

@@ -1,9 +1,9 @@
 import type { RowOf } from '../../measures/kind';
-import { afterStrikingKind } from '../../measures/movement/kinds';
+import { afterStrikingKind } from '../../measures/movement/after-striking';
+import { chartChoices, stateChoice, type Choices } from '../choices';
 import type { Evidence } from '../evidence';
+import { hasStrikes, HIDES_FEET } from '../needs';
 import { defineFinding } from '../rule';
-import { chartChoices, stateChoice, type Choices } from './choices';
-import { hasStrikes, HIDES_TRAVEL } from './needs';
 
 const EXITS: Choices<RowOf<typeof afterStrikingKind>['value']> = {
     stays: {
@@ -44,7 +44,7 @@ export const afterStriking = defineFinding({
     title: 'After striking',
     focus: 'fighter',
     needs: 'attacks with the next second in view',
-    blockedBy: HIDES_TRAVEL,
+    blockedBy: HIDES_FEET,
     applies: hasStrikes,
     chances: ({ rows }) => rows(afterStrikingKind),
     state: (attacks, evidence) =>

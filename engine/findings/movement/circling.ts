@@ -1,7 +1,7 @@
 import { otherSide } from '../../pose/skeleton';
+import { isUsual } from '../habit';
+import { hasStrikes, HIDES_FEET, sidewaysMoves } from '../needs';
 import { defineFinding } from '../rule';
-import { isUsual } from '../words';
-import { hasStrikes, HIDES_TRAVEL, sidewaysMoves } from './needs';
 
 const ONE_SIDED = 0.65;
 
@@ -13,7 +13,7 @@ export const circling = defineFinding({
     title: 'Circling',
     focus: 'fighter',
     needs: 'sideways moves seen',
-    blockedBy: HIDES_TRAVEL,
+    blockedBy: HIDES_FEET,
     chances: sidewaysMoves,
     state: (moves, evidence) => {
         const lefts = moves.filter(({ value }) => value === 'left').length;

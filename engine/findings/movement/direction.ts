@@ -1,8 +1,8 @@
-import { moveKind } from '../../measures/movement/kinds';
+import { moveKind } from '../../measures/movement/moves';
+import { chartChoices, stateChoice, type Choices } from '../choices';
 import type { Evidence } from '../evidence';
+import { HIDES_FEET } from '../needs';
 import { defineFinding } from '../rule';
-import { chartChoices, stateChoice, type Choices } from './choices';
-import { HIDES_TRAVEL } from './needs';
 
 const DIRECTIONS: Choices<'forward' | 'back' | 'sideways'> = {
     forward: {
@@ -36,7 +36,7 @@ export const direction = defineFinding({
     title: 'Direction of movement',
     focus: 'fighter',
     needs: 'moves that could be told from the camera’s own motion',
-    blockedBy: HIDES_TRAVEL,
+    blockedBy: HIDES_FEET,
     chances: listMoves,
     state: (moves, evidence) =>
         stateChoice(moves, DIRECTIONS, {

@@ -1,6 +1,8 @@
 import { reportOn, rowsOf } from '~/test/bouts/report-on';
 
-import { afterStrikingKind, moveKind, retreatKind } from '../../measures/movement/kinds';
+import { afterStrikingKind } from '../../measures/movement/after-striking';
+import { moveKind } from '../../measures/movement/moves';
+import { retreatKind } from '../../measures/movement/retreats';
 
 const MOVES = rowsOf(moveKind, { forward: 8, back: 3, left: 1 });
 
@@ -59,6 +61,7 @@ it('doubts straight retreats where the camera showed no sideways move at all', (
         text: expect.stringContaining('low camera'),
         importance: 0,
     });
+    expect(findingWith(rowsOf(moveKind, { back: 6 })).idea).toBeUndefined();
     expect(findingWith(MOVES).text).not.toContain('low camera');
 });
 

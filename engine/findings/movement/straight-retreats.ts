@@ -1,8 +1,8 @@
-import { retreatKind } from '../../measures/movement/kinds';
 import type { RowOf } from '../../measures/kind';
+import { retreatKind } from '../../measures/movement/retreats';
+import { stateChoice, type Choices } from '../choices';
+import { HIDES_FEET } from '../needs';
 import { defineFinding } from '../rule';
-import { stateChoice, type Choices } from './choices';
-import { HIDES_TRAVEL } from './needs';
 
 const PATHS: Choices<RowOf<typeof retreatKind>['value']> = {
     straight: {
@@ -31,7 +31,7 @@ export const straightRetreats = defineFinding({
     title: 'Line of retreat',
     focus: 'fighter',
     needs: 'retreats of two steps or more',
-    blockedBy: HIDES_TRAVEL,
+    blockedBy: HIDES_FEET,
     chances: ({ rows }) => rows(retreatKind),
     state: (retreats, evidence) =>
         stateChoice(retreats, PATHS, {

@@ -1,6 +1,6 @@
 import { reportOn, rowsOf } from '~/test/bouts/report-on';
 
-import { pressureAnswerKind } from '../../measures/pressure/kinds';
+import { pressureAnswerKind } from '../../measures/pressure/answers';
 
 it('needs five advances or attacks', () => {
     expect(reportOn(rowsOf(pressureAnswerKind, { back: 4 })).tab('pressure').state).toBe(
@@ -32,4 +32,12 @@ it('charts each answer that the discipline allows', () => {
         ['Stays', 0],
     ]);
     expect(chartIn('grappling')).not.toContainEqual(['Counters', 0]);
+});
+
+it('calls four of five a small sample, not an even mix', () => {
+    const { finding } = reportOn(rowsOf(pressureAnswerKind, { back: 4, counter: 1 }));
+    expect(finding('pressure.first_answer')).toMatchObject({
+        text: 'Under pressure, most often backs away: 4 of 5 times, too few to call it a habit. Also counters (1).',
+        importance: 0,
+    });
 });

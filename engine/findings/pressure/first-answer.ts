@@ -1,8 +1,8 @@
 import type { RowOf } from '../../measures/kind';
-import { pressureAnswerKind } from '../../measures/pressure/kinds';
+import { pressureAnswerKind } from '../../measures/pressure/answers';
+import { chartChoices, stateChoice, type Choices } from '../choices';
 import type { Evidence } from '../evidence';
-import { chartChoices, stateChoice, type Choices } from '../movement/choices';
-import { hasStrikes, HIDES_TRAVEL } from '../movement/needs';
+import { hasStrikes, HIDES_FEET } from '../needs';
 import { defineFinding } from '../rule';
 
 const ANSWERS: Choices<RowOf<typeof pressureAnswerKind>['value']> = {
@@ -49,7 +49,7 @@ export const firstAnswer = defineFinding({
     title: 'First answer to pressure',
     focus: 'fighter',
     needs: 'clear advances or attacks by the other fighter',
-    blockedBy: HIDES_TRAVEL,
+    blockedBy: HIDES_FEET,
     chances: listAnswers,
     state: (answers, evidence) =>
         stateChoice(answers, ANSWERS, {

@@ -1,12 +1,12 @@
-import { greatest, groups } from 'd3-array';
-
-import { PAUSE_SEC } from '../../measures/movement/attacks';
-import { between, joinSpans, TOUCHING_SEC } from '../../spans';
+import { commonest } from '../../commonest';
+import { splitAtPauses } from '../../measures/movement/attacks';
 import { meanConfidence } from '../assess-finding';
 import type { Evidence } from '../evidence';
+import { isUsual } from '../habit';
+import { HIDES_STRIKES } from '../needs';
 import { defineFinding, type Observation } from '../rule';
-import { isUsual, times } from '../words';
-import { HIDES_STRIKES, liveStrikes, type StrikeRow } from './strikes';
+import { times } from '../words';
+import { liveStrikes, type StrikeRow } from './strikes';
 
 const LEAST_REPEATS = 3;
 
@@ -22,26 +22,17 @@ interface Attack extends Observation {
     strikes: StrikeRow[];
 }
 
-const listAttacks = (evidence: Evidence): Attack[] => {
-    const live = liveStrikes(evidence);
-    const moments = live.map(({ tSec }) => ({ startSec: tSec, endSec: tSec }));
-    return joinSpans(moments, PAUSE_SEC).map(({ startSec, endSec }) => {
-        const strikes = between(live, startSec, endSec + TOUCHING_SEC);
-        return { tSec: startSec, confidence: meanConfidence(strikes), strikes };
-    });
-};
+const listAttacks = (evidence: Evidence): Attack[] =>
+    splitAtPauses(liveStrikes(evidence)).map((strikes) => ({
+        tSec: strikes[0].tSec,
+        confidence: meanConfidence(strikes),
+        strikes,
+    }));
 
-const commonest = (combinations: Attack[]): { name: string; thrown: Attack[] } | null => {
-    const typed = combinations.filter(({ strikes }) =>
-        strikes.every(({ value }) => value !== 'other'),
-    );
-    const [sequence, thrown] = greatest(
-        groups(typed, ({ strikes }) => strikes.map(({ value }) => value).join(', ')),
-        ([, same]) => same.length,
-    ) ?? ['', []];
-    return thrown.length >= LEAST_REPEATS
-        ? { name: GYM_NAMES[sequence] ?? sequence, thrown }
-        : null;
+/** "jab, cross". Unknown when the type of any strike was unclear. */
+const sequenceOf = ({ strikes }: Attack): string | null => {
+    const types = strikes.map(({ value }) => value);
+    return types.includes('other') ? null : types.join(', ');
 };
 
 // A missed punch turns a combination into a single shot, so no habit of single shots is claimed.
@@ -60,12 +51,14 @@ export const combinations = defineFinding({
     state: (attacks) => {
         const combined = attacks.filter(({ strikes }) => strikes.length > 1);
         const mix = describeMix(combined.length, attacks.length);
-        const usual = commonest(combined);
-        if (!usual) return { text: mix, examples: combined, importance: 0 };
+        const usual = commonest(combined, sequenceOf);
+        if (!usual || usual.items.length < LEAST_REPEATS) {
+            return { text: mix, examples: combined, importance: 0 };
+        }
         return {
-            text: `The commonest combination is ${usual.name}, seen ${times(usual.thrown.length)}. ${mix}`,
-            examples: usual.thrown,
-            importance: 0.3 + (0.4 * usual.thrown.length) / attacks.length,
+            text: `The commonest combination is ${GYM_NAMES[usual.value] ?? usual.value}, seen ${times(usual.items.length)}. ${mix}`,
+            examples: usual.items,
+            importance: 0.3 + (0.4 * usual.items.length) / attacks.length,
         };
     },
 });

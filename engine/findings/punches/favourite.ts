@@ -1,9 +1,9 @@
-import { groups } from 'd3-array';
-
+import { tally } from '../../commonest';
+import { HIDES_STRIKES } from '../needs';
 import { explain } from '../obstacles';
 import { defineFinding } from '../rule';
-import { capitalised, percent } from '../words';
-import { countedStrikes, HIDES_STRIKES, strikesWord, type StrikeRow } from './strikes';
+import { capitalised, listed, percent } from '../words';
+import { countedStrikes, strikesWord, type StrikeRow } from './strikes';
 
 /** A strike is the favourite when, with one fewer, it still beats the next by this factor. */
 const CLEAR_LEAD = 1.2;
@@ -13,10 +13,8 @@ const ONE_SIDED = 0.75;
 
 const nameOf = (same: StrikeRow[]): string => {
     const { value } = same[0];
-    const side = groups(same, ({ detail }) => detail.side).find(
-        ([, from]) => from.length >= ONE_SIDED * same.length,
-    )?.[0];
-    return side ? `${side} ${value}` : value;
+    const [{ value: side, items }] = tally(same, ({ detail }) => detail.side);
+    return items.length >= ONE_SIDED * same.length ? `${side} ${value}` : value;
 };
 
 export const favourite = defineFinding({
@@ -27,17 +25,19 @@ export const favourite = defineFinding({
     blockedBy: HIDES_STRIKES,
     chances: (evidence) => countedStrikes(evidence).filter(({ value }) => value !== 'other'),
     state: (strikes, evidence) => {
-        const [most, next = []] = groups(strikes, ({ value }) => value)
-            .map(([, same]) => same)
-            .sort((a, b) => b.length - a.length);
+        const [most, ...rest] = tally(strikes, ({ value }) => value).map(({ items }) => items);
         if (most.length < LEAST_THROWN)
             return explain('No one strike was seen often enough.', HIDES_STRIKES, evidence);
         const outOf = `of the ${strikes.length} ${strikesWord(evidence)} whose type was clear`;
-        if (most.length - 1 <= CLEAR_LEAD * next.length) {
+        const rivals = rest.filter((next) => most.length - 1 <= CLEAR_LEAD * next.length);
+        if (rivals.length > 0) {
+            const level = [most, ...rivals];
+            const names = listed(level.map((same) => `the ${nameOf(same)}`));
+            const counts = listed(level.map((same) => String(same.length)));
             return {
-                text: `The ${nameOf(most)} and the ${nameOf(next)} were seen about equally: ${most.length} and ${next.length} ${outOf}.`,
-                examples: [...most, ...next],
-                importance: 0.2,
+                text: `${capitalised(names)} were seen about equally: ${counts} ${outOf}.`,
+                examples: level.flat(),
+                importance: 0,
             };
         }
         const share = most.length / strikes.length;

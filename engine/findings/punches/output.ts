@@ -1,8 +1,8 @@
-import { rollups } from 'd3-array';
-
+import { tally } from '../../commonest';
+import { HIDES_STRIKES } from '../needs';
 import { defineFinding } from '../rule';
 import { capitalised, duration, listed } from '../words';
-import { countedStrikes, countedType, HIDES_STRIKES, strikesWord } from './strikes';
+import { countedStrikes, countedType, strikesWord } from './strikes';
 
 export const output = defineFinding({
     name: 'output',
@@ -12,15 +12,9 @@ export const output = defineFinding({
     blockedBy: HIDES_STRIKES,
     chances: countedStrikes,
     state: (strikes, evidence) => {
-        const types = rollups(
-            strikes,
-            (same) => same.length,
-            ({ value }) => value,
-        )
-            .sort(
-                ([a, ofA], [b, ofB]) => Number(a === 'other') - Number(b === 'other') || ofB - ofA,
-            )
-            .map(([type, count]) => countedType(count, type));
+        const types = tally(strikes, ({ value }) => value)
+            .sort((a, b) => Number(a.value === 'other') - Number(b.value === 'other'))
+            .map(({ value, items }) => countedType(items.length, value));
         const word = strikesWord(evidence);
         return {
             text: `Threw about ${strikes.length} ${word} in ${duration(evidence.trackedSec)} on camera: ${listed(types)}. Those thrown in close or out of sight are often missed, so the true count may be well above this.`,

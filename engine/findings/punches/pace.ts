@@ -1,9 +1,10 @@
 import { meanConfidence } from '../assess-finding';
 import { wellSeenPhases } from '../evidence';
+import { HIDES_STRIKES } from '../needs';
 import { defineFinding } from '../rule';
 import { capitalised, listed, percent, phaseName } from '../words';
 import { seenPhases, type SeenPhase } from './punch-stats';
-import { HIDES_STRIKES, liveStrikes, strikesWord } from './strikes';
+import { liveStrikes, strikesWord } from './strikes';
 
 /** A change of pace is named from this size on, and only well beyond chance. */
 const LEAST_CHANGE = 0.25;
@@ -15,9 +16,11 @@ const LEAST_TREND_MINUTES = 0.5;
 const WHOLLY_SEEN = 0.9;
 const MOST_LISTED = 5;
 
+const paceOf = ({ live, liveMinutes }: SeenPhase): number => live.length / liveMinutes;
+
 const paceIn = (phase: SeenPhase): string => {
     const seen = phase.seenShare < WHOLLY_SEEN ? ` (${percent(phase.seenShare)} seen)` : '';
-    const pace = phase.live.length / phase.liveMinutes;
+    const pace = paceOf(phase);
     return `${pace > 0 && pace < 1 ? 'under 1' : Math.round(pace)} in ${phaseName(phase)}${seen}`;
 };
 
@@ -30,7 +33,9 @@ const trendOf = (first: SeenPhase, last: SeenPhase): 'rose' | 'fell' | null => {
         Math.abs(last.live.length - total * share) / Math.sqrt(total * share * (1 - share));
     const changed = Math.abs(after - before) >= LEAST_CHANGE * before;
     const clear = meanConfidence([...first.live, ...last.live]) >= LEAST_TREND_CONFIDENCE;
-    if (!clear || !changed || errors < LEAST_STANDARD_ERRORS) return null;
+    // The rates that are printed count unseen time too, and must not point the other way.
+    const agreed = Math.sign(paceOf(last) - paceOf(first)) === Math.sign(after - before);
+    if (!clear || !changed || !agreed || errors < LEAST_STANDARD_ERRORS) return null;
     return after > before ? 'rose' : 'fell';
 };
 

@@ -99,6 +99,12 @@ test('a fighter who leaves the picture is not said to slow down', () => {
     expect(text).toMatch(/^Punches seen a minute: 50 .* 25 in the last third \(50% seen\)\.$/);
 });
 
+test('no fall is named beside printed rates that rise', () => {
+    const views = [during(viewKind, 'off_frame', 0, 30), during(viewKind, 'usable', 30, 180)];
+    const { finding } = threeMinutes([...evenly(60, 30, 60), ...evenly(62, 120, 180)], views);
+    expect(finding('punches.pace').text).toMatch(/^Punches seen a minute: 60 /);
+});
+
 test('a favourite needs a clear lead, and its side is named only when it has one', () => {
     const favourite = (rows) =>
         reportOn([...evenly(8, 0, 30, 'hook'), ...rows]).finding('punches.favourite').text;
@@ -106,6 +112,9 @@ test('a favourite needs a clear lead, and its side is named only when it has one
         'The left hook was seen most: 8 of the 11 punches whose type was clear.',
     );
     expect(favourite(evenly(7, 30, 60))).toContain('about equally: 8 and 7');
+    expect(favourite([...evenly(8, 30, 45), ...evenly(8, 45, 60, 'uppercut')])).toContain(
+        'The left hook, the left jab and the left uppercut were seen about equally: 8, 8 and 8',
+    );
     expect(favourite(evenly(7, 30, 60, 'hook', { side: 'right' }))).toContain('The hook was');
 });
 

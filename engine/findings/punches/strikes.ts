@@ -1,24 +1,18 @@
 import type { StrikeType } from '~/contract/disciplines';
-import type { View } from '~/contract/report';
 
 import type { RowOf } from '../../measures/kind';
 import { strikeKind } from '../../measures/strikes/kinds';
-import { spanAt } from '../../spans';
-import type { Evidence } from '../evidence';
+import { atTrueSpeed, type Evidence } from '../evidence';
 import { counted } from '../words';
 
 export type StrikeRow = RowOf<typeof strikeKind>;
-
-/** The views in which strikes go unseen. */
-export const HIDES_STRIKES: readonly View[] = ['hands_hidden', 'bad_angle', 'clinch_ground'];
 
 /** The discipline's rules are applied again here, as the server takes no device's word for them. */
 export const countedStrikes = ({ rows, rules }: Evidence): StrikeRow[] =>
     rows(strikeKind).filter(({ value }) => rules.strikes.includes(value));
 
-/** Those thrown at true speed. Only they give a pace or a timing. */
 export const liveStrikes = (evidence: Evidence): StrikeRow[] =>
-    countedStrikes(evidence).filter(({ tSec }) => !spanAt(evidence.slowMotion, tSec));
+    atTrueSpeed(countedStrikes(evidence), evidence);
 
 /** What a coach of the discipline calls them all. */
 export const strikesWord = ({ rules }: Evidence): string =>

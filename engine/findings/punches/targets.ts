@@ -2,9 +2,11 @@ import type { Chart } from '~/contract/charts';
 
 import { aimSchema } from '../../measures/strikes/kinds';
 import type { Evidence } from '../evidence';
+import { isUsual } from '../habit';
+import { HIDES_STRIKES } from '../needs';
 import { defineFinding } from '../rule';
-import { capitalised, isUsual, listed } from '../words';
-import { countedStrikes, HIDES_STRIKES, strikesWord, type StrikeRow } from './strikes';
+import { capitalised, listed } from '../words';
+import { countedStrikes, strikesWord, type StrikeRow } from './strikes';
 
 const legalAims = ({ rules }: Evidence) =>
     aimSchema.options.filter((aim) => aim !== 'legs' || rules.strikes.includes('kick'));
@@ -41,7 +43,7 @@ export const targets = defineFinding({
             text: `${habit}Of ${strikes.length} ${strikesWord(evidence)} with a clear aim, ${listed(parts)}.`,
             examples: most.aimed,
             // Nearly everyone aims mostly at the head, so only another target is news.
-            importance: usual && most.aim !== 'head' ? 0.55 : 0.2,
+            importance: usual && most.aim !== 'head' ? 0.55 : 0,
         };
     },
 });

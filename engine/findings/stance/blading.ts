@@ -19,7 +19,7 @@ export const blading = postureFinding({
         angled: {
             label: 'Angled',
             habit: 'Is neither clearly bladed nor square-on',
-            importance: 0.05,
+            importance: 0,
         },
         bladed: {
             label: 'Bladed',

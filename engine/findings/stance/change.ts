@@ -6,8 +6,8 @@ import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
 import { phaseName } from '../words';
 import { footworkRows } from './footwork';
 import { lengthRows } from './length';
-import { FEET_IN_VIEW } from './main-stance';
 import type { Classed } from './posture';
+import { FEET_IN_VIEW } from './stance-time';
 import { weightRows } from './weight';
 
 /** A share must grow by this much, as well as by more than its scatter. */

@@ -4,23 +4,26 @@ import { stanceKind } from '../../measures/stance/stance-windows';
 import type { Evidence } from '../evidence';
 import { drawStrip } from '../strip';
 import { lengthRows } from './length';
-import { LEAD_SIDE, mainStanceOf } from './main-stance';
+import { mainStanceOf } from './main-stance';
 import { usualClass } from './posture';
+import { LEAD_SIDE, standsSquare } from './stance-time';
 import { weightRows } from './weight';
 
 export const stanceCharts = (evidence: Evidence, assessed: ReadonlySet<string>): Chart[] => {
-    const main = mainStanceOf(evidence);
-    if (!main) return [];
     const spans = drawStrip(evidence.rows(stanceKind), evidence.stretch).map(
         ({ value, ...span }) => ({
             ...span,
             stance: value,
         }),
     );
+    const ribbon: Chart = { kind: 'stance_ribbon', spans, restsOn: ['main', 'switches'] };
+    const main = mainStanceOf(evidence);
+    if (!main || standsSquare(evidence)) return [ribbon];
+
     const length = assessed.has('length') ? usualClass(lengthRows(evidence)) : null;
     const weight = assessed.has('weight-rest') ? usualClass(weightRows(evidence, 'rest')) : null;
     return [
-        { kind: 'stance_ribbon', spans, restsOn: ['main', 'switches'] },
+        ribbon,
         {
             kind: 'feet',
             leadSide: LEAD_SIDE[main],

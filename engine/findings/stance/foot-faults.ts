@@ -1,11 +1,12 @@
+import type { RowOf } from '../../measures/kind';
 import { footFaultKind } from '../../measures/stance/foot-faults';
 import { meanConfidence } from '../assess-finding';
 import type { Evidence } from '../evidence';
 import { defineFinding } from '../rule';
 import { counted, times } from '../words';
-import { SIDE_ON } from './main-stance';
+import { SIDE_ON, standsSquare } from './stance-time';
 
-const rowsOf = (evidence: Evidence, wanted: string) =>
+const rowsOf = (evidence: Evidence, wanted: RowOf<typeof footFaultKind>['value']) =>
     evidence.rows(footFaultKind).filter(({ value }) => value === wanted);
 
 const IN_RANGE = {
@@ -18,6 +19,8 @@ export const squaringUp = defineFinding({
     ...IN_RANGE,
     name: 'squares-up',
     title: 'Squaring up',
+    // It is no lapse in a fighter who stands that way.
+    applies: (evidence) => !standsSquare(evidence),
     state: (chances, evidence) => {
         const examples = rowsOf(evidence, 'square');
         const checked = `in the ${chances.length} moments checked in range`;

@@ -1,19 +1,15 @@
 import { footworkKind, type Footwork } from '../../measures/stance/footwork';
-import { spanAt } from '../../spans';
-import type { Evidence } from '../evidence';
+import { atTrueSpeed, type Evidence } from '../evidence';
 import { postureFinding, type Classed } from './posture';
 
 export const footworkRows = (evidence: Evidence): Classed<Footwork>[] =>
-    evidence
-        .rows(footworkKind)
-        .filter(({ tSec }) => !spanAt(evidence.slowMotion, tSec))
-        .map((row) => ({ ...row, kind: row.value }));
+    atTrueSpeed(evidence.rows(footworkKind), evidence).map((row) => ({ ...row, kind: row.value }));
 
 export const footwork = postureFinding({
     name: 'footwork',
     title: 'Footwork',
-    needs: 'spells between strikes with both feet in view',
-    outOf: 'spells between strikes',
+    needs: 'quiet spells with both feet in view',
+    outOf: 'quiet spells',
     rows: footworkRows,
     classes: {
         bouncing: {
@@ -22,7 +18,7 @@ export const footwork = postureFinding({
             importance: 0.45,
             idea: 'Time the bounce and attack on the way up.',
         },
-        stepping: { label: 'Stepping', habit: 'Steps, without a steady bounce', importance: 0.1 },
+        stepping: { label: 'Stepping', habit: 'Steps, without a steady bounce', importance: 0 },
         planted: {
             label: 'Planted',
             habit: 'Stands with the feet planted',

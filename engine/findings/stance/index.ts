@@ -6,8 +6,9 @@ import { crossingFeet, squaringUp } from './foot-faults';
 import { footwork } from './footwork';
 import { leadHand } from './lead-hand';
 import { stanceLength } from './length';
-import { FEET_IN_VIEW, mainStance } from './main-stance';
+import { mainStance } from './main-stance';
 import { matchup } from './matchup';
+import { FEET_IN_VIEW } from './stance-time';
 import { switches } from './switches';
 import { weight } from './weight';
 

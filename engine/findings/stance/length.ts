@@ -21,7 +21,7 @@ export const stanceLength = postureFinding({
         medium: {
             label: 'Medium',
             habit: 'Stands with the feet an ordinary step apart',
-            importance: 0.05,
+            importance: 0,
         },
         long: { label: 'Long', habit: 'Stands long, with the feet far apart', importance: 0.35 },
     },

@@ -1,74 +1,63 @@
-import { sum } from 'd3-array';
+import { stanceSchema, type Stance } from '~/contract/charts';
 
-import type { Side, Stance } from '~/contract/charts';
-import type { View } from '~/contract/report';
-
-import { stanceKind, stanceWindowKind, type Staggered } from '../../measures/stance/stance-windows';
-import { switchKind } from '../../measures/stance/switches';
+import type { Staggered } from '../../measures/stance/stance-windows';
+import { tooFew } from '../assess-finding';
 import type { Evidence } from '../evidence';
+import { isMost } from '../habit';
 import { defineFinding } from '../rule';
 import { capitalised, duration, percent } from '../words';
+import { FEET_IN_VIEW, liveSwitches, stanceSeconds, standsSquare } from './stance-time';
 
 const SWITCH_HITTER = { share: 0.2, switches: 3 };
-/** With no switch seen, less than this in the other stance is shifts and misreadings. */
+/** With no switch seen, less than this in another stance is shifts and misreadings. */
 const WORTH_TELLING = 0.15;
 
-export const LEAD_SIDE: Record<Staggered, Side> = { orthodox: 'left', southpaw: 'right' };
-const OTHER: Record<Staggered, Staggered> = { orthodox: 'southpaw', southpaw: 'orthodox' };
-
-const FEET_BLOCKERS: readonly View[] = ['feet_out', 'bad_angle', 'clinch_ground'];
-
-export const FEET_IN_VIEW = {
-    chances: (evidence: Evidence) => evidence.rows(stanceWindowKind),
-    needs: 'moments with both feet in view',
-    blockedBy: FEET_BLOCKERS,
-    focus: 'lead_foot',
-} as const;
-
-export const SIDE_ON = { ...FEET_IN_VIEW, needs: 'side-on moments with both feet in view' };
-
-const secondsIn = (evidence: Evidence, stance: Stance) =>
-    sum(evidence.rows(stanceKind), ({ value, tSec, endSec }) =>
-        value === stance ? endSec - tSec : 0,
-    );
-
-/** The stance with most readable time, however little that is. */
+/** Of orthodox and southpaw, the one with more readable time, however little that is. */
 export const mainStanceOf = (evidence: Evidence): Staggered | null => {
-    const lead = secondsIn(evidence, 'orthodox') - secondsIn(evidence, 'southpaw');
-    if (lead === 0) return null;
-    return lead > 0 ? 'orthodox' : 'southpaw';
+    const { orthodox, southpaw } = stanceSeconds(evidence);
+    if (orthodox + southpaw === 0) return null;
+    return orthodox >= southpaw ? 'orthodox' : 'southpaw';
 };
 
-export const NO_LEAD_FOOT = { reason: 'The feet were level whenever they were seen.' };
+const nameStance = (most: Stance, evidence: Evidence): { label: string; opening: string } => {
+    const { orthodox, southpaw, all } = stanceSeconds(evidence);
+    const plain = { label: capitalised(most), opening: `${capitalised(most)}:` };
+    if (most === 'square') return plain;
+    const switchHitter =
+        Math.min(orthodox, southpaw) / all >= SWITCH_HITTER.share &&
+        liveSwitches(evidence).length >= SWITCH_HITTER.switches;
+    if (switchHitter) {
+        return { label: 'Switch-hitter', opening: `Fights from both stances: ${most} for` };
+    }
+    // A fighter who changes stance between rounds is never seen to switch.
+    return isMost(Math.max(orthodox, southpaw), orthodox + southpaw)
+        ? plain
+        : { label: 'Both', opening: `Seen in both stances: ${most} for` };
+};
 
 export const mainStance = defineFinding({
     ...FEET_IN_VIEW,
     name: 'main',
     title: 'Stance',
     state: (windows, evidence) => {
-        const main = mainStanceOf(evidence);
-        if (!main) return NO_LEAD_FOOT;
-        const other = OTHER[main];
-        const [mainSec, otherSec, squareSec] = [main, other, 'square' as const].map((stance) =>
-            secondsIn(evidence, stance),
-        );
-        const readSec = mainSec + otherSec + squareSec;
-        const switches = evidence.rows(switchKind).length;
-        const both =
-            otherSec / readSec >= SWITCH_HITTER.share && switches >= SWITCH_HITTER.switches;
-        const rest = [
-            (switches > 0 || otherSec / readSec >= WORTH_TELLING) &&
-                `${capitalised(other)} for ${percent(otherSec / readSec)}.`,
-            squareSec / readSec >= WORTH_TELLING && `Square for ${percent(squareSec / readSec)}.`,
-        ].filter(Boolean);
-        const answer = both ? `Fights from both stances: ${main} for` : `${capitalised(main)}:`;
-        const share = `${percent(mainSec / readSec)} of the ${duration(readSec)} in which the feet could be read.`;
+        const most = standsSquare(evidence) ? 'square' : mainStanceOf(evidence);
+        if (!most) return tooFew(FEET_IN_VIEW, evidence);
+        const seconds = stanceSeconds(evidence);
+        const shareOf = (stance: Stance) => seconds[stance] / seconds.all;
+        const switched = liveSwitches(evidence).length > 0;
+        const rest = stanceSchema.options
+            .filter((stance) => stance !== most)
+            .filter(
+                (stance) => shareOf(stance) >= WORTH_TELLING || (switched && stance !== 'square'),
+            )
+            .map((stance) => ` ${capitalised(stance)} for ${percent(shareOf(stance))}.`);
+        const { label, opening } = nameStance(most, evidence);
         return {
-            text: [answer, share, ...rest].join(' '),
-            examples: windows.filter(({ value }) => value === main),
+            text: `${opening} ${percent(shareOf(most))} of the ${duration(seconds.all)} in which the feet could be read.${rest.join('')}`,
+            examples: windows.filter(({ value }) => value === most),
             figures: [
-                { value: both ? 'Switch-hitter' : capitalised(main), label: 'stance' },
-                { value: percent(mainSec / readSec), label: `of the time ${main}` },
+                { value: label, label: 'stance' },
+                { value: percent(shareOf(most)), label: `of the time ${most}` },
             ],
             importance: 0.95,
         };

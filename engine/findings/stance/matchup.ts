@@ -1,7 +1,8 @@
-import { commonest } from '../../commonest';
+import { tally } from '../../commonest';
+import { isMost } from '../habit';
 import { defineFinding } from '../rule';
 import { capitalised } from '../words';
-import { FEET_IN_VIEW } from './main-stance';
+import { FEET_IN_VIEW } from './stance-time';
 
 const MEANS = {
     open: 'lead with opposite feet',
@@ -24,16 +25,18 @@ export const matchup = defineFinding({
                       },
                   ],
         ),
-    needs: 'moments with both fighters’ feet in view',
+    needs: 'moments with both fighters’ lead feet in view',
     state: (windows) => {
-        const usual = commonest(windows, ({ kind }) => kind);
-        return (
-            usual && {
-                text: `${capitalised(usual.value)} stance: the two ${MEANS[usual.value]} in ${usual.items.length} of the ${windows.length} moments checked. Habits may differ against the other stance.`,
-                examples: usual.items,
-                figures: [{ value: capitalised(usual.value), label: 'stance matchup' }],
-                importance: 0,
-            }
-        );
+        const [{ value, items }] = tally(windows, ({ kind }) => kind);
+        const seen = `the two ${MEANS[value]} in ${items.length} of the ${windows.length} moments checked`;
+        const settled = isMost(items.length, windows.length);
+        return {
+            text: settled
+                ? `${capitalised(value)} stance: ${seen}. Habits may differ against the other stance.`
+                : `Open and closed by turns: ${seen}.`,
+            examples: items,
+            figures: [{ value: settled ? capitalised(value) : 'Mixed', label: 'stance matchup' }],
+            importance: 0,
+        };
     },
 });

@@ -1,8 +1,8 @@
-import { commonest } from '../../commonest';
+import { majority } from '../../commonest';
 import type { Evidence } from '../evidence';
+import { isUsual } from '../habit';
 import { defineFinding, type Observation } from '../rule';
-import { isUsual } from '../words';
-import { SIDE_ON } from './main-stance';
+import { SIDE_ON } from './stance-time';
 
 export interface Classed<Class> extends Observation {
     kind: Class;
@@ -18,11 +18,7 @@ interface Posture<Class extends string> {
     classes: Record<Class, { label: string; habit: string; importance: number; idea?: string }>;
 }
 
-/** The class of more than half the rows. */
-export const usualClass = <Class>(rows: Classed<Class>[]) => {
-    const most = commonest(rows, ({ kind }) => kind);
-    return most && most.items.length * 2 > rows.length ? most : null;
-};
+export const usualClass = <Class>(rows: Classed<Class>[]) => majority(rows, ({ kind }) => kind);
 
 /** Sorts a measure into three classes by two bounds. The plainest cases make the first chips. */
 export const classify = <Class>(

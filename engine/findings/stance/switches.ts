@@ -1,22 +1,27 @@
-import { sum } from 'd3-array';
-
 import { EVIDENCE_FLOOR } from '~/contract/limits';
 
 import { commonest } from '../../commonest';
 import type { RowOf } from '../../measures/kind';
 import { stanceKind } from '../../measures/stance/stance-windows';
-import { HOLD_SEC, switchKind, UNSEEN_SEC, type Preceding } from '../../measures/stance/switches';
+import {
+    HOLD_SEC,
+    UNSEEN_SEC,
+    type Preceding,
+    type switchKind,
+} from '../../measures/stance/switches';
 import { between, TOUCHING_SEC } from '../../spans';
 import { meanConfidence } from '../assess-finding';
 import type { Evidence } from '../evidence';
 import { defineFinding } from '../rule';
 import { duration, times } from '../words';
-import { FEET_IN_VIEW } from './main-stance';
+import { FEET_IN_VIEW, liveSwitches, stanceSeconds } from './stance-time';
 
 type Switch = RowOf<typeof switchKind>;
 
 const AFTER: Record<Preceding, string> = {
     kick: 'after a kick',
+    knee: 'after a knee',
+    elbow: 'after an elbow',
     punch: 'after a punch',
     attacked: 'after being attacked',
     retreat: 'after backing up',
@@ -74,9 +79,8 @@ export const switches = defineFinding({
     name: 'switches',
     title: 'Switching',
     state: (_, evidence) => {
-        const changes = evidence.rows(switchKind);
-        const readSec = sum(evidence.rows(stanceKind), ({ tSec, endSec }) => endSec - tSec);
-        const inView = `in the ${duration(readSec)} in which the feet could be read`;
+        const changes = liveSwitches(evidence);
+        const inView = `in the ${duration(stanceSeconds(evidence).all)} in which the feet could be read`;
         const figures = [
             { value: `${changes.length}`, label: changes.length === 1 ? 'switch' : 'switches' },
         ];

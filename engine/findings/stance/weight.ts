@@ -1,19 +1,20 @@
 import { weightKind, type WeightOccasion } from '../../measures/stance/weight';
 import type { Evidence } from '../evidence';
+import { hasStrikes } from '../needs';
 import type { FindingRule } from '../rule';
 import { classify, postureFinding } from './posture';
 
 /** From the rear ankle (0) to the lead ankle (1). */
 const CENTRED = [0.42, 0.58] as const;
 
-// Leaning in to punch and away to retreat is ordinary, so only the opposite matters much.
+// Leaning in to punch and away to retreat is ordinary, so only the opposite matters.
 const OCCASIONS = {
     rest: { when: 'at rest', outOf: 'moments checked', needs: 'moments', front: 0.5, back: 0.5 },
     attack: {
         when: 'when punching',
         outOf: 'punches seen side on',
         needs: 'punches',
-        front: 0.15,
+        front: 0,
         back: 0.35,
     },
     retreat: {
@@ -21,7 +22,7 @@ const OCCASIONS = {
         outOf: 'retreats seen side on',
         needs: 'retreats',
         front: 0.3,
-        back: 0.15,
+        back: 0,
     },
 };
 
@@ -35,7 +36,7 @@ export const weightRows = (evidence: Evidence, during: WeightOccasion) =>
 export const weight = (during: WeightOccasion): FindingRule => {
     const { when, outOf, needs, front, back } = OCCASIONS[during];
     return {
-        applies: ({ rules }) => during !== 'attack' || rules.strikes.length > 0,
+        applies: (evidence) => during !== 'attack' || hasStrikes(evidence),
         ...postureFinding({
             name: `weight-${during}`,
             title: `Weight ${when}`,
@@ -51,7 +52,7 @@ export const weight = (during: WeightOccasion): FindingRule => {
                 centred: {
                     label: 'Centred',
                     habit: `Stays centred between the feet ${when}`,
-                    importance: 0.1,
+                    importance: 0,
                 },
                 back: {
                     label: 'Back foot',

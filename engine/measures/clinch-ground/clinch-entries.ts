@@ -1,12 +1,21 @@
+import { z } from 'zod';
+
+import { defineKind } from '../kind';
 import { readSteps, travelOver, type Travel } from '../movement/travel';
 import type { Measure } from '../scene';
 import { findBeginnings } from './beginnings';
 import { holdConfidence } from './contact-time';
-import { clinchEntryKind } from './kinds';
 
 const APPROACH_SEC = 1.2;
 /** In torso lengths: how much more of the distance one fighter must have closed. */
 const CLEAR_MARGIN = 0.6;
+
+/** The start of a clinch, and who closed the distance. */
+export const clinchEntryKind = defineKind(
+    'clinch_entry',
+    z.enum(['target', 'opponent', 'unclear']),
+    {},
+);
 
 const whoClosed = (approach: Travel | null) => {
     const margin = approach ? approach.forward - approach.opponentForward : 0;

@@ -3,7 +3,9 @@ import { sum } from 'd3-array';
 import { scenesOf } from '~/test/bouts/scenes';
 
 import { CLINCH_GROUND_MEASURES } from '.';
-import { clinchEntryKind, clinchKind, groundKind, takedownKind } from './kinds';
+import { clinchEntryKind } from './clinch-entries';
+import { clinchKind, groundKind } from './contact-time';
+import { takedownKind } from './takedowns';
 
 const measure = (script, { change = (frame) => frame, ...filming } = {}) => {
     const scenes = scenesOf(

@@ -1,11 +1,14 @@
 import { sum } from 'd3-array';
+import { z } from 'zod';
 
 import { hipCentre, shoulderCentre } from '../../pose/skeleton';
 import type { Fighter, FightFrame } from '../../tracking/fight';
-import type { Position } from './kinds';
+import { isSeen } from '../seen';
+
+export const positionSchema = z.enum(['top', 'bottom', 'unclear']);
+export type Position = z.infer<typeof positionSchema>;
 
 const TRUNK = ['leftShoulder', 'rightShoulder', 'leftHip', 'rightHip'] as const;
-const SEEN_SCORE = 0.5;
 /** Top and bottom change places with a mix-up of the two fighters, so it must be unlikely. */
 const SURE_IDENTITY = 0.8;
 
@@ -14,8 +17,7 @@ const HIGHER_BY = { shoulders: 0.5, hips: 0 };
 /** Of the time looked at: at least this much must show the position, and at most this much the other. */
 const SHARE = { showing: 0.4, against: 0.1 };
 
-const isTrunkSeen = ({ joints }: Fighter) =>
-    TRUNK.every((name) => joints[name].score >= SEEN_SCORE);
+const isTrunkSeen = ({ joints }: Fighter) => TRUNK.every((name) => isSeen(joints[name]));
 
 const isAbove = (upper: Fighter, lower: Fighter): boolean => {
     const torso = Math.max(upper.torso, lower.torso);

@@ -1,8 +1,11 @@
+import { defineKind } from '../kind';
 import type { Measure } from '../scene';
 import { findBeginnings } from './beginnings';
 import { holdConfidence } from './contact-time';
-import { takedownKind } from './kinds';
-import { positionOver } from './position';
+import { positionOver, positionSchema } from './position';
+
+/** The fight going from the feet to the ground, and where the target landed. */
+export const takedownKind = defineKind('takedown', positionSchema, {});
 
 export const takedowns: Measure = (scene) =>
     findBeginnings('ground', scene).map((opening) =>

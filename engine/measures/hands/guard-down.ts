@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { sideSchema } from '~/contract/charts';
 
-import { defineKind } from '../kind';
+import { defineKind, secondsSchema } from '../kind';
 import { isInRange } from '../range';
-import { findRuns, findWindows, LOOK_SEC } from '../runs';
+import { findRuns, findWindows, middleItem } from '../runs';
 import type { Measure, Scene } from '../scene';
 import { handsAt, type Hands, type SeenHand } from './by-role';
 import { SPELL_BRIDGE_SEC } from './read-hand';
@@ -13,18 +13,18 @@ import { SPELL_BRIDGE_SEC } from './read-hand';
 const handsSchema = z.enum(['lead', 'rear', 'both']);
 
 /** The seconds of a window with the hand down, out of `seenSec` in which it was up or down. */
-export const guardTimeKind = defineKind('guard_time', z.number().nonnegative(), {
+export const guardTimeKind = defineKind('guard_time', secondsSchema, {
     hands: handsSchema,
     side: sideSchema,
-    seenSec: z.number().nonnegative(),
-    downInRangeSec: z.number().nonnegative(),
+    seenSec: secondsSchema,
+    downInRangeSec: secondsSchema,
 });
 
 /** A spell with the hand down. `clearestSec` is the moment to show. */
 export const guardDownKind = defineKind('guard_down', handsSchema, {
     side: sideSchema,
     clearestSec: z.number(),
-    inRangeSec: z.number().nonnegative(),
+    inRangeSec: secondsSchema,
 });
 
 const called = (scene: Scene, indexes: number[], hands: Hands): SeenHand[] =>
@@ -38,26 +38,24 @@ const whileInRange = (scene: Scene, seen: SeenHand[]) =>
 
 export const guardTime: Measure = (scene) =>
     handsSchema.options.flatMap((hands) =>
-        findWindows(
-            scene.frames,
-            LOOK_SEC,
-            (_, index) => !!handsAt(scene, index, hands)?.guard,
-        ).map(({ indexes, seenSec }) => {
-            const seen = called(scene, indexes, hands);
-            const down = seen.filter(({ guard }) => guard === 'down');
-            const middle = seen[seen.length >> 1];
-            return guardTimeKind.write({
-                tSec: scene.frames[middle.index].tSec,
-                value: secondsOf(scene, down),
-                confidence: mean(seen, ({ confidence }) => confidence) ?? 0,
-                detail: {
-                    hands,
-                    side: middle.side,
-                    seenSec,
-                    downInRangeSec: secondsOf(scene, whileInRange(scene, down)),
-                },
-            });
-        }),
+        findWindows(scene.frames, (_, index) => !!handsAt(scene, index, hands)?.guard).map(
+            ({ indexes, seenSec }) => {
+                const seen = called(scene, indexes, hands);
+                const down = seen.filter(({ guard }) => guard === 'down');
+                const middle = middleItem(seen);
+                return guardTimeKind.write({
+                    tSec: scene.frames[middle.index].tSec,
+                    value: secondsOf(scene, down),
+                    confidence: mean(seen, ({ confidence }) => confidence) ?? 0,
+                    detail: {
+                        hands,
+                        side: middle.side,
+                        seenSec,
+                        downInRangeSec: secondsOf(scene, whileInRange(scene, down)),
+                    },
+                });
+            },
+        ),
     );
 
 export const guardDownSpells: Measure = (scene) =>

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { roleSchema, sideSchema } from '~/contract/charts';
 
-import { defineKind } from '../kind';
+import { defineKind, secondsSchema } from '../kind';
 import { rangeOver } from '../range';
-import { findWindows, LOOK_SEC } from '../runs';
+import { findWindows } from '../runs';
 import type { Measure } from '../scene';
 import { handAt } from './by-role';
 
@@ -16,13 +16,13 @@ const GLIMPSE_SEC = 0.4;
 export const guardHeightKind = defineKind('guard_height', z.number(), {
     role: roleSchema,
     side: sideSchema,
-    seenSec: z.number().positive(),
+    seenSec: secondsSchema.positive(),
     inRange: z.boolean().nullable(),
 });
 
 export const guardHeight: Measure = (scene) =>
     roleSchema.options.flatMap((role) =>
-        findWindows(scene.frames, LOOK_SEC, (_, index) => !!handAt(scene, index, role)).flatMap(
+        findWindows(scene.frames, (_, index) => !!handAt(scene, index, role)).flatMap(
             ({ indexes, seenSec }) => {
                 const seen = indexes.flatMap((index) => handAt(scene, index, role) ?? []);
                 const middle = median(seen, ({ height }) => height) ?? 0;

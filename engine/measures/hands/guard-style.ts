@@ -1,10 +1,11 @@
-import { greatest, groups, mean, sum } from 'd3-array';
+import { mean } from 'd3-array';
 import { z } from 'zod';
 
+import { commonest } from '../../commonest';
 import { distance } from '../../pose/geometry';
 import { defineKind } from '../kind';
 import { isInRange } from '../range';
-import { findWindows, LOOK_SEC } from '../runs';
+import { findWindows, middleItem } from '../runs';
 import type { Measure, Scene } from '../scene';
 import { handAt } from './by-role';
 
@@ -35,25 +36,19 @@ const shapeAt = (scene: Scene, index: number) => {
 
 export const guardStyle: Measure = (scene) => {
     const shapes = scene.frames.map((_, index) => shapeAt(scene, index));
-    return findWindows(scene.frames, LOOK_SEC, (_, index) => !!shapes[index]).flatMap(
-        ({ indexes }) => {
-            const held = groups(
-                indexes.flatMap((index) => shapes[index] ?? []),
-                ({ style }) => style,
-            ).map(([style, same]) => ({
-                style,
-                same,
-                seconds: sum(same, ({ frame }) => frame.spanSec),
-            }));
-            const commonest = greatest(held, ({ seconds }) => seconds);
-            if (!commonest || commonest.seconds < HELD_SEC) return [];
-            const { style, same } = commonest;
-            return guardStyleKind.write({
-                tSec: same[same.length >> 1].frame.tSec,
-                value: style,
-                confidence: mean(same, ({ confidence }) => confidence) ?? 0,
-                detail: {},
-            });
-        },
-    );
+    return findWindows(scene.frames, (_, index) => !!shapes[index]).flatMap(({ indexes }) => {
+        const held = commonest(
+            indexes.flatMap((index) => shapes[index] ?? []),
+            ({ style }) => style,
+            ({ frame }) => frame.spanSec,
+        );
+        if (!held || held.weight < HELD_SEC) return [];
+        const { value: style, items: same } = held;
+        return guardStyleKind.write({
+            tSec: middleItem(same).frame.tSec,
+            value: style,
+            confidence: mean(same, ({ confidence }) => confidence) ?? 0,
+            detail: {},
+        });
+    });
 };

@@ -54,7 +54,7 @@ export const judgeHand = (sighting: WristSighting): HandReading | null => {
         height,
         band: bandOf(height),
         guard: margin > 0 ? call : null,
-        forearm: viewOf(sighting),
+        forearm,
         confidence: CHANCE.most - (CHANCE.most - CHANCE.atLine) * Math.exp(-margin / CHANCE.margin),
     };
 };

@@ -5,7 +5,7 @@ import { roleSchema, sideSchema, type Role, type Side } from '~/contract/charts'
 import { strikeTypeSchema } from '~/contract/disciplines';
 
 import { otherSide } from '../../pose/skeleton';
-import { indexesBetween, nearestIndex, spanAt } from '../../spans';
+import { between, indexesBetween, nearestIndex, spanAt } from '../../spans';
 import { defineKind } from '../kind';
 import type { HandReading, Measure, Scene, Strike } from '../scene';
 import { limbOf, typeOf } from '../strikes/strike-type';
@@ -54,7 +54,8 @@ export const otherHandAt = (scene: Scene, strike: Strike): HandReading | null =>
     const [{ tSec }, side] = [strike, otherSide(strike.side)];
     const within = (reachSec: number) =>
         readingsBetween(scene, side, tSec - reachSec, tSec + reachSec);
-    const alsoStriking = spanAt(busySpans(scene.strikes, side), tSec);
+    const nearby = between(scene.strikes, tSec - IN_VIEW_SEC, tSec + IN_VIEW_SEC);
+    const alsoStriking = spanAt(busySpans(nearby, side), tSec);
     if (!isSureStrike(strike, scene) || alsoStriking || !within(IN_VIEW_SEC).some(Boolean))
         return null;
     const around = typicalReading(within(AROUND_EXTENSION_SEC));

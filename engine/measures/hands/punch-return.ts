@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { roleSchema, sideSchema } from '~/contract/charts';
 
 import { between, indexesBetween } from '../../spans';
-import { defineKind } from '../kind';
+import { defineKind, secondsSchema } from '../kind';
 import type { Measure, Scene, Strike } from '../scene';
 import { limbOf } from '../strikes/strike-type';
 import { isDown } from './height-scale';
@@ -24,7 +24,7 @@ const TIMING_STEP_SEC = 0.11;
 export const punchReturnKind = defineKind('punch_return', z.enum(['level', 'low']), {
     role: roleSchema,
     side: sideSchema,
-    backSec: z.number().nonnegative().nullable(),
+    backSec: secondsSchema.nullable(),
 });
 
 /** The guard's own readings leave a striking hand out, so its heights are read here. */

@@ -4,8 +4,8 @@ import { roleSchema, sideSchema } from '~/contract/charts';
 
 import { indexesBetween, nearestIndex } from '../../spans';
 import { defineKind } from '../kind';
-import { CLARITY, LEAST_MOVE } from '../movement/moves';
-import { findJourneys, readSteps } from '../movement/travel';
+import { CLARITY, findMovesBack } from '../movement/moves';
+import { readSteps } from '../movement/travel';
 import { isInRange } from '../range';
 import type { Measure } from '../scene';
 import { handAt } from './by-role';
@@ -18,7 +18,7 @@ export const retreatGuardKind = defineKind('retreat_guard', z.enum(['up', 'down'
 });
 
 export const retreatGuard: Measure = (scene) =>
-    findJourneys(readSteps(scene), 'forward', -1, LEAST_MOVE)
+    findMovesBack(readSteps(scene))
         // From further out it may be a stroll during a break.
         .filter(({ startSec }) =>
             isInRange(scene.frames[nearestIndex(scene.frames, startSec)], scene),

@@ -1,14 +1,22 @@
-import type { RowOf } from '../kind';
+import { z } from 'zod';
+
+import { defineKind, type RowOf } from '../kind';
 import type { Measure } from '../scene';
 import { isLegStrike } from '../strikes/strike-type';
 import { findAttacks } from './attacks';
-import { afterStrikingKind } from './kinds';
 import { clinchWithin, firstReaction, movesWithin } from './reactions';
 import { readSteps } from './travel';
 
 const WATCH_SEC = 1.2;
 /** The hips come back with a kicking leg, which is no step away. */
 const LEG_LANDS_SEC = 0.4;
+
+/** What came next, at the time of an attack's last strike. */
+export const afterStrikingKind = defineKind(
+    'after_striking',
+    z.enum(['stays', 'back', 'angle', 'follows', 'clinch']),
+    {},
+);
 
 type Exit = RowOf<typeof afterStrikingKind>['value'];
 

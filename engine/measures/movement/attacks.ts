@@ -5,7 +5,7 @@ import type { Footage, Strike } from '../scene';
 import { isCounted } from '../strikes/strike-type';
 
 /** A longer pause ends a combination. */
-export const PAUSE_SEC = 1;
+const PAUSE_SEC = 1;
 
 /** An arm that goes out this soon before a clinch is reaching for the hold. */
 const REACH_SEC = 0.4;
@@ -17,17 +17,24 @@ interface Attack extends Span {
     confidence: number;
 }
 
+/** Strikes in order of time, grouped into single shots and combinations. */
+export const splitAtPauses = <Thrown extends { tSec: number }>(
+    strikes: readonly Thrown[],
+): Thrown[][] => {
+    const moments = strikes.map(({ tSec }) => ({ startSec: tSec, endSec: tSec }));
+    return joinSpans(moments, PAUSE_SEC).map(({ startSec, endSec }) =>
+        between(strikes, startSec, endSec + TOUCHING_SEC),
+    );
+};
+
 export const findAttacks = ({ frames, rules }: Footage, seen: readonly Strike[]): Attack[] => {
     const isReach = ({ tSec }: Strike) =>
         between(frames, tSec, tSec + REACH_SEC).some(({ contact }) => contact === 'clinch');
     const thrown = seen.filter((strike) => isCounted(strike, rules) && !isReach(strike));
-    const moments = thrown.map(({ tSec }) => ({ startSec: tSec, endSec: tSec }));
-    return joinSpans(moments, PAUSE_SEC).map((span) => {
-        const strikes = between(thrown, span.startSec, span.endSec + TOUCHING_SEC);
-        return {
-            ...span,
-            strikes,
-            confidence: Math.max(...strikes.map(({ confidence }) => confidence)),
-        };
-    });
+    return splitAtPauses(thrown).map((strikes) => ({
+        startSec: strikes[0].tSec,
+        endSec: strikes[strikes.length - 1].tSec,
+        strikes,
+        confidence: Math.max(...strikes.map(({ confidence }) => confidence)),
+    }));
 };

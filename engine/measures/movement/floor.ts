@@ -5,12 +5,12 @@ import { hipCentre } from '../../pose/skeleton';
 import { between } from '../../spans';
 import type { Fighter, FightFrame } from '../../tracking/fight';
 import type { CameraMove } from '../../tracking/scan';
+import { isSeen } from '../seen';
 
 /** Places are read this often, on a grid that is fixed to the video's clock. */
 export const STEP_SEC = 0.2;
 
 const SMOOTH_SEC = 0.25;
-const SEEN_SCORE = 0.5;
 
 /** Under the hips and level with the lower foot, as a camera that never moved would show it. */
 export interface FloorPlace extends Point {
@@ -34,13 +34,11 @@ const followedBy = (first: CameraMove, { zoom, shift }: CameraMove): CameraMove 
 const placeOf = (fighter: Fighter | null, { zoom, shift }: CameraMove): FloorPlace | null => {
     if (!fighter) return null;
     const { leftAnkle, rightAnkle, leftHip, rightHip } = fighter.joints;
-    const footY = max([leftAnkle, rightAnkle], ({ y, score }) =>
-        score >= SEEN_SCORE ? y : undefined,
-    );
+    const footY = max([leftAnkle, rightAnkle].filter(isSeen), ({ y }) => y);
     const hips = hipCentre(fighter.joints);
     // A foot within a torso length of hip level is in the air, or a guess at one that is out of view.
     if (footY === undefined || footY - hips.y < fighter.torso) return null;
-    if (Math.max(leftHip.score, rightHip.score) < SEEN_SCORE) return null;
+    if (![leftHip, rightHip].some(isSeen)) return null;
     return {
         x: (hips.x - shift.x) / zoom,
         y: (footY - shift.y) / zoom,

@@ -1,3 +1,5 @@
+import { retreatKind } from './retreats';
+import { moveKind } from './moves';
 import fc from 'fast-check';
 
 import { measurementSchema } from '~/contract/measurement';
@@ -6,7 +8,6 @@ import { advance, angleOff, circle, retreat } from '~/test/bouts/script';
 
 import { MOVEMENT_MEASURES } from '.';
 import { afterStriking } from './after-striking';
-import { moveKind, retreatKind } from './kinds';
 
 const CAMERA = { elevationDegrees: 15, noise: 0.04, framesPerSec: 10 };
 

@@ -1,6 +1,8 @@
+import { z } from 'zod';
+
+import { defineKind } from '../kind';
 import type { Measure } from '../scene';
-import { moveKind } from './kinds';
-import { findJourneys, readSteps, type Travel } from './travel';
+import { findJourneys, readSteps, type Step, type Travel } from './travel';
 
 /** In torso lengths, about 40 cm. Less is shuffling on the spot. */
 export const LEAST_MOVE = 0.8;
@@ -18,11 +20,17 @@ const DIRECTIONS = [
 /** A camera that looks down steeply stretches sideways travel, so it must lead by this much. */
 const SIDEWAYS_LEAD = 1.5;
 
+/** Left and right are the target's own. */
+export const moveKind = defineKind('move', z.enum(['forward', 'back', 'left', 'right']), {});
+
 const mainAxisOf = ({ forward, rightward }: Travel) =>
     Math.abs(rightward) > SIDEWAYS_LEAD * Math.abs(forward) ? 'rightward' : 'forward';
 
 /** The shortest moves are the likeliest to be scatter, so the longest make the first chips. */
 const beyondDoubt = (length: number) => 1 - 0.15 * (LEAST_MOVE / length) ** 2;
+
+export const findMovesBack = (steps: readonly Step[]) =>
+    findJourneys(steps, 'forward', -1, LEAST_MOVE);
 
 export const moves: Measure = (scene) => {
     const steps = readSteps(scene);

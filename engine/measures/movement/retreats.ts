@@ -1,5 +1,7 @@
+import { z } from 'zod';
+
+import { defineKind } from '../kind';
 import type { Measure } from '../scene';
-import { retreatKind } from './kinds';
 import { CLARITY, LEAST_MOVE } from './moves';
 import { findJourneys, readSteps, travelOver } from './travel';
 
@@ -9,6 +11,9 @@ const LEAST_RETREAT = 1.5;
 const STRAIGHT_UNDER = 0.36;
 /** Stepping off the line at the end of a retreat also makes it no straight one. */
 const TAIL_SEC = 0.4;
+
+/** A long way back, and the side that it bent to. */
+export const retreatKind = defineKind('retreat', z.enum(['straight', 'left', 'right']), {});
 
 export const retreats: Measure = (scene) => {
     const steps = readSteps(scene);

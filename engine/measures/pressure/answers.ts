@@ -1,15 +1,23 @@
+import { z } from 'zod';
+
 import { clamp } from '../../pose/geometry';
 import { between, lengthOf } from '../../spans';
-import type { RowOf } from '../kind';
+import { defineKind, type RowOf } from '../kind';
 import { findAttacks } from '../movement/attacks';
 import { clinchWithin, firstReaction, movesWithin, type Reaction } from '../movement/reactions';
 import { readSteps } from '../movement/travel';
 import type { Measure } from '../scene';
 import { findEpisodes } from './episodes';
-import { pressureAnswerKind } from './kinds';
 
 /** An answer is looked for until just after the episode ends, within these limits. */
 const WATCH_SEC = { after: 0.6, least: 1.5, most: 3 };
+
+/** The target's first answer, at the time when the opponent's advance or attack began. */
+export const pressureAnswerKind = defineKind(
+    'pressure_answer',
+    z.enum(['back', 'angle', 'clinch', 'counter', 'stays']),
+    {},
+);
 
 type Answer = Reaction<RowOf<typeof pressureAnswerKind>['value']>;
 

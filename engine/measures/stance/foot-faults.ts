@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { between } from '../../spans';
 import { defineKind } from '../kind';
 import { rangeOver } from '../range';
-import { findRuns, findWindows, LOOK_SEC, type FrameGroup } from '../runs';
+import { findRuns, findWindows, LOOK_SEC, middleItem, type FrameGroup } from '../runs';
 import type { Measure, Scene } from '../scene';
 import { leftAhead } from './forward';
 import { settledSideViews } from './side-view';
@@ -53,15 +53,17 @@ const findCrossings = (scene: Scene): FrameGroup[] => {
 export const footFaults: Measure = (scene) => {
     const { frames, stances } = scene;
     const found = {
-        sound: findWindows(frames, LOOK_SEC, (_, index) => !!stances[index].stance),
+        sound: findWindows(frames, (_, index) => !!stances[index].stance),
         square: findRuns(frames, (_, index) => stances[index].stance === 'square' || null),
         crossed: findCrossings(scene),
     };
     return (['sound', 'square', 'crossed'] as const).flatMap((value) =>
         found[value]
             .filter(({ indexes }) => rangeOver(scene, indexes))
-            .map(({ indexes }) => {
-                const { tSec, identity } = frames[indexes[indexes.length >> 1]];
+            .map(({ startSec, indexes }) => {
+                // Timed by its opening, so that two parts of a long video cannot both report it.
+                const opening = indexes.filter((index) => frames[index].tSec < startSec + LOOK_SEC);
+                const { tSec, identity } = frames[middleItem(opening)];
                 return footFaultKind.write({
                     tSec,
                     value,

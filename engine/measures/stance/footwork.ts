@@ -3,14 +3,16 @@ import { z } from 'zod';
 
 import { midpoint, type Point } from '../../pose/geometry';
 import { shoulderCentre, type Skeleton } from '../../pose/skeleton';
+import { between } from '../../spans';
 import type { FightFrame } from '../../tracking/fight';
 import { defineKind } from '../kind';
-import { findWindows, LOOK_SEC } from '../runs';
+import { findWindows, middleItem } from '../runs';
 import type { Measure } from '../scene';
 import { seesBoth } from './forward';
 import { findRhythm } from './rhythm';
 
 const LEAST_SEEN_SEC = 1.6;
+const LEAST_FEET_SHARE = 0.8;
 /** Of the head and shoulders; the size is in torso lengths. Between the two regularities it is unknown. */
 const BOUNCE = { size: 0.045, regular: 0.65, irregular: 0.5 };
 /** The scatter of the feet's place, in torso lengths. */
@@ -41,7 +43,7 @@ const pathOf = (frames: FightFrame[], pointOf: (joints: Skeleton) => Point) => {
     return path;
 };
 
-const classify = (frames: FightFrame[], seenSec: number): Footwork | null => {
+const classify = (frames: FightFrame[]): Footwork | null => {
     const neck = pathOf(frames, (joints) =>
         midpoint(shoulderCentre(joints), midpoint(joints.leftEar, joints.rightEar)),
     );
@@ -55,14 +57,15 @@ const classify = (frames: FightFrame[], seenSec: number): Footwork | null => {
 };
 
 export const footwork: Measure = ({ frames, stances, strikes }) =>
-    findWindows(frames, LOOK_SEC, () => true).flatMap(({ indexes, startSec, endSec, seenSec }) => {
+    findWindows(frames, () => true).flatMap(({ indexes, startSec, endSec, seenSec }) => {
         const inWindow = indexes.map((index) => frames[index]);
         const feetShare = mean(inWindow, ({ target }) => Number(seesBoth(target, 'Ankle'))) ?? 0;
-        const quiet = !strikes.some(({ tSec }) => tSec >= startSec && tSec < endSec);
-        const readable = feetShare >= 0.8 && indexes.every((index) => stances[index].stance);
-        const value = quiet && readable && seenSec >= LEAST_SEEN_SEC && classify(inWindow, seenSec);
+        const quiet = between(strikes, startSec, endSec).length === 0;
+        const readable =
+            feetShare >= LEAST_FEET_SHARE && indexes.every((index) => stances[index].stance);
+        const value = quiet && readable && seenSec >= LEAST_SEEN_SEC && classify(inWindow);
         if (!value) return [];
-        const { tSec, identity } = inWindow[inWindow.length >> 1];
+        const { tSec, identity } = middleItem(inWindow);
         return footworkKind.write({
             tSec,
             value,

@@ -3,6 +3,7 @@ import type { Span } from '~/contract/time';
 import type { FinePose } from '../../pose/skeleton';
 import { spanAt } from '../../spans';
 import type { Fighter, FightFrame } from '../../tracking/fight';
+import type { Who } from '../scene';
 import { forwardOf, leftAhead, seesBoth } from './forward';
 
 /** A lead of this many torso lengths makes three quarters of a full vote. */
@@ -49,7 +50,7 @@ const voteOf = (self: Fighter | null, other: Fighter | null): LeadVote => {
 
 export const castVotes = (
     frames: readonly FightFrame[],
-    who: 'target' | 'opponent',
+    who: Who,
     kicking: readonly Span[],
 ): LeadVote[] =>
     frames.map(({ tSec, contact, target, opponent }) => {

@@ -1,7 +1,7 @@
 import { mean } from 'd3-array';
 
 import type { Row } from '../kind';
-import { findWindows, LOOK_SEC } from '../runs';
+import { findWindows, middleItem } from '../runs';
 import type { Scene } from '../scene';
 import { settledSideViews, type SideView } from './side-view';
 
@@ -24,7 +24,7 @@ export const typicalPosture = (
         .sort((a, b) => a.value - b.value);
     if (readings.length * 2 <= views.length) return null;
     const confidence = mean(readings, (reading) => reading.confidence) ?? 0;
-    return { ...readings[readings.length >> 1], confidence };
+    return { ...middleItem(readings), confidence };
 };
 
 /** A posture at rest, once for each window that shows enough of it. */
@@ -33,7 +33,7 @@ export const postureWindows = (
     read: (view: SideView) => number | null,
 ): Reading[] => {
     const views = settledSideViews(scene);
-    return findWindows(scene.frames, LOOK_SEC, (_, index) => !!views[index])
+    return findWindows(scene.frames, (_, index) => !!views[index])
         .filter(({ seenSec }) => seenSec >= LEAST_SEEN_SEC)
         .flatMap(
             ({ indexes }) =>

@@ -6,7 +6,7 @@ import type { FightFrame } from '../../tracking/fight';
 import { nearbyMeans } from '../../tracking/nearby';
 import { facingOf } from '../range';
 import { findRuns } from '../runs';
-import type { Scene, StanceReading } from '../scene';
+import type { Scene, StanceReading, Who } from '../scene';
 import { isLegStrike } from '../strikes/strike-type';
 import { findLeadPath } from './lead-path';
 import { castVotes, type LeadVote } from './lead-votes';
@@ -80,7 +80,7 @@ const readShot = (
 /** A reading for each frame of each shot. */
 export const readStances = (
     shots: readonly Pick<Scene, 'frames' | 'strikes' | 'opponentStrikes'>[],
-    who: 'target' | 'opponent',
+    who: Who,
 ): StanceReading[][] => {
     const votes = shots.map(({ frames, strikes, opponentStrikes }) => {
         const kicks = (who === 'target' ? strikes : opponentStrikes).filter(isLegStrike);

@@ -5,7 +5,7 @@ import { stanceSchema } from '~/contract/charts';
 
 import { commonest } from '../../commonest';
 import { defineKind } from '../kind';
-import { findRuns, findWindows, LOOK_SEC } from '../runs';
+import { findRuns, findWindows } from '../runs';
 import type { Measure } from '../scene';
 import { readStances } from './read-stances';
 
@@ -21,7 +21,7 @@ export const stanceKind = defineKind('stance', stanceSchema, {});
 /** The commonest stance of a window with the feet in view, and the opponent's at the same moment. */
 export const stanceWindowKind = defineKind('stance_window', stanceSchema, {
     opponent: stanceSchema.nullable(),
-    opponentConfidence: z.number(),
+    opponentConfidence: z.number().min(0).max(1),
 });
 
 export const stanceSpans: Measure = ({ frames, stances }) =>
@@ -39,7 +39,7 @@ export const stanceSpans: Measure = ({ frames, stances }) =>
 export const stanceWindows: Measure = (scene) => {
     const { frames, stances } = scene;
     const [opponents] = readStances([scene], 'opponent');
-    return findWindows(frames, LOOK_SEC, (_, index) => !!stances[index].stance).flatMap(
+    return findWindows(frames, (_, index) => !!stances[index].stance).flatMap(
         ({ indexes, seenSec }) => {
             const held = commonest(indexes, (index) => stances[index].stance);
             if (!held || seenSec < GLIMPSE_SEC) return [];

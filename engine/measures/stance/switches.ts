@@ -7,8 +7,8 @@ import { between, TOUCHING_SEC } from '../../spans';
 import { defineKind } from '../kind';
 import { readSteps, travelOver } from '../movement/travel';
 import { findRuns, type Run } from '../runs';
-import type { Measure, Scene } from '../scene';
-import { isCounted, isLegStrike, limbOf, typeOf } from '../strikes/strike-type';
+import type { Measure, Scene, Strike } from '../scene';
+import { isCounted, limbOf, typeOf } from '../strikes/strike-type';
 import { staggeredSchema, type Staggered } from './stance-windows';
 
 /** A change of stance is a switch when it holds this long. */
@@ -21,7 +21,7 @@ const AFTER_SEC = 8;
 /** In torso lengths. */
 const RETREAT = 1;
 
-const precedingSchema = z.enum(['kick', 'punch', 'attacked', 'retreat', 'clinch']);
+const precedingSchema = z.enum(['kick', 'knee', 'elbow', 'punch', 'attacked', 'retreat', 'clinch']);
 export type Preceding = z.infer<typeof precedingSchema>;
 
 /** At the first frame in the new stance. A detail is `null` when none was seen. */
@@ -32,11 +32,11 @@ export const switchKind = defineKind('stance_switch', staggeredSchema, {
 
 const whatCameBefore = (scene: Scene, endSec: number): Preceding | null => {
     const startSec = endSec - BEFORE_SEC;
-    const own = between(scene.strikes, startSec, endSec).filter((strike) =>
-        isCounted(strike, scene.rules),
-    );
-    if (own.length > 0) return own.some(isLegStrike) ? 'kick' : 'punch';
-    if (between(scene.opponentStrikes, startSec, endSec).length > 0) return 'attacked';
+    const lastOf = (strikes: Strike[]) =>
+        between(strikes, startSec, endSec).findLast((strike) => isCounted(strike, scene.rules));
+    const own = lastOf(scene.strikes)?.family;
+    if (own) return own === 'kick' || own === 'knee' || own === 'elbow' ? own : 'punch';
+    if (lastOf(scene.opponentStrikes)) return 'attacked';
     if ((travelOver(readSteps(scene), { startSec, endSec })?.forward ?? 0) < -RETREAT)
         return 'retreat';
     const clinched = between(scene.frames, startSec, endSec).some(

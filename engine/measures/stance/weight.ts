@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { hipCentre, shoulderCentre } from '../../pose/skeleton';
 import { between } from '../../spans';
 import { defineKind } from '../kind';
-import { LEAST_MOVE } from '../movement/moves';
-import { findJourneys, readSteps } from '../movement/travel';
+import { findMovesBack } from '../movement/moves';
+import { readSteps } from '../movement/travel';
 import type { Measure } from '../scene';
 import { isCounted, isLegStrike } from '../strikes/strike-type';
 import { postureWindows, typicalPosture } from './posture';
@@ -38,8 +38,8 @@ export const weight: Measure = (scene) => {
         attack: scene.strikes
             .filter((strike) => !isLegStrike(strike) && isCounted(strike, scene.rules))
             .flatMap(({ tSec }) => over(tSec - AROUND_PUNCH_SEC, tSec + AROUND_PUNCH_SEC)),
-        retreat: findJourneys(readSteps(scene), 'forward', -1, LEAST_MOVE).flatMap(
-            ({ startSec, endSec }) => over(startSec, endSec),
+        retreat: findMovesBack(readSteps(scene)).flatMap(({ startSec, endSec }) =>
+            over(startSec, endSec),
         ),
     };
     return occasionSchema.options.flatMap((during) =>

@@ -1,10 +1,10 @@
 import type { ChartOf } from '~/contract/charts';
 
-import type { Evidence } from '../evidence';
-import { isStrongHabit } from '../habit';
-import type { FindingRule, Observation, Statement } from '../rule';
-import { isUsual, listed } from '../words';
+import type { Evidence } from './evidence';
+import { isRare, isStrongHabit, isUsual } from './habit';
 import { hasStrikes, sidewaysMoves } from './needs';
+import type { FindingRule, Observation, Statement } from './rule';
+import { listed } from './words';
 
 /** One of the things that a fighter may do in a situation. */
 interface Choice {
@@ -27,7 +27,8 @@ const CLEAR_LEAD = 1.5;
 
 const LOW_CAMERA = 'No sideways move was seen at all, and a low camera can hide them.';
 
-const tally = <Value extends string>(rows: Chosen<Value>[], choices: Choices<Value>) =>
+/** Every choice, even one never made, commonest first. */
+const countChoices = <Value extends string>(rows: Chosen<Value>[], choices: Choices<Value>) =>
     Object.entries<Choice>(choices)
         .map(([value, choice]) => {
             const examples = rows.filter((row) => row.value === value);
@@ -49,16 +50,19 @@ export const stateChoice = <Value extends string>(
     choices: Choices<Value>,
     { situation, unit, evidence }: Wording,
 ): Statement => {
-    const [most, ...rest] = tally(rows, choices).filter(({ count }) => count > 0);
+    const [most, ...rest] = countChoices(rows, choices).filter(({ count }) => count > 0);
     const share = most.count / rows.length;
     const outOf = `${most.count} of ${rows.length}`;
     const others = listed(rest.map(({ does, count }) => `${does} (${count})`));
-    const isHabit =
-        isStrongHabit(most.count, rows.length) &&
-        most.count >= CLEAR_LEAD * (rest.at(0)?.count ?? 0);
-    if (!isHabit) {
+    const also = others && ` Also ${others}.`;
+    const leads = most.count >= CLEAR_LEAD * (rest.at(0)?.count ?? 0);
+    if (!leads || !isStrongHabit(most.count, rows.length)) {
+        // Four of five is no even mix, only a small sample.
+        const tooFew = isRare(rows.length - most.count, rows.length);
         return {
-            text: `${situation}, shows no clear habit: ${most.does} (${outOf} ${unit}), but also ${others}.`,
+            text: tooFew
+                ? `${situation}, most often ${most.does}: ${outOf} ${unit}, too few to call it a habit.${also}`
+                : `${situation}, shows no clear habit: ${most.does} (${outOf} ${unit}), but also ${others}.`,
             examples: most.examples,
             importance: 0,
         };
@@ -66,12 +70,12 @@ export const stateChoice = <Value extends string>(
     const doubted = most.isNoSidestep && sidewaysMoves(evidence).length === 0;
     const habit = isUsual(most.count, rows.length) ? `usually ${most.does}` : most.does;
     return {
-        text: `${situation}, ${habit}: ${outOf} ${unit}.${others && ` Also ${others}.`}${doubted ? ` ${LOW_CAMERA}` : ''}`,
+        text: `${situation}, ${habit}: ${outOf} ${unit}.${also}${doubted ? ` ${LOW_CAMERA}` : ''}`,
         examples: most.examples,
         importance: doubted ? 0 : most.importance * share,
         figures: [{ value: outOf, label: most.label }],
         // The ideas are about striking.
-        idea: hasStrikes(evidence) ? most.idea : undefined,
+        idea: hasStrikes(evidence) && !doubted ? most.idea : undefined,
     };
 };
 
@@ -83,7 +87,7 @@ export const chartChoices = <Value extends string>(
     kind: 'shares',
     title,
     restsOn: [name],
-    rows: tally(rows, choices).map(({ label, count }) => ({
+    rows: countChoices(rows, choices).map(({ label, count }) => ({
         label,
         share: count / rows.length,
         figure: `${count} of ${rows.length}`,
