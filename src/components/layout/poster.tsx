@@ -12,12 +12,10 @@ import { Icon } from '../primitives/icon';
 
 interface PictureProps {
     uri: string | null | undefined;
-    /** What to keep in view when the picture is cropped. */
+    /** Whose head to keep in view when the picture is cropped. */
     focus?: PictureBox;
     style: StyleProp<ViewStyle>;
 }
-
-const WHOLE: PictureBox = [0, 0, 1, 1];
 
 const styles = StyleSheet.create((theme) => ({
     tile: {
@@ -30,17 +28,19 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** A frame of a video that fills its tile. */
-export const Picture = ({ uri, focus = WHOLE, style }: PictureProps) => (
+export const Picture = ({ uri, focus, style }: PictureProps) => (
     <View aria-hidden style={[styles.tile, style]}>
         {uri ? (
             <Image
                 source={{ uri }}
                 recyclingKey={uri}
                 cachePolicy="memory"
-                contentPosition={{
-                    left: `${(focus[0] + focus[2]) * 50}%`,
-                    top: `${(focus[1] + focus[3]) * 50}%`,
-                }}
+                contentPosition={
+                    focus && {
+                        left: `${(focus[0] + focus[2]) * 50}%`,
+                        top: `${focus[1] * 100}%`,
+                    }
+                }
                 style={{ width: '100%', height: '100%' }}
             />
         ) : (

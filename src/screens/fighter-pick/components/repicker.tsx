@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
@@ -7,7 +6,6 @@ import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/primitives/text';
 import type { Analysis } from '@/crud/records';
 import { goBack } from '@/helpers/go-back';
-import { paths } from '@/helpers/paths';
 import type { Corrections } from '@/hooks/use-corrections';
 
 import { useFrame } from '../use-frame';
@@ -25,10 +23,14 @@ export const Repicker = ({ analysis, videoName, corrections }: RepickerProps) =>
 
     const update = () => {
         if (frame.pick) corrections.follow(frame.pick);
-        router.dismissTo(paths.report(analysis.id));
+        goBack();
     };
     const footer = (
-        <Button label={t('report:corrections.update')} disabled={!frame.pick} onPress={update} />
+        <Button
+            label={t(analysis.kept ? 'report:corrections.update' : 'start')}
+            disabled={!frame.pick}
+            onPress={update}
+        />
     );
     return (
         <Screen header={<Header title={t('title')} onBack={goBack} />} footer={footer}>

@@ -51,10 +51,13 @@ const styles = StyleSheet.create((theme, rt) => ({
         backgroundColor: theme.colors.surface,
     }),
     person: { position: 'absolute', minWidth: theme.size.touch, minHeight: theme.size.touch },
+    // At the feet, since the head is what the fighter is known by.
     tick: {
-        alignSelf: 'flex-start',
+        position: 'absolute',
+        bottom: 0,
+        left: 0,
         padding: theme.space(1),
-        borderBottomRightRadius: theme.radius.icon,
+        borderTopRightRadius: theme.radius.icon,
         backgroundColor: theme.colors.accent,
     },
 }));

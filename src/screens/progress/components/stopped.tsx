@@ -21,7 +21,7 @@ interface StoppedProps {
 }
 
 export const Stopped = ({ analysis, state }: StoppedProps) => {
-    const { t } = useTranslation('progress');
+    const { t } = useTranslation(['progress', 'report']);
     const { id, failureReason, kept, keptSetup, revision, pulledVersion } = analysis;
     const { accessNow } = useAccount();
     const { analyses } = useWorkspace();
@@ -57,6 +57,13 @@ export const Stopped = ({ analysis, state }: StoppedProps) => {
                     disabled={needsPlan && !kept}
                     label={t(`${state}.action`)}
                     onPress={() => analyses.retry(id)}
+                />
+            )}
+            {!kept && !needsPlan && video.revisable && (
+                <Button
+                    kind="quiet"
+                    label={t('report:corrections.pickAgain')}
+                    onPress={() => router.push(paths.pickAgain(id))}
                 />
             )}
             {kept && kept.revision < revision && (
