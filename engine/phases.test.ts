@@ -26,3 +26,8 @@ test('rests and left-out parts are not analysed', () => {
         { startSec: 250, endSec: 430 },
     ]);
 });
+
+test('the last third ends exactly where the stretch does', () => {
+    const phases = planPhases({ stretch: { startSec: 0, endSec: 120.1 }, rounds: null });
+    expect(phases[2].endSec).toBe(120.1);
+});

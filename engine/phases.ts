@@ -16,7 +16,8 @@ export const planPhases = ({ stretch, rounds }: Omit<Bout, 'discipline'>): Plann
             index,
             label,
             startSec: at(index),
-            endSec: at(index + 1),
+            // Exact at the end, or rounding leaves a sliver of the stretch in no phase.
+            endSec: label === 'late' ? stretch.endSec : at(index + 1),
         }));
     }
     const phases: PlannedPhase[] = [];
