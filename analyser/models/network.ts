@@ -17,15 +17,14 @@ export interface Network extends InputSize {
     release(): void;
 }
 
-const readModel = async (files: ModelFiles, name: ModelName): Promise<Uint8Array> => {
+const compile = async (files: ModelFiles, name: ModelName, accelerator: Accelerator) => {
     const graph = new Uint8Array(await files[name].arrayBuffer());
-    if (name === 'blazePose' || name === 'thunder') return graph;
+    if (name === 'blazePose' || name === 'thunder') return loadAndCompile(graph, { accelerator });
     const weights = new Uint8Array(await files.moveNetWeights.arrayBuffer());
     const whole = new Uint8Array(graph.length + weights.length);
     whole.set(graph);
     whole.set(weights, graph.length);
-    discard(weights);
-    return whole;
+    return loadAndCompile(whole, { accelerator }).finally(() => discard(whole));
 };
 
 export const loadNetwork = async (
@@ -33,9 +32,7 @@ export const loadNetwork = async (
     name: ModelName,
     accelerator: Accelerator,
 ): Promise<Network> => {
-    const bytes = await readModel(files, name);
-    const model = await loadAndCompile(bytes, { accelerator });
-    discard(bytes);
+    const model = await compile(files, name, accelerator);
     const [{ shape }] = model.getInputDetails();
     const size = { width: shape[2], height: shape[1] };
     // BlazePose takes values from 0 to 1, and MoveNet from -1 to 1.
