@@ -2,6 +2,7 @@ import { DISCIPLINES, type Discipline } from '~/contract/disciplines';
 
 import type { Fight } from '../tracking/fight';
 import { readGuards } from './hands/read-guards';
+import { readSteps } from './movement/travel';
 import type { Footage, Scene, Strike, Who } from './scene';
 import { readStances } from './stance/read-stances';
 import { findStrikes } from './strikes/find-strikes';
@@ -27,5 +28,6 @@ export const readScenes = (
         ...footage,
         stances: stances[index],
         guards: readGuards(footage, footage.strikes),
+        steps: readSteps(footage),
     }));
 };

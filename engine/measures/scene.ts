@@ -3,6 +3,7 @@ import type { DisciplineRules } from '~/contract/disciplines';
 import type { Measurement } from '~/contract/measurement';
 
 import type { Shot } from '../tracking/fight';
+import type { Step } from './movement/travel';
 
 export type Who = 'target' | 'opponent';
 
@@ -64,6 +65,8 @@ export interface Scene extends Footage {
     stances: StanceReading[];
     /** One for each frame; `null` where no guard can be read. */
     guards: (GuardReading | null)[];
+    /** Both fighters' travel over the floor, where it could be read. */
+    steps: Step[];
 }
 
 /**

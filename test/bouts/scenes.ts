@@ -1,7 +1,6 @@
-import { DISCIPLINES, type Discipline } from '~/contract/disciplines';
-import { readGuards } from '~/engine/measures/hands/read-guards';
+import type { Discipline } from '~/contract/disciplines';
+import { readScenes } from '~/engine/measures/read-scenes';
 import type { Scene, Strike } from '~/engine/measures/scene';
-import { readStances } from '~/engine/measures/stance/read-stances';
 import { contains, nearestIndex } from '~/engine/spans';
 import type { Shot } from '~/engine/tracking/fight';
 
@@ -28,18 +27,5 @@ const trueStrikes = (script: BoutScript, who: Who, shot: Shot): Strike[] =>
 export const scenesOf = (
     script: BoutScript,
     { discipline = 'boxing', ...filming }: Filming & { discipline?: Discipline } = {},
-): Scene[] => {
-    const { shots, aspectRatio } = film(script, filming);
-    return shots.map((shot) => {
-        const footage = { ...shot, aspectRatio, rules: DISCIPLINES[discipline] };
-        const strikes = trueStrikes(script, 'target', shot);
-        const opponentStrikes = trueStrikes(script, 'opponent', shot);
-        return {
-            ...footage,
-            strikes,
-            opponentStrikes,
-            stances: readStances([{ ...footage, strikes, opponentStrikes }], 'target')[0],
-            guards: readGuards(footage, strikes),
-        };
-    });
-};
+): Scene[] =>
+    readScenes(film(script, filming), discipline, (shot, who) => trueStrikes(script, who, shot));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineKind } from '../kind';
-import { readSteps, travelOver, type Travel } from '../movement/travel';
+import { travelOver, type Travel } from '../movement/travel';
 import type { Measure } from '../scene';
 import { findBeginnings } from './beginnings';
 import { holdConfidence } from './contact-time';
@@ -22,15 +22,15 @@ const whoClosed = (approach: Travel | null) => {
     return Math.abs(margin) < CLEAR_MARGIN ? 'unclear' : margin > 0 ? 'target' : 'opponent';
 };
 
-export const clinchEntries: Measure = (scene) => {
-    const steps = readSteps(scene);
-    return findBeginnings('clinch', scene).map((opening) => {
+export const clinchEntries: Measure = (scene) =>
+    findBeginnings('clinch', scene).map((opening) => {
         const { tSec } = opening[0];
         return clinchEntryKind.write({
             tSec,
-            value: whoClosed(travelOver(steps, { startSec: tSec - APPROACH_SEC, endSec: tSec })),
+            value: whoClosed(
+                travelOver(scene.steps, { startSec: tSec - APPROACH_SEC, endSec: tSec }),
+            ),
             confidence: holdConfidence('clinch', opening),
             detail: {},
         });
     });
-};

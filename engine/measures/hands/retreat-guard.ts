@@ -5,7 +5,6 @@ import { roleSchema, sideSchema } from '~/contract/charts';
 import { indexesBetween, nearestIndex } from '../../spans';
 import { defineKind } from '../kind';
 import { CLARITY, findMovesBack } from '../movement/moves';
-import { readSteps } from '../movement/travel';
 import { isInRange } from '../range';
 import type { Measure } from '../scene';
 import { handAt } from './by-role';
@@ -18,7 +17,7 @@ export const retreatGuardKind = defineKind('retreat_guard', z.enum(['up', 'down'
 });
 
 export const retreatGuard: Measure = (scene) =>
-    findMovesBack(readSteps(scene))
+    findMovesBack(scene.steps)
         // From further out it may be a stroll during a break.
         .filter(({ startSec }) =>
             isInRange(scene.frames[nearestIndex(scene.frames, startSec)], scene),

@@ -5,7 +5,6 @@ import type { Measure } from '../scene';
 import { isLegStrike } from '../strikes/strike-type';
 import { findAttacks } from './attacks';
 import { clinchWithin, firstReaction, movesWithin } from './reactions';
-import { readSteps } from './travel';
 
 const WATCH_SEC = 1.2;
 /** The hips come back with a kicking leg, which is no step away. */
@@ -21,7 +20,7 @@ export const afterStrikingKind = defineKind(
 type Exit = RowOf<typeof afterStrikingKind>['value'];
 
 export const afterStriking: Measure = (scene) => {
-    const steps = readSteps(scene);
+    const { steps } = scene;
     return findAttacks(scene, scene.strikes).flatMap(({ strikes, endSec: tSec, confidence }) => {
         const startSec = tSec + (isLegStrike(strikes[strikes.length - 1]) ? LEG_LANDS_SEC : 0);
         const span = { startSec, endSec: startSec + WATCH_SEC };

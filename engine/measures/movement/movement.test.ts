@@ -1,3 +1,4 @@
+import { readSteps } from './travel';
 import { retreatKind } from './retreats';
 import { moveKind } from './moves';
 import fc from 'fast-check';
@@ -78,7 +79,10 @@ describe('moves', () => {
 
     it('swaps left and right in a mirrored video', () => {
         const scenes = filmed([TRAVELS.left]);
-        const mirrored = scenes.map((scene) => ({ ...scene, mirrored: true }));
+        const mirrored = scenes.map((scene) => ({
+            ...scene,
+            steps: readSteps({ ...scene, mirrored: true }),
+        }));
         expect(valuesIn(mirrored, moveKind)).toEqual(['right']);
     });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineKind } from '../kind';
 import type { Measure } from '../scene';
-import { findJourneys, readSteps, type Step, type Travel } from './travel';
+import { findJourneys, type Step, type Travel } from './travel';
 
 /** In torso lengths, about 40 cm. Less is shuffling on the spot. */
 export const LEAST_MOVE = 0.8;
@@ -32,9 +32,8 @@ const beyondDoubt = (length: number) => 1 - 0.15 * (LEAST_MOVE / length) ** 2;
 export const findMovesBack = (steps: readonly Step[]) =>
     findJourneys(steps, 'forward', -1, LEAST_MOVE);
 
-export const moves: Measure = (scene) => {
-    const steps = readSteps(scene);
-    return DIRECTIONS.flatMap(({ value, axis, sign }) =>
+export const moves: Measure = ({ steps }) =>
+    DIRECTIONS.flatMap(({ value, axis, sign }) =>
         findJourneys(steps, axis, sign, LEAST_MOVE)
             .filter((move) => mainAxisOf(move) === axis)
             .map((move) =>
@@ -47,4 +46,3 @@ export const moves: Measure = (scene) => {
                 }),
             ),
     );
-};

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineKind } from '../kind';
 import type { Measure } from '../scene';
 import { CLARITY, LEAST_MOVE } from './moves';
-import { findJourneys, readSteps, travelOver } from './travel';
+import { findJourneys, travelOver } from './travel';
 
 /** In torso lengths: two steps or more. */
 const LEAST_RETREAT = 1.5;
@@ -15,9 +15,8 @@ const TAIL_SEC = 0.4;
 /** A long way back, and the side that it bent to. */
 export const retreatKind = defineKind('retreat', z.enum(['straight', 'left', 'right']), {});
 
-export const retreats: Measure = (scene) => {
-    const steps = readSteps(scene);
-    return findJourneys(steps, 'forward', -1, LEAST_RETREAT).map((retreat) => {
+export const retreats: Measure = ({ steps }) =>
+    findJourneys(steps, 'forward', -1, LEAST_RETREAT).map((retreat) => {
         const { startSec, endSec, identity } = retreat;
         const { rightward, forward } =
             travelOver(steps, { startSec, endSec: endSec + TAIL_SEC }) ?? retreat;
@@ -30,4 +29,3 @@ export const retreats: Measure = (scene) => {
             detail: {},
         });
     });
-};

@@ -5,7 +5,6 @@ import { between, lengthOf } from '../../spans';
 import { defineKind, type RowOf } from '../kind';
 import { findAttacks } from '../movement/attacks';
 import { clinchWithin, firstReaction, movesWithin, type Reaction } from '../movement/reactions';
-import { readSteps } from '../movement/travel';
 import type { Measure } from '../scene';
 import { findEpisodes } from './episodes';
 
@@ -22,7 +21,7 @@ export const pressureAnswerKind = defineKind(
 type Answer = Reaction<RowOf<typeof pressureAnswerKind>['value']>;
 
 export const pressureAnswers: Measure = (scene) => {
-    const steps = readSteps(scene);
+    const { steps } = scene;
     const counters = findAttacks(scene, scene.strikes).flatMap(({ strikes }) =>
         strikes.map(({ tSec, confidence }): Answer => ({
             value: 'counter',

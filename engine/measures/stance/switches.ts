@@ -5,7 +5,7 @@ import { strikeTypeSchema } from '~/contract/disciplines';
 
 import { between, TOUCHING_SEC } from '../../spans';
 import { defineKind } from '../kind';
-import { readSteps, travelOver } from '../movement/travel';
+import { travelOver } from '../movement/travel';
 import { findRuns, type Run } from '../runs';
 import type { Measure, Scene, Strike } from '../scene';
 import { isCounted, limbOf, typeOf } from '../strikes/strike-type';
@@ -37,8 +37,7 @@ const whatCameBefore = (scene: Scene, endSec: number): Preceding | null => {
     const own = lastOf(scene.strikes)?.family;
     if (own) return own === 'kick' || own === 'knee' || own === 'elbow' ? own : 'punch';
     if (lastOf(scene.opponentStrikes)) return 'attacked';
-    if ((travelOver(readSteps(scene), { startSec, endSec })?.forward ?? 0) < -RETREAT)
-        return 'retreat';
+    if ((travelOver(scene.steps, { startSec, endSec })?.forward ?? 0) < -RETREAT) return 'retreat';
     const clinched = between(scene.frames, startSec, endSec).some(
         ({ contact }) => contact === 'clinch',
     );

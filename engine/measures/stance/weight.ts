@@ -4,7 +4,6 @@ import { hipCentre, shoulderCentre } from '../../pose/skeleton';
 import { between } from '../../spans';
 import { defineKind } from '../kind';
 import { findMovesBack } from '../movement/moves';
-import { readSteps } from '../movement/travel';
 import type { Measure } from '../scene';
 import { isCounted, isLegStrike } from '../strikes/strike-type';
 import { postureWindows, typicalPosture } from './posture';
@@ -38,7 +37,7 @@ export const weight: Measure = (scene) => {
         attack: scene.strikes
             .filter((strike) => !isLegStrike(strike) && isCounted(strike, scene.rules))
             .flatMap(({ tSec }) => over(tSec - AROUND_PUNCH_SEC, tSec + AROUND_PUNCH_SEC)),
-        retreat: findMovesBack(readSteps(scene)).flatMap(({ startSec, endSec }) =>
+        retreat: findMovesBack(scene.steps).flatMap(({ startSec, endSec }) =>
             over(startSec, endSec),
         ),
     };
