@@ -16,8 +16,9 @@ export const createAnalyser = (
     let accelerator: Promise<Accelerator> | undefined;
     return {
         inspect: (video, options) => inspectVideo(video, options?.anyLength ?? false),
-        pickFrame: async (video, tSec) => {
-            const { result } = await pool.run({ name: 'pickFrame', input: tSec ?? null, video });
+        pickFrame: async (video, tSec, options) => {
+            const input = { tSec, needsBoth: options?.needsBoth };
+            const { result } = await pool.run({ name: 'pickFrame', input, video });
             return { people: result.people, still: toStill(result.picture, result.tSec) };
         },
         survey: async (video, discipline) =>

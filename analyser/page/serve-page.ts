@@ -42,7 +42,8 @@ export const servePage = (analyser: Analyser<VideoFile>): void => {
     const calls: PageCalls = {
         ping: () => {},
         inspect: (video, anyLength) => analyser.inspect(open(video), { anyLength }),
-        pickFrame: (video, tSec) => analyser.pickFrame(open(video), tSec ?? undefined),
+        pickFrame: (video, tSec, needsBoth) =>
+            analyser.pickFrame(open(video), tSec ?? undefined, { needsBoth }),
         survey: (video, discipline) => analyser.survey(open(video), discipline),
         stills: (video, times, longSidePx) => analyser.stills(open(video), times, longSidePx),
         analyse: async (video, jobId, setup) => {

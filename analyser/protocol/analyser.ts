@@ -68,8 +68,11 @@ export interface AnalysisResult {
 export interface Analyser<Video> {
     /** Rejects with a `Refusal` that names the cause when the video cannot be analysed. */
     inspect(video: Video, options?: { anyLength: boolean }): Promise<VideoFacts>;
-    /** With no time, the first good frame that a short search finds. */
-    pickFrame(video: Video, tSec?: number): Promise<PickFrame>;
+    /**
+     * With no time, the first good frame that a short search finds. With `needsBoth`, a frame on
+     * which the fighters may share a box gives only one person.
+     */
+    pickFrame(video: Video, tSec?: number, options?: { needsBoth: boolean }): Promise<PickFrame>;
     survey(video: Video, discipline: Discipline): Promise<Survey>;
     stills(video: Video, times: number[], longSidePx: number): Promise<Still[]>;
     analyse(video: Video, job: AnalysisJob): Promise<AnalysisResult>;

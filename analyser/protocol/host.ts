@@ -108,7 +108,10 @@ export const createAnalyserHost = (carrier: Carrier): AnalyserHost => {
     return {
         inspect: (name, options) =>
             call(name, (page, video) => page.inspect(video, options?.anyLength ?? false)),
-        pickFrame: (name, tSec) => call(name, (page, video) => page.pickFrame(video, tSec ?? null)),
+        pickFrame: (name, tSec, options) =>
+            call(name, (page, video) =>
+                page.pickFrame(video, tSec ?? null, options?.needsBoth ?? false),
+            ),
         survey: (name, discipline) => call(name, (page, video) => page.survey(video, discipline)),
         stills: (name, times, longSidePx) =>
             call(name, (page, video) => page.stills(video, times, longSidePx)),

@@ -30,7 +30,7 @@ export interface VideoHandOver {
 export interface PageCalls {
     ping(): void;
     inspect(video: VideoRef, anyLength: boolean): Promise<VideoFacts>;
-    pickFrame(video: VideoRef, tSec: number | null): Promise<PickFrame>;
+    pickFrame(video: VideoRef, tSec: number | null, needsBoth: boolean): Promise<PickFrame>;
     survey(video: VideoRef, discipline: Discipline): Promise<Survey>;
     stills(video: VideoRef, times: number[], longSidePx: number): Promise<Still[]>;
     analyse(video: VideoRef, jobId: number, setup: Setup): Promise<AnalysisResult>;

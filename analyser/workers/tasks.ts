@@ -12,10 +12,14 @@ const PICK_STILL_PX = 1280;
 
 type Video = FrameSource & { durationSec: number };
 
-const pickFrame = async (askedSec: number | null, video: Video, models: PoseModels) => {
+const pickFrame = async (
+    { tSec: askedSec, needsBoth }: { tSec?: number; needsBoth?: boolean },
+    video: Video,
+    models: PoseModels,
+) => {
     const tSec = askedSec ?? (await findPickTime(video.durationSec, upToDamage(video), models));
     for await (const frame of video.framesAt([tSec])) {
-        const people = await findPeopleToPick(frame, video.aspectRatio, models);
+        const people = await findPeopleToPick(frame, video.aspectRatio, models, { needsBoth });
         return { people, picture: frame.read(PICK_STILL_PX), tSec: frame.tSec };
     }
     throw refuse.damaged();
