@@ -1,7 +1,7 @@
 import type { ChartOf } from '~/contract/charts';
 
 import type { Evidence } from './evidence';
-import { isRare, isStrongHabit, isUsual } from './habit';
+import { isFairSample, isStrongHabit, isUsual } from './habit';
 import { hasStrikes, sidewaysMoves } from './needs';
 import type { FindingRule, Observation, Statement } from './rule';
 import { listed } from './words';
@@ -54,15 +54,13 @@ export const stateChoice = <Value extends string>(
     const share = most.count / rows.length;
     const outOf = `${most.count} of ${rows.length}`;
     const others = listed(rest.map(({ does, count }) => `${does} (${count})`));
-    const also = others && ` Also ${others}.`;
     const leads = most.count >= CLEAR_LEAD * (rest.at(0)?.count ?? 0);
     if (!leads || !isStrongHabit(most.count, rows.length)) {
-        // Four of five is no even mix, only a small sample.
-        const tooFew = isRare(rows.length - most.count, rows.length);
+        const verdict = isFairSample(rows.length)
+            ? 'shows no clear habit'
+            : 'seen too few times to tell a habit';
         return {
-            text: tooFew
-                ? `${situation}, most often ${most.does}: ${outOf} ${unit}, too few to call it a habit.${also}`
-                : `${situation}, shows no clear habit: ${most.does} (${outOf} ${unit}), but also ${others}.`,
+            text: `${situation}, ${verdict}: ${most.does} (${outOf} ${unit}), but also ${others}.`,
             examples: most.examples,
             importance: 0,
         };
@@ -70,7 +68,7 @@ export const stateChoice = <Value extends string>(
     const doubted = most.isNoSidestep && sidewaysMoves(evidence).length === 0;
     const habit = isUsual(most.count, rows.length) ? `usually ${most.does}` : most.does;
     return {
-        text: `${situation}, ${habit}: ${outOf} ${unit}.${also}${doubted ? ` ${LOW_CAMERA}` : ''}`,
+        text: `${situation}, ${habit}: ${outOf} ${unit}.${others && ` Also ${others}.`}${doubted ? ` ${LOW_CAMERA}` : ''}`,
         examples: most.examples,
         importance: doubted ? 0 : most.importance * share,
         figures: [{ value: outOf, label: most.label }],

@@ -12,6 +12,9 @@ export const isStrongHabit = (count: number, outOf: number): boolean =>
 /** Clearly the greater part, in counts or in seconds. */
 export const isMost = (part: number, whole: number): boolean => part / whole >= 0.6;
 
+/** Enough chances to speak of what the fighter does in general. */
+export const isFairSample = (outOf: number): boolean => outOf >= 10;
+
 /** Whether "usually" may be said of n out of N. */
 export const isUsual = (count: number, outOf: number): boolean =>
-    outOf >= 10 && isMost(count, outOf);
+    isFairSample(outOf) && isMost(count, outOf);

@@ -25,10 +25,10 @@ export interface Trend<Row> {
     beyondScatter: boolean;
 }
 
-export const TOO_SHORT_FOR_A_TREND: Withheld = {
-    reason: 'Fewer than two phases were seen for long enough to compare.',
+export const tooShortForATrend = ({ rounds }: Evidence): Withheld => ({
+    reason: `No two ${rounds ? 'rounds' : 'parts of the fight (early, middle, late)'} were seen for long enough to compare.`,
     advice: 'Use a video of several rounds, filmed from one place.',
-};
+});
 
 /** Compares the first and last phases that were seen well. `null` when there are not two. */
 export const trendOf = <Row extends { tSec: number }>(

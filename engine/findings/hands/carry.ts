@@ -29,13 +29,10 @@ export const heightsOf = (evidence: Evidence, role: Role): HeightRow[] => {
 export const inBand = (rows: HeightRow[], band: GuardBand): HeightRow[] =>
     rows.filter(({ value }) => bandOf(value) === band);
 
-/** Where a hand lives: its share of time in each band, and the commonest. */
+/** Where a hand lives: its share of the windows in each band, and the commonest. */
 export const carryOf = (rows: HeightRow[]) => {
     const shares = Object.fromEntries(
-        guardBandSchema.options.map((band) => [
-            band,
-            seenSecOf(inBand(rows, band)) / seenSecOf(rows),
-        ]),
+        guardBandSchema.options.map((band) => [band, inBand(rows, band).length / rows.length]),
     ) as Record<GuardBand, number>;
     return { shares, usual: greatest(guardBandSchema.options, (band) => shares[band]) ?? 'chin' };
 };

@@ -6,9 +6,8 @@ import { guardHeightKind } from '../../measures/hands/guard-height';
 import { isDown } from '../../measures/hands/height-scale';
 import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
-import { seenSecOf } from '../time-account';
-import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
-import { duration, phaseName } from '../words';
+import { tooShortForATrend, trendOf, type PhaseLevel } from '../trend';
+import { phaseName } from '../words';
 import { heightsOf, type HeightRow } from './carry';
 import { handName } from './naming';
 import { rearDoubt } from './rear-doubt';
@@ -18,11 +17,10 @@ const DRIFT = { height: 0.15, share: 0.15 };
 
 const downOf = ({ rows }: PhaseLevel<HeightRow>) => rows.filter(({ value }) => isDown(value));
 
-const downShare = (level: PhaseLevel<HeightRow>) =>
-    seenSecOf(downOf(level)) / seenSecOf(level.rows);
+const downShare = (level: PhaseLevel<HeightRow>) => downOf(level).length / level.rows.length;
 
 const describe = (level: PhaseLevel<HeightRow>) =>
-    `${duration(seenSecOf(downOf(level)))} of ${duration(seenSecOf(level.rows))} in ${phaseName(level.phase)}`;
+    `${downOf(level).length} of ${level.rows.length} moments in ${phaseName(level.phase)}`;
 
 export const drift = defineFinding({
     name: 'drift',
@@ -37,7 +35,7 @@ export const drift = defineFinding({
             const trend = trendOf(heightsOf(evidence, role), ({ value }) => value, evidence);
             return trend ? [{ ...trend, role, fall: trend.first.level - trend.last.level }] : [];
         });
-        if (trends.length === 0) return TOO_SHORT_FOR_A_TREND;
+        if (trends.length === 0) return tooShortForATrend(evidence);
         const clearest = greatest(
             trends.filter(
                 ({ first, last, fall, beyondScatter }) =>
@@ -59,7 +57,7 @@ export const drift = defineFinding({
         const { role, first, last, fall } = clearest;
         const hand = handName(role, [...first.rows, ...last.rows]);
         return {
-            text: `The ${hand} is ${fall > 0 ? 'lower' : 'higher'} later on: down for ${describe(last)}, against ${describe(first)}.`,
+            text: `The ${hand} is ${fall > 0 ? 'lower' : 'higher'} later on: down in ${describe(last)}, against ${describe(first)}.`,
             examples: last.rows.filter(({ value }) => isDown(value) === fall > 0),
             importance: fall > 0 ? 0.6 : 0.2,
         };

@@ -4,8 +4,7 @@ import { EVIDENCE_FLOOR } from '~/contract/limits';
 import { isMost } from '../habit';
 import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
-import { seenSecOf } from '../time-account';
-import { capitalised, duration, percent } from '../words';
+import { capitalised, percent } from '../words';
 import { carryOf, heightsOf, inBand, seenShareOf, type HeightRow } from './carry';
 import { handName } from './naming';
 import { rearDoubt } from './rear-doubt';
@@ -18,9 +17,9 @@ const CARRIED: Record<GuardBand, string> = {
 };
 
 const describe = (rows: HeightRow[]): string => {
-    const { usual, shares } = carryOf(rows);
-    const seconds = `${duration(seenSecOf(inBand(rows, usual)))} of ${duration(seenSecOf(rows))}`;
-    return `${isMost(shares[usual], 1) ? '' : 'most often '}${CARRIED[usual]} (${seconds})`;
+    const { usual } = carryOf(rows);
+    const count = inBand(rows, usual).length;
+    return `${isMost(count, rows.length) ? '' : 'most often '}${CARRIED[usual]} (${count} of ${rows.length} moments checked)`;
 };
 
 const byRange = (rows: HeightRow[]): string => {

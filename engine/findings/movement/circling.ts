@@ -1,5 +1,5 @@
 import { otherSide } from '../../pose/skeleton';
-import { isUsual } from '../habit';
+import { isFairSample, isUsual } from '../habit';
 import { hasStrikes, HIDES_FEET, sidewaysMoves } from '../needs';
 import { defineFinding } from '../rule';
 
@@ -23,7 +23,7 @@ export const circling = defineFinding({
         const outOf = `${examples.length} of ${moves.length}`;
         if (share < ONE_SIDED || !isBeyondChance(examples.length, moves.length)) {
             return {
-                text: `Favours neither side clearly: ${outOf} sideways moves went to the fighter’s own ${side}.`,
+                text: `${isFairSample(moves.length) ? 'Favours neither side clearly' : 'Too few to tell a favoured side'}: ${outOf} sideways moves went to the fighter’s own ${side}.`,
                 examples,
                 importance: 0,
             };

@@ -37,7 +37,7 @@ it('charts each answer that the discipline allows', () => {
 it('calls four of five a small sample, not an even mix', () => {
     const { finding } = reportOn(rowsOf(pressureAnswerKind, { back: 4, counter: 1 }));
     expect(finding('pressure.first_answer')).toMatchObject({
-        text: 'Under pressure, most often backs away: 4 of 5 times, too few to call it a habit. Also counters (1).',
+        text: 'Under pressure, seen too few times to tell a habit: backs away (4 of 5 times), but also counters (1).',
         importance: 0,
     });
 });

@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 
 import type { Evidence } from '../evidence';
 import { defineFinding } from '../rule';
-import { TOO_SHORT_FOR_A_TREND, trendOf, type PhaseLevel } from '../trend';
+import { tooShortForATrend, trendOf, type PhaseLevel } from '../trend';
 import { phaseName } from '../words';
 import { footworkRows } from './footwork';
 import { lengthRows } from './length';
@@ -47,7 +47,7 @@ export const change = defineFinding({
                     : [];
             });
         });
-        if (trends.length === 0) return TOO_SHORT_FOR_A_TREND;
+        if (trends.length === 0) return tooShortForATrend(evidence);
         const clearest = greatest(
             trends.filter(({ beyondScatter, growth }) => beyondScatter && growth >= LEAST_GROWTH),
             ({ growth }) => growth,
