@@ -29,6 +29,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+    // By default Jest leaves a core idle, which is half of a small machine.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     projects: [
         {

@@ -4,28 +4,33 @@ import { findChromium } from './scripts/lib/chromium';
 
 const MINUTE_MS = 60_000;
 
-// The analyser takes every core, so tests take turns. Waits are long: they end a hang, and time nothing.
+// Waits are long: they end a hang, and time nothing.
 export default defineConfig({
-    workers: 1,
-    timeout: 15 * MINUTE_MS,
+    testDir: 'test',
+    workers: 2,
+    globalTimeout: 35 * MINUTE_MS,
+    timeout: 8 * MINUTE_MS,
     expect: { timeout: MINUTE_MS },
     forbidOnly: true,
     reporter: 'list',
-    use: { launchOptions: { executablePath: findChromium() }, actionTimeout: 2 * MINUTE_MS },
+    use: { launchOptions: { executablePath: findChromium() }, actionTimeout: MINUTE_MS },
+    // The order saves time: acceptance/1-afresh/ runs the pose models, and later tests reuse the poses.
     projects: [
-        {
-            name: 'analyser',
-            testDir: 'test',
-            testMatch: '*.spec.ts',
-            testIgnore: ['acceptance/**'],
-        },
-        { name: 'web-build', testDir: 'test/acceptance', testMatch: 'web-build.setup.ts' },
+        { name: 'web-build', testMatch: 'web-build.setup.ts' },
+        { name: 'pages', testMatch: 'test/{server,video}/*.spec.ts' },
+        { name: 'analyser-build', testMatch: 'analyser-build.setup.ts' },
         {
             name: 'acceptance',
-            testDir: 'test/acceptance',
-            testMatch: '*.spec.ts',
+            testMatch: 'test/acceptance/**/*.spec.ts',
             dependencies: ['web-build'],
             use: { screenshot: 'only-on-failure' },
+        },
+        {
+            name: 'analyser',
+            testMatch: '*.spec.ts',
+            testIgnore: 'test/{acceptance,server,video}/**',
+            dependencies: ['analyser-build'],
+            workers: 1,
         },
     ],
 });

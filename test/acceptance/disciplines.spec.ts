@@ -3,15 +3,15 @@ import { sum } from 'd3-array';
 import { MUAY_THAI_CLIP } from '~/test/bouts/clips/muay-thai';
 
 import { expect, test } from './harness/fixtures';
-import { openTab, startAnalysis, waitForReport } from './harness/steps';
+import { analyseFromKeptPoses } from './harness/kept-poses';
+import { openTab } from './harness/steps';
 
 const thrown = (type) =>
     MUAY_THAI_CLIP.script.target.filter(({ strike }) => strike === type).length;
 
 const analyseAs = async (phone, discipline) => {
     const { client } = await phone.signIn();
-    const id = await startAnalysis(phone.page, { clip: MUAY_THAI_CLIP, discipline });
-    await waitForReport(phone.page);
+    const id = await analyseFromKeptPoses(phone.page, { clip: MUAY_THAI_CLIP, discipline });
     return (await client.call('getAnalysis', { params: { id } })).report;
 };
 
@@ -34,6 +34,7 @@ test('check 2: a boxing report has no kicks and no Clinch/Ground tab', async ({ 
     expect(report.punchStats.map(({ type }) => type)).not.toContain('kick');
     // Nor do the kicks come back under another name.
     const counted = sum(report.punchStats, ({ count }) => count);
+    expect(counted).toBeGreaterThan(0);
     expect(counted).toBeLessThan(thrown('jab') + thrown('cross') + thrown('kick'));
 });
 

@@ -2,15 +2,15 @@ import { ASPECT_LABELS, DISCIPLINES } from '~/contract/disciplines';
 import { WALKS_OUT_CLIP } from '~/test/bouts/clips/walks-out';
 
 import { expect, test } from './harness/fixtures';
-import { openTab, startAnalysis, waitForReport } from './harness/steps';
+import { analyseFromKeptPoses } from './harness/kept-poses';
+import { openTab } from './harness/steps';
 
 test('check 5: with the fighter in view for 20 s, every aspect is not assessed and says why', async ({
     phone,
 }) => {
     const { page } = phone;
     const { client } = await phone.signIn();
-    const id = await startAnalysis(page, { clip: WALKS_OUT_CLIP, discipline: 'mma' });
-    await waitForReport(page);
+    const id = await analyseFromKeptPoses(page, { clip: WALKS_OUT_CLIP, discipline: 'mma' });
 
     for (const aspect of DISCIPLINES.mma.tabs) {
         const panel = await openTab(page, ASPECT_LABELS[aspect]);

@@ -1,5 +1,7 @@
 import { readdir } from 'node:fs/promises';
 
+import { min } from 'd3-array';
+
 import { ASPECT_LABELS } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 import { BANNER, RELIABILITY } from '~/report/labels';
@@ -77,12 +79,14 @@ test('check 10: the PDF has every tab, the badges and the notes with their times
     for (const { aspect } of report.tabs) expect(text).toContain(ASPECT_LABELS[aspect]);
     const assessed = report.findings.filter(({ timestamps }) => timestamps.length > 0);
     expect(assessed.length).toBeGreaterThan(10);
-    for (const finding of assessed) {
-        const card = text.slice(text.lastIndexOf(squeezed(finding.text)));
+    const headOf = ({ title, reliability }) => squeezed(title + RELIABILITY[reliability].word);
+    const starts = assessed.map((finding) => text.lastIndexOf(headOf(finding)));
+    for (const [index, finding] of assessed.entries()) {
+        const card = text.slice(starts[index], min(starts.filter((at) => at > starts[index])));
+        expect(card).toContain(headOf(finding));
         expect(card).toContain(squeezed(finding.text));
         expect(card).toContain(formatClock(finding.timestamps[0]));
         expect(card).toContain(squeezed(finding.reliabilityReason));
-        expect(text).toContain(squeezed(finding.title + RELIABILITY[finding.reliability].word));
     }
 });
 

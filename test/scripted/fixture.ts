@@ -1,14 +1,12 @@
-import path from 'node:path';
-
 import { test as base } from '@playwright/test';
 
 import { analyseFile, type FileAnalysis, type FileJob } from '~/scripts/analyse/analyse-file';
-import { buildAnalyser } from '~/scripts/build-analyser/build-analyser';
 import { folderTrack } from '~/scripts/lib/folder-track';
 import { openAnalyser } from '~/scripts/lib/node-analyser';
 
 import { tapOn, type Clip } from '../bouts/clips/clip';
 import type { Who } from '../bouts/motion';
+import { trackFolderOf } from '../pose/run-tracks';
 
 export { expect } from '@playwright/test';
 
@@ -22,19 +20,15 @@ interface Fixtures {
 export const test = base.extend<object, Fixtures>({
     analyse: [
         // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-        async ({}, provide, { project }) => {
-            await buildAnalyser();
+        async ({}, provide) => {
             const analyser = await openAnalyser();
-            const tracks = process.env.POSE_TRACKS ?? path.join(project.outputDir, 'pose-tracks');
+            const done: Record<string, Promise<FileAnalysis>> = {};
             await provide((clip, { who, ...choices } = {}) => {
                 const { tSec, x, y } = tapOn(clip, who);
-                return analyseFile(analyser, {
-                    video: clip.path,
-                    discipline: clip.discipline,
-                    pick: [tSec, x, y],
-                    track: folderTrack(path.join(tracks, clip.name)),
-                    ...choices,
-                });
+                const { path: video, discipline } = clip;
+                const job: FileJob = { video, discipline, pick: [tSec, x, y], ...choices };
+                const track = folderTrack(trackFolderOf(clip));
+                return (done[JSON.stringify(job)] ??= analyseFile(analyser, { ...job, track }));
             });
             await analyser.close();
         },

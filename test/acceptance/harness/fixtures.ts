@@ -1,27 +1,26 @@
-import { test as base, expect, type Request } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 
 import type { DevBackend } from '~/dev/server/backend';
 import type { Client } from '~/dev/server/client';
 import { MINUTE_MS } from '~/server/time';
 import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
 
+import { analyseFromKeptPoses } from './kept-poses';
 import { openPhone, type Phone } from './phone';
 import { type Site, startSite } from './site';
-import { startAnalysis, waitForReport } from './steps';
+import { waitForReport } from './steps';
 
 interface Sample extends Phone {
     id: string;
     email: string;
     client: Client;
-    /** Every request from "Analyse a fight" to the finished report. */
-    traffic: Request[];
 }
 
 interface ForEachTest {
     /** A fresh install, signed out. */
     phone: Phone;
     /**
-     * A phone that shows the finished report of the sample. The analysis runs once, so tests share
+     * A phone that shows the finished report of the sample. A worker's tests share
      * this phone and find each other's notes and links.
      */
     sample: Sample;
@@ -29,7 +28,7 @@ interface ForEachTest {
     backend: DevBackend;
 }
 
-const SLOW_SETUP = { scope: 'worker', timeout: 15 * MINUTE_MS } as const;
+const SLOW_SETUP = { scope: 'worker', timeout: 8 * MINUTE_MS } as const;
 
 export const test = base.extend<ForEachTest, { site: Site; analysedSample: Sample }>({
     site: [
@@ -62,10 +61,8 @@ export const test = base.extend<ForEachTest, { site: Site; analysedSample: Sampl
         async ({ browser, site }, provide) => {
             const phone = await openPhone(browser, site);
             const account = await phone.signIn();
-            const earlier = phone.requests.length;
-            const id = await startAnalysis(phone.page, { clip: SAMPLE_CLIP });
-            await waitForReport(phone.page);
-            await provide({ ...phone, ...account, id, traffic: phone.requests.slice(earlier) });
+            const id = await analyseFromKeptPoses(phone.page, { clip: SAMPLE_CLIP });
+            await provide({ ...phone, ...account, id });
             await phone.context.close();
         },
         SLOW_SETUP,

@@ -53,13 +53,18 @@ export const describeFight = async (page: Page, fight: Fight) => {
 };
 
 /** From the Library to Progress, following the clip's target. Returns the analysis's id. */
-export const startAnalysis = async (page: Page, fight: Fight): Promise<string> => {
+export const startAnalysis = async (
+    page: Page,
+    fight: Fight,
+    beforeStart?: (id: string) => Promise<void>,
+): Promise<string> => {
     await describeFight(page, fight);
     const stage = page.getByRole('radiogroup', { name: 'People in the frame' });
     // In every clip the target is on the left.
     await stage.getByRole('radio', { name: /^Person 1/ }).click(UNTIL_ANALYSED);
 
     const id = new URL(page.url()).pathname.split('/')[2];
+    await beforeStart?.(id);
     await button(page, 'Start').click();
     await expect(stage).toBeHidden();
     return id;

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -42,7 +43,9 @@ export const buildWebApp = async (): Promise<void> => {
     if (existsSync(STAMP_FILE) && readFileSync(STAMP_FILE, 'utf8') === stamp) return;
 
     const expo = [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--no-minify'];
-    await promisify(execFile)(process.execPath, expo, {
+    // Left to itself, Metro uses one core of two.
+    const workers = ['--max-workers', String(availableParallelism())];
+    await promisify(execFile)(process.execPath, [...expo, ...workers], {
         cwd: path.dirname(WEB_BUILD),
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
     });
