@@ -35,6 +35,8 @@ export interface Survey {
     /** A good frame to pick the fighter on. */
     bestSec: number;
     outlook: { aspect: Aspect; likely: boolean; reason: string | null }[];
+    /** The video stopped decoding before the last sample. */
+    cutShort?: boolean;
 }
 
 export interface AnalysisProgress {

@@ -114,6 +114,15 @@ test.each([
     expect(await result).toEqual(whole);
 });
 
+test('surveys again when the survey was cut short while the phone was locked', async () => {
+    const { host } = hostWith((_page, number) => ({ survey: () => ({ cutShort: number === 1 }) }));
+    const result = host.survey('a', 'boxing');
+    host.leave();
+    await beats(2);
+    host.wake();
+    expect(await result).toEqual({ cutShort: false });
+});
+
 test('believes damage that is still there in the foreground', async () => {
     const { host, pages } = hostWith(() => ({ analyse: () => ({ report: { brokeAtSec: 40 } }) }));
     const result = host.analyse('a', jobWith());

@@ -1,11 +1,12 @@
-import type { AnalysisResult } from './analyser';
+import type { AnalysisResult, Survey } from './analyser';
 import { Refusal } from './refusal';
 import { VideoBroke } from './video-broke';
 
 const blamesTheVideo = (outcome: unknown): boolean => {
     if (outcome instanceof Refusal) return ['damaged', 'cannot_decode'].includes(outcome.code);
     if (outcome instanceof VideoBroke) return true;
-    return (outcome as Partial<AnalysisResult> | undefined)?.report?.brokeAtSec !== undefined;
+    const result = outcome as Partial<AnalysisResult & Survey> | undefined;
+    return result?.cutShort === true || result?.report?.brokeAtSec !== undefined;
 };
 
 /** A phone takes decoders away from an app that leaves the front, and a good video then seems damaged. */

@@ -25,8 +25,15 @@ const pickFrame = async (
     throw refuse.damaged();
 };
 
-const survey = (discipline: Discipline, video: Video, models: PoseModels): Promise<Survey> =>
-    surveyVideo(video.durationSec, discipline, upToDamage(video), models);
+const survey = async (
+    discipline: Discipline,
+    video: Video,
+    models: PoseModels,
+): Promise<Survey> => {
+    let cutShort = false;
+    const frames = upToDamage(video, () => (cutShort = true));
+    return { ...(await surveyVideo(video.durationSec, discipline, frames, models)), cutShort };
+};
 
 const measure = async (part: PartToMeasure) => measurePart(part);
 
