@@ -4,7 +4,7 @@ import { disciplineSchema } from './disciplines';
 import { KEY_FRAME_LIMITS, OPPONENT_NAME_MAX, VIDEO_LIMITS } from './limits';
 import { measurementSchema } from './measurement';
 import { reportSchema } from './report';
-import { boutSchema } from './setup';
+import { boutSchema, pictureBoxSchema } from './setup';
 import { shareSchema } from './share';
 import { typedTextSchema } from './text';
 import { videoTimeSchema } from './time';
@@ -57,6 +57,8 @@ export const measurementBatchSchema = z.object({
 const keyFrameSchema = z.object({
     tSec: videoTimeSchema,
     jpegBase64: z.string().max(Math.ceil(KEY_FRAME_MAX_BYTES / 3) * 4),
+    /** Where the fighter is, when they were seen. */
+    box: pictureBoxSchema.optional(),
 });
 export type KeyFrame = z.infer<typeof keyFrameSchema>;
 

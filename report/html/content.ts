@@ -1,5 +1,6 @@
 import type { KeyFrame } from '~/contract/analysis';
 import type { Report } from '~/contract/report';
+import type { PictureBox } from '~/contract/setup';
 
 import type { Markup } from './markup';
 
@@ -16,6 +17,7 @@ export interface ReportContent<Frame = KeyFrame> {
 export interface FrameImage {
     tSec: number;
     src: string;
+    box?: PictureBox | null;
 }
 
 export interface Example {

@@ -1,8 +1,10 @@
 import { ASPECT_LABELS } from '~/contract/disciplines';
 import type { Finding, Reliability } from '~/contract/report';
+import type { PictureBox } from '~/contract/setup';
 import { formatClock } from '~/contract/time';
 
 import { FIRST_CHIPS } from '../arrange';
+import { gatherGaps, type Gap } from '../gaps';
 import { RELIABILITY, RELIABILITY_BARS, WORDS } from '../labels';
 import { splitClaim } from '../top-habits';
 import type { Example, FrameImage, Medium } from './content';
@@ -18,13 +20,27 @@ export const badge = (reliability: Reliability): Markup => {
     return html`<span class="badge"><span class="bars">${marks}</span>${phrase}</span>`;
 };
 
-export const frameImage = ({ src, tSec }: FrameImage, { imageLoading }: Medium): Markup =>
-    html`<img
-        class="frame"
-        loading="${imageLoading}"
-        src="${src}"
-        alt="The fight at ${formatClock(tSec)}"
-    />`;
+/** Dims all but the fighter, and outlines them. */
+const spotlight = ([left, top, right, bottom]: PictureBox): Markup => {
+    const outline = `M${left} ${top}V${bottom}H${right}V${top}Z`;
+    return html`<svg viewBox="0 0 1 1" preserveAspectRatio="none" aria-hidden="true">
+        <path class="fill-stage" d="M0 0H1V1H0Z${outline}" fill-opacity="0.4" />
+        <path
+            class="stroke-accent"
+            d="${outline}"
+            stroke-width="2"
+            vector-effect="non-scaling-stroke"
+        />
+    </svg>`;
+};
+
+export const frameImage = ({ src, tSec, box }: FrameImage, { imageLoading }: Medium): Markup =>
+    html`<div class="frame">
+        <div>
+            <img loading="${imageLoading}" src="${src}" alt="The fight at ${formatClock(tSec)}" />
+            ${box && spotlight(box)}
+        </div>
+    </div>`;
 
 /** A time where there is no video to play. */
 export const plainChip = (tSec: number): Markup =>
@@ -86,13 +102,13 @@ export const leadCard = (finding: Finding, frame: FrameImage | undefined, medium
         ${frame && frameImage(frame, medium)}
     </article>`;
 
-export const notAssessedCard = (what: {
-    title?: string;
-    reason: string;
-    advice?: string;
-}): Markup =>
-    html`<article class="card unseen">
-        <header>${what.title && html`<h3>${what.title}</h3>`} ${badge('not_assessed')}</header>
-        <p>${what.reason}</p>
-        ${aside(WORDS.advice, what.advice)}
+export const notAssessedCard = (all: readonly Gap[]): Markup => {
+    const { gaps, causes, advice } = gatherGaps(all);
+    const lines = gaps.map(({ title, reason }) =>
+        title ? html`<p class="plain"><b>${title}.</b> ${reason}</p>` : html`<p>${reason}</p>`,
+    );
+    return html`<article class="card unseen">
+        <header>${badge('not_assessed')}</header>
+        ${lines} ${causes && html`<p>${causes}</p>`} ${aside(WORDS.advice, advice.join(' '))}
     </article>`;
+};

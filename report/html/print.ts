@@ -61,8 +61,8 @@ export const printTitle = ({ opponentName, fightDate }: ReportContent): string =
 
 /** The PDF's source: one file with no script, which loads nothing. Browsers save it under its title. */
 export const renderPrintDocument = (content: ReportContent, fonts: PrintFonts): string => {
-    const keyFrames = content.keyFrames.map(({ tSec, jpegBase64 }) => ({
-        tSec,
+    const keyFrames = content.keyFrames.map(({ jpegBase64, ...frame }) => ({
+        ...frame,
         src: jpegUri(jpegBase64),
     }));
     return renderDocument(

@@ -16,7 +16,7 @@ const tabBlocks = (
     medium: Medium,
 ): Content[] => {
     const { tab, lead, pictures, table, others, withheld } = content;
-    if (tab.state === 'not_assessed') return [notAssessedCard(tab)];
+    if (tab.state === 'not_assessed') return [notAssessedCard([tab])];
     if (tab.state === 'not_applicable') {
         return [html`<p class="plain"><b>${TAB_STATE_LABELS[tab.state]}.</b> ${tab.reason}</p>`];
     }
@@ -25,11 +25,10 @@ const tabBlocks = (
         ...(table ? punchCards(table) : []),
         ...rows(pictures.map(pictureCard)),
         ...rows(others.map((finding) => findingCard(finding, medium))),
-        ...rows(
-            withheld.map((finding) =>
-                notAssessedCard({ ...finding, reason: finding.reliabilityReason }),
+        withheld.length > 0 &&
+            notAssessedCard(
+                withheld.map((claim) => ({ ...claim, reason: claim.reliabilityReason })),
             ),
-        ),
     ];
 };
 

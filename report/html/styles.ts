@@ -102,7 +102,10 @@ thead, tfoot tr + tr { color: var(--muted); }
 tbody tr, tfoot tr { border-top: 1px solid var(--raised); }
 tfoot tr:first-child > * { font-weight: 600; border-top: 1px solid var(--faint); }
 
-.frame { display: block; width: 100%; max-height: 20rem; object-fit: contain; border-radius: ${rem(RADIUS.tile)}; background: var(--stage); }
+.frame { width: 100%; clip-path: inset(0 round ${rem(RADIUS.tile)}); background: var(--stage); }
+.frame div { position: relative; width: fit-content; margin: auto; }
+.frame img { display: block; max-width: 100%; max-height: 20rem; }
+.frame svg { position: absolute; top: 0; width: 100%; height: 100%; }
 .frames { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); column-gap: 0.75rem; }
 figcaption { ${font('caption')} display: flex; align-items: center; gap: 0.5rem; margin-top: 0.5rem; }
 .note { display: flex; align-items: baseline; gap: 0.75rem; padding: 0.75rem 1rem; border-radius: ${rem(RADIUS.tile)}; background: var(--surface); }

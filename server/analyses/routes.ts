@@ -99,8 +99,9 @@ export const analysisRoutes = (services: Services): Handlers<Names> => {
                 const rows = (await readKeyFrames(tx, analysis)).filter(({ fileHandle }) =>
                     existsSync(files.pathOf(fileHandle)),
                 );
-                const frames = rows.map(async ({ tSec, fileHandle }) => ({
+                const frames = rows.map(async ({ tSec, box, fileHandle }) => ({
                     tSec,
+                    box: box ?? undefined,
                     jpegBase64: await readFile(files.pathOf(fileHandle), 'base64'),
                 }));
                 return { revision: analysis.revision, keyFrames: await Promise.all(frames) };

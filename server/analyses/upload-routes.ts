@@ -54,17 +54,17 @@ export const uploadRoutes = ({
         },
 
         sendKeyFrame: async ({ userId, params: { id }, body }) => {
-            const { revision, index, tSec } = body;
+            const { revision, index, tSec, box = null } = body;
             const jpeg = await decodeKeyFrame(body.jpegBase64);
             await stage({ userId, id, revision }, async (tx, analysis) => {
                 const fileHandle = `${framesFolder(analysis, revision)}/${index}.jpg`;
                 await files.write(fileHandle, jpeg);
                 await tx
                     .insert(keyFrames)
-                    .values({ analysisId: id, revision, index, tSec, fileHandle })
+                    .values({ analysisId: id, revision, index, tSec, box, fileHandle })
                     .onConflictDoUpdate({
                         target: [keyFrames.analysisId, keyFrames.revision, keyFrames.index],
-                        set: { tSec },
+                        set: { tSec, box },
                     });
             });
         },

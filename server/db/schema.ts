@@ -20,7 +20,7 @@ import type { AnalysisSummary } from '~/contract/analysis';
 import type { Discipline } from '~/contract/disciplines';
 import type { Measurement } from '~/contract/measurement';
 import type { Report } from '~/contract/report';
-import type { Bout } from '~/contract/setup';
+import type { Bout, PictureBox } from '~/contract/setup';
 import type { SharedVideoState } from '~/contract/share';
 
 const moment = () => timestamp({ withTimezone: true });
@@ -147,6 +147,7 @@ export const keyFrames = pgTable(
         revision: integer().notNull(),
         index: integer().notNull(),
         tSec: doublePrecision().notNull(),
+        box: json().$type<PictureBox>(),
         fileHandle: text().notNull(),
     },
     (table) => [primaryKey({ columns: [table.analysisId, table.revision, table.index] })],

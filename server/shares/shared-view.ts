@@ -79,7 +79,11 @@ export const serveSharedView = async (app: FastifyInstance, { db, clock, config 
             ...analysis,
             report,
             notes: notes.filter(({ deleted }) => !deleted),
-            keyFrames: frames.map(({ tSec }) => ({ tSec, src: `${base}/frames/${tSec}` })),
+            keyFrames: frames.map(({ tSec, box }) => ({
+                tSec,
+                box,
+                src: `${base}/frames/${tSec}`,
+            })),
         };
         const video = {
             ...analysis.video,

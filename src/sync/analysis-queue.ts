@@ -7,6 +7,7 @@ import { failures } from '@/locale/en/failures';
 import { Refusal, refuse } from '~/analyser/protocol/refusal';
 
 import type { SyncContext } from './context';
+import { markFrames } from './mark-frames';
 import { createRunner } from './runner';
 
 export interface Running {
@@ -34,18 +35,20 @@ export const createAnalysisQueue = (context: SyncContext, onAnalysed: () => void
         const { id, revision, setup, localVideo } = analysis;
         if (!setup || !localVideo || !hasOriginalVideo(analysis)) throw refuse.missing();
 
+        const { track } = files.of(id);
         const { measurements, ...result } = await analyser.analyse(localVideo.name, {
             setup,
-            track: files.of(id).track,
+            track,
             signal,
             onProgress: ({ done, secondsLeft }) => {
                 if (signal.aborted) return;
                 running.setState({ id, percent: Math.floor(done * 100), secondsLeft });
             },
         });
+        const keyFrames = await markFrames(result.keyFrames, track);
         if (signal.aborted) return;
         await reports.keepMeasurements(id, revision, measurements);
-        await reports.keep(id, { ...result, revision, preview: true });
+        await reports.keep(id, { ...result, keyFrames, revision, preview: true });
         analyses.update(id, { keptSetup: setup });
         analyses.advance(analysis, { status: 'uploading' });
         onAnalysed();

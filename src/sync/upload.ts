@@ -37,8 +37,8 @@ export const createUploader = (context: SyncContext) => {
                 const body = { revision, batch, measurements: inBatch };
                 return api.call('sendMeasurements', { params, body });
             }),
-            ...keyFrames.map(({ tSec, jpegBase64 }, index) => () => {
-                const body = { revision, index, tSec, jpegBase64 };
+            ...keyFrames.map((frame, index) => () => {
+                const body = { revision, index, ...frame };
                 return api.call('sendKeyFrame', { params, body });
             }),
         ];

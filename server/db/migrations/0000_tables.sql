@@ -29,6 +29,7 @@ CREATE TABLE "key_frames" (
 	"revision" integer NOT NULL,
 	"index" integer NOT NULL,
 	"t_sec" double precision NOT NULL,
+	"box" json,
 	"file_handle" text NOT NULL,
 	CONSTRAINT "key_frames_analysis_id_revision_index_pk" PRIMARY KEY("analysis_id","revision","index")
 );

@@ -13,7 +13,7 @@ export const fighterPick = {
     otherVideo: 'Choose a video',
     tooFew: {
         nobody: 'Nobody found in this frame',
-        alone: 'Only one person found',
+        alone: 'Only one fighter found',
         message: 'Move to a moment where both fighters stand apart and in full view.',
     },
     short: 'Nothing can be assessed in {{seconds}} s. A finding needs at least {{needed}}.',

@@ -13,7 +13,7 @@ export const useFrame = (videoName: string, firstSec?: number) => {
     const [draggedSec, setDraggedSec] = useState<number | null>(null);
     const { data, error, isFetching, refetch } = useQuery({
         queryKey: ['pick-frame', videoName, askedSec],
-        queryFn: () => analyser.pickFrame(videoName, askedSec),
+        queryFn: () => analyser.pickFrame(videoName, askedSec, { needsBoth: true }),
         placeholderData: keepPreviousData,
     });
     const previewUri = usePreview(videoName, draggedSec ?? (isFetching ? askedSec : null) ?? null);

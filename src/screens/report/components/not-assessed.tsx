@@ -6,22 +6,16 @@ import { Divided } from '@/components/layout/divided';
 import { Icon } from '@/components/primitives/icon';
 import { Row, Stack } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { type Gap, gatherGaps } from '~/report/gaps';
 import { TAB_STATE_LABELS, WORDS } from '~/report/labels';
-
-interface Gap {
-    /** A single claim has a title. A whole tab has none. */
-    title?: string;
-    reason: string;
-    advice?: string;
-}
 
 const styles = StyleSheet.create((theme) => ({
     card: { borderStyle: 'dashed', borderColor: theme.colors.faint },
 }));
 
 /** What the footage could not show, why, and what footage would. It has no figure or chip. */
-export const NotAssessed = ({ gaps }: { gaps: Gap[] }) => {
-    const advice = [...new Set(gaps.flatMap((gap) => gap.advice ?? []))];
+export const NotAssessed = (props: { gaps: Gap[] }) => {
+    const { gaps, causes, advice } = gatherGaps(props.gaps);
     return (
         <Card kind="outline" style={styles.card}>
             <Row gap={2}>
@@ -43,6 +37,7 @@ export const NotAssessed = ({ gaps }: { gaps: Gap[] }) => {
                             </Text>
                         </Stack>
                     ))}
+                    {!!causes && <Text variant="small">{causes}</Text>}
                 </Stack>
                 {advice.length > 0 && (
                     <Stack gap={1}>
