@@ -1,6 +1,6 @@
 import type { FighterPick } from '~/contract/setup';
 
-import { distance, toPictureBox, type Box } from '../pose/geometry';
+import { boxOverlap, distance, toPictureBox, type Box } from '../pose/geometry';
 import type { DecodedFrame, Picture, PoseModels } from '../pose/models';
 import type { Detection } from '../pose/skeleton';
 import { describeBody, isGrounded, isSound, torsosApart, type Body } from './body';
@@ -14,6 +14,8 @@ import { closerWindow } from './window';
 const WORTH_A_BOX = 0.1;
 /** In torso lengths. Boxes cannot tell: those of two people side by side overlap as much. */
 const SAME_PERSON = 0.35;
+/** On the ground it is the other way round, since the torso is often a guess. */
+const SAME_GROUNDED_BOX = 0.7;
 /** A bottle can pass for someone standing, so unless someone is plain the close look must agree. */
 const PLAINLY = { score: 0.42, poised: 0.3 };
 const CONFIRMED = 0.8;
@@ -28,6 +30,10 @@ export interface Viewed {
     /** The likeliest fighters first. */
     people: (Detection & Body)[];
 }
+
+const isSamePerson = (a: Body, b: Body): boolean =>
+    distance(a.centre, b.centre) <= SAME_PERSON * a.size ||
+    ([a, b].some(isGrounded) && boxOverlap(a.box, b.box) >= SAME_GROUNDED_BOX);
 
 /** Everyone on a single frame: a look at the whole picture, then a closer one at the likely pair. */
 export const viewFrame = async (
@@ -47,10 +53,7 @@ export const viewFrame = async (
     const close = window ? await look(window, 'quick') : [];
     const people: typeof wide = [];
     for (const person of [...wide, ...close].sort((a, b) => b.score - a.score)) {
-        const isNew = people.every(
-            ({ centre, size }) => distance(centre, person.centre) > SAME_PERSON * size,
-        );
-        if (isNew) people.push(person);
+        if (!people.some((known) => isSamePerson(known, person))) people.push(person);
     }
     return { picture, content, people: rankAsFighters(people) };
 };

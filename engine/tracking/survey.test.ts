@@ -107,6 +107,12 @@ describe('a pick frame', () => {
         expect(await findPeopleToPick(frameAt(3), STAGE_RATIO, unsure)).toHaveLength(boxes);
     });
 
+    it('boxes a lying fighter once, wherever each look puts their torso', async () => {
+        const [one, shifted] = [1, 1.1].map((x) => standAt({ x, pose: 'lying' }));
+        const twice = { findPeople: async () => [one, { ...shifted, box: one.box }] };
+        expect(await findPeopleToPick(frameAt(3), STAGE_RATIO, twice)).toHaveLength(1);
+    });
+
     it('gives a tap to the nearest chest, or to nobody', async () => {
         const people = await find();
         const tapped = [0.85, 0.87, 1.03, 1.5].map((x) =>
