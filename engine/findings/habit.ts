@@ -18,3 +18,6 @@ export const isFairSample = (outOf: number): boolean => outOf >= 10;
 /** Whether "usually" may be said of n out of N. */
 export const isUsual = (count: number, outOf: number): boolean =>
     isFairSample(outOf) && isMost(count, outOf);
+
+/** For ranking: the share as if five more chances had shown nothing, so 3 of 6 is under 12 of 24. */
+export const cautiousShare = (count: number, outOf: number): number => count / (outOf + 5);

@@ -8,6 +8,7 @@ import {
     type JointName,
     type Skeleton,
 } from '../pose/skeleton';
+import { boxBetween, pointBetween } from '../tracking/body';
 
 /** The joints that move least in a strike. */
 const TRUNK: JointName[] = ['nose', 'leftShoulder', 'rightShoulder', 'leftHip', 'rightHip'];
@@ -37,19 +38,12 @@ export const findAgain = (
 
 /** Where a person should be, `share` of the way from one sighting to the next. */
 export const expectBetween = (from: Detection, to: Detection, share: number): Detection => {
-    const mix = <Key extends string>(a: Record<Key, number>, b: Record<Key, number>, key: Key) =>
-        a[key] + (b[key] - a[key]) * share;
     return {
         score: 0,
-        box: {
-            left: mix(from.box, to.box, 'left'),
-            top: mix(from.box, to.box, 'top'),
-            right: mix(from.box, to.box, 'right'),
-            bottom: mix(from.box, to.box, 'bottom'),
-        },
+        box: boxBetween(from.box, to.box, share),
         joints: mapJoints((name) => {
             const [a, b] = [from.joints[name], to.joints[name]];
-            return { x: mix(a, b, 'x'), y: mix(a, b, 'y'), score: Math.min(a.score, b.score) };
+            return { ...pointBetween(a, b, share), score: Math.min(a.score, b.score) };
         }),
     };
 };

@@ -7,7 +7,7 @@ import type { Focus } from '~/contract/report';
 import { otherHandKind } from '../../measures/hands/other-hand';
 import type { RowOf } from '../../measures/kind';
 import type { Evidence } from '../evidence';
-import { isHabit, isRare, isStrongHabit } from '../habit';
+import { cautiousShare, isHabit, isRare, isStrongHabit } from '../habit';
 import { HIDES_HANDS } from '../needs';
 import { explain, type Withheld } from '../obstacles';
 import { countedStrikes } from '../punches/strikes';
@@ -83,23 +83,24 @@ const stateOtherHand = (
     }
     const drops = isHabit(dropped.length, rows.length) && dropped.length * 2 >= down.length;
     const examples = drops ? dropped : down;
-    const share = examples.length / rows.length;
     const hand = nameHand(rows, examples, occasion);
     const parts = [
         alreadyLow.length > 0 &&
             `was already low ${drops ? `on ${alreadyLow.length} more` : times(alreadyLow.length)}`,
         !drops && dropped.length > 0 && `dropped ${times(dropped.length)}`,
     ].filter((part) => part !== false);
+    const allTold = drops || alreadyLow.length + dropped.length === down.length;
+    const opening = allTold ? ' It' : ' Where the moment before was seen, it';
     return {
         text:
             `${drops ? `Drops the ${hand}` : `Has the ${hand} down`} ${when}: ${examples.length} ${outOf}.` +
-            (parts.length > 0 ? ` It ${listed(parts)}.` : ''),
+            (parts.length > 0 ? `${opening} ${listed(parts)}.` : ''),
         examples,
         figures: figure(examples.length, `${many} with the hand ${drops ? 'dropped' : 'down'}`),
         idea: isStrongHabit(examples.length, rows.length)
             ? `Meet the ${name} with a ${punchOver(examples)}.`
             : undefined,
-        importance: (drops ? 0.6 : 0.4) + 0.4 * share,
+        importance: (drops ? 0.65 : 0.3) + 0.4 * cautiousShare(examples.length, rows.length),
     };
 };
 

@@ -5,7 +5,7 @@ import { EVIDENCE_FLOOR } from '~/contract/limits';
 import { punchReturnKind } from '../../measures/hands/punch-return';
 import type { RowOf } from '../../measures/kind';
 import { atTrueSpeed, type Evidence } from '../evidence';
-import { isHabit, isStrongHabit } from '../habit';
+import { cautiousShare, isHabit, isStrongHabit } from '../habit';
 import { HIDES_HANDS } from '../needs';
 import { explain, type Withheld } from '../obstacles';
 import { defineFinding, type Statement } from '../rule';
@@ -54,7 +54,7 @@ const stateReturns = (
         idea: isStrongHabit(faults.length, thrown.length)
             ? `Follow it back with a ${punchOver(faults)}.`
             : undefined,
-        importance: 0.4 + (0.45 * faults.length) / thrown.length,
+        importance: 0.25 + 0.6 * cautiousShare(faults.length, thrown.length),
     };
 };
 

@@ -1,6 +1,7 @@
 import { otherSide } from '../../pose/skeleton';
 import { isFairSample, isUsual } from '../habit';
 import { hasStrikes, HIDES_FEET, sidewaysMoves } from '../needs';
+import { explain } from '../obstacles';
 import { defineFinding } from '../rule';
 
 const ONE_SIDED = 0.65;
@@ -22,8 +23,15 @@ export const circling = defineFinding({
         const share = examples.length / moves.length;
         const outOf = `${examples.length} of ${moves.length}`;
         if (share < ONE_SIDED || !isBeyondChance(examples.length, moves.length)) {
+            if (!isFairSample(moves.length)) {
+                return explain(
+                    'Too few sideways moves to tell a favoured side.',
+                    HIDES_FEET,
+                    evidence,
+                );
+            }
             return {
-                text: `${isFairSample(moves.length) ? 'Favours neither side clearly' : 'Too few to tell a favoured side'}: ${outOf} sideways moves went to the fighter’s own ${side}.`,
+                text: `Favours neither side clearly: ${outOf} sideways moves went to the fighter’s own ${side}.`,
                 examples,
                 importance: 0,
             };

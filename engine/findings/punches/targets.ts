@@ -8,6 +8,8 @@ import { defineFinding } from '../rule';
 import { capitalised, listed } from '../words';
 import { countedStrikes, strikesWord, type StrikeRow } from './strikes';
 
+const BODY_SHOTS_MISSED = 'Body shots are often missed, so expect more of them.';
+
 const legalAims = ({ rules }: Evidence) =>
     aimSchema.options.filter((aim) => aim !== 'legs' || rules.strikes.includes('kick'));
 
@@ -38,9 +40,9 @@ export const targets = defineFinding({
             `${rest.length === 0 ? 'all' : most.aimed.length} were aimed at the ${most.aim}`,
             ...rest.map(({ aim, aimed }) => `${aimed.length} at the ${aim}`),
         ];
-        const habit = usual ? `Usually goes for the ${most.aim}. ` : '';
+        const habit = usual && rest.length > 0 ? `Usually goes for the ${most.aim}. ` : '';
         return {
-            text: `${habit}Of ${strikes.length} ${strikesWord(evidence)} with a clear aim, ${listed(parts)}.`,
+            text: `${habit}Of ${strikes.length} ${strikesWord(evidence)} with a clear aim, ${listed(parts)}.${most.aim === 'body' ? '' : ` ${BODY_SHOTS_MISSED}`}`,
             examples: most.aimed,
             // Nearly everyone aims mostly at the head, so only another target is news.
             importance: usual && most.aim !== 'head' ? 0.55 : 0,

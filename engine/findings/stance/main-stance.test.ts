@@ -12,7 +12,7 @@ const standing = (windows) => [
 test('an even split names no one stance, lead hand or matchup', () => {
     const { finding } = reportOn(standing({ orthodox: 15, southpaw: 15 }));
     expect(finding('stance.main').text).toBe(
-        'Seen in both stances: orthodox for 50% of the 1:00 in which the feet could be read. Southpaw for 50%.',
+        'Seen in both stances: orthodox for 50% of the 1:00 in which the stance could be read. Southpaw for 50%.',
     );
     expect(finding('stance.lead-hand').figures[0].value).toBe('Either');
     expect(finding('stance.matchup').figures[0].value).toBe('Mixed');

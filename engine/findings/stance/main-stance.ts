@@ -53,7 +53,7 @@ export const mainStance = defineFinding({
             .map((stance) => ` ${capitalised(stance)} for ${percent(shareOf(stance))}.`);
         const { label, opening } = nameStance(most, evidence);
         return {
-            text: `${opening} ${percent(shareOf(most))} of the ${duration(seconds.all)} in which the feet could be read.${rest.join('')}`,
+            text: `${opening} ${percent(shareOf(most))} of the ${duration(seconds.all)} in which the stance could be read.${rest.join('')}`,
             examples: windows.filter(({ value }) => value === most),
             figures: [
                 { value: label, label: 'stance' },

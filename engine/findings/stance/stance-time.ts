@@ -18,7 +18,7 @@ export const FEET_IN_VIEW = {
 
 export const SIDE_ON = { ...FEET_IN_VIEW, needs: 'side-on moments with both feet in view' };
 
-/** The seconds in each stance, and in all: the time in which the feet could be read. */
+/** The seconds in each stance, and in all: the time in which the stance could be read. */
 export const stanceSeconds = ({ rows }: Evidence): Record<Stance | 'all', number> => {
     const [orthodox, southpaw, square] = (['orthodox', 'southpaw', 'square'] as const).map(
         (stance) =>

@@ -18,7 +18,7 @@ const switchesIn = (target, options) => bout(target, options, 14).rows(switchKin
 test('a southpaw leads with the right, and is open against an orthodox fighter', () => {
     const { report, finding } = bout([{ at: 0, stance: 'southpaw' }]);
     expect(report.findings[0].text).toBe(
-        'Southpaw: 100% of the 32 s in which the feet could be read.',
+        'Southpaw: 100% of the 32 s in which the stance could be read.',
     );
     expect(finding('stance.lead-hand').figures[0].value).toBe('Right');
     expect(finding('stance.matchup').figures[0].value).toBe('Open');

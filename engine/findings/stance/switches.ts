@@ -80,7 +80,7 @@ export const switches = defineFinding({
     title: 'Switching',
     state: (_, evidence) => {
         const changes = liveSwitches(evidence);
-        const inView = `in the ${duration(stanceSeconds(evidence).all)} in which the feet could be read`;
+        const inView = `in the ${duration(stanceSeconds(evidence).all)} in which the stance could be read`;
         const figures = [
             { value: `${changes.length}`, label: changes.length === 1 ? 'switch' : 'switches' },
         ];
