@@ -5,7 +5,7 @@ const shared = {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^~/(.*)$': '<rootDir>/$1' },
 };
 
-// These ship as source or as ES modules, so Babel has to see them.
+// These ship as source or as ES modules, so they have to be compiled.
 const UNCOMPILED = [
     '(jest-)?react-native',
     '@react-native',
@@ -17,6 +17,26 @@ const UNCOMPILED = [
     'standard-navigation',
 ];
 
+// Of those, these need none of Babel's plugins, and SWC compiles them many times faster.
+const PLAIN = [
+    'expo-router/build/(?!testing-library)',
+    'react-native-(gesture-handler|gifted-charts|keyboard-controller|reanimated|screens|svg)/',
+    '@shopify/flash-list/',
+    'gifted-charts-core/',
+    'lucide-react-native/',
+];
+
+const swcFor = (platform) => ({
+    jsc: {
+        parser: { syntax: 'typescript', tsx: true },
+        transform: {
+            react: { runtime: 'automatic' },
+            useDefineForClassFields: false,
+            optimizer: { simplify: false, globals: { envs: { EXPO_OS: `'${platform}'` } } },
+        },
+    },
+});
+
 const phone = (platform) => ({
     ...shared,
     displayName: platform,
@@ -24,7 +44,13 @@ const phone = (platform) => ({
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/test/phone/native-mocks.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+        [`/node_modules/(${PLAIN.join('|')})(?!.*NativeComponent).*\\.m?[jt]sx?$`]: [
+            '@swc/jest',
+            swcFor(platform),
+        ],
+        '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 

@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/lib/chromium';
+import { BROWSER_ARGS } from './test/browser-args';
 
 const MINUTE_MS = 60_000;
 
@@ -13,7 +14,10 @@ export default defineConfig({
     expect: { timeout: MINUTE_MS },
     forbidOnly: true,
     reporter: 'list',
-    use: { launchOptions: { executablePath: findChromium() }, actionTimeout: MINUTE_MS },
+    use: {
+        launchOptions: { executablePath: findChromium(), args: BROWSER_ARGS },
+        actionTimeout: MINUTE_MS,
+    },
     // The order saves time: acceptance/1-afresh/ runs the pose models, and later tests reuse the poses.
     projects: [
         { name: 'web-build', testMatch: 'web-build.setup.ts' },
@@ -25,10 +29,11 @@ export default defineConfig({
             dependencies: ['web-build'],
             use: { screenshot: 'only-on-failure' },
         },
+        { name: 'bridge', testMatch: 'test/bridge/*.spec.ts', dependencies: ['analyser-build'] },
         {
             name: 'analyser',
             testMatch: '*.spec.ts',
-            testIgnore: 'test/{acceptance,server,video}/**',
+            testIgnore: 'test/{acceptance,bridge,server,video}/**',
             dependencies: ['analyser-build'],
             workers: 1,
         },

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { analyseSample } from '~/dev/server/sample';
 import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
+import { sampleUpload } from '~/test/reports/upload';
 
 import { expect, test } from './harness/fixtures';
 import { button, describeFight, heading, waitForReport } from './harness/steps';
@@ -41,7 +41,7 @@ test('axe finds nothing serious on any screen', async ({ phone }) => {
     await button(page, 'See plans').click();
     await audit(page, page.getByRole('radio', { name: /^Annual/ }));
 
-    await client.analyse(await analyseSample());
+    await client.analyse(await sampleUpload());
     await page.goto('/');
     await describeFight(page, { clip: SAMPLE_CLIP, name: LONGEST_NAME });
     await button(page, 'Edit the details').click();

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { analyseSample } from '~/dev/server/sample';
+import { sampleUpload } from '~/test/reports/upload';
 
 import { expect, test } from './harness/fixtures';
 import { button, heading, shownText } from './harness/steps';
 
 const withReport = async (phone) => {
     const account = await phone.signIn();
-    const { id } = await account.client.analyse(await analyseSample());
+    const { id } = await account.client.analyse(await sampleUpload());
     await phone.page.reload();
     await expect(button(phone.page, /Ready/)).toBeVisible();
     return { ...account, id };

@@ -79,7 +79,7 @@ test('markup, quotes, emoji, Thai and Arabic appear as typed in the app, the lin
 }) => {
     const { page, context } = phone;
     const name = `<b>O'Neil</b> & "บัวขาว" 🥊 {{name}}`;
-    const markup = '<script>alert(x)</script> &amp; $t(back)';
+    const markup = '<script>alert(1)</script> &amp; $t(back)';
     const note = `${markup} 👊🏽 การ์ดตก يخفض يده`;
     await openPlayer(phone, name);
     await pickVideo(page);

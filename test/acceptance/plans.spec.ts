@@ -1,5 +1,5 @@
 import { TRIAL_DAYS } from '~/contract/limits';
-import { analyseSample } from '~/dev/server/sample';
+import { sampleUpload } from '~/test/reports/upload';
 
 import { expect, test } from './harness/fixtures';
 import { button, heading, openTab, shownText, waitForReport } from './harness/steps';
@@ -10,7 +10,7 @@ test('check 9: with access expired, a new analysis opens the Paywall and old rep
 }) => {
     const { page } = phone;
     const { client } = await phone.signIn('trial');
-    const old = await client.analyse(await analyseSample());
+    const old = await client.analyse(await sampleUpload());
     backend.clock.advance({ days: TRIAL_DAYS + 1 });
     await page.goto('/account');
     await expect(shownText(page, /^Access ended on/)).toBeVisible();

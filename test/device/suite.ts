@@ -37,8 +37,8 @@ export const setUpDevices = () => {
     beforeAll(async () => {
         backend = await startTestBackend({ rateLimits: NO_LIMITS });
         // One assessed tab is enough to tell reports apart, and is quick to make.
-        measurements = scout(SAMPLE_CLIP.script).measurements.filter(({ kind }) =>
-            ['view', 'strike'].includes(kind),
+        measurements = scout(SAMPLE_CLIP.script, { framesPerSec: 15 }).measurements.filter(
+            ({ kind }) => ['view', 'strike'].includes(kind),
         );
     });
     afterEach(() => {

@@ -34,7 +34,9 @@ interface Options extends Partial<Omit<Services, 'videos'>> {
     workOnChunk?(signal: AbortSignal): unknown;
 }
 
-const { measurements } = scout(SAMPLE_CLIP.script);
+/** What the app's analyser finds in any video. */
+export const SCOUTED = scout(SAMPLE_CLIP.script, { framesPerSec: 15 });
+
 const nothing = () => {};
 const nothingLater = async () => {};
 
@@ -57,7 +59,7 @@ export const renderApp = async (options: Options = {}): Promise<void> => {
     const wrapper = createAppRoot({
         ...device,
         videos: { ...device.videos, ...videos },
-        analyser: scriptedAnalyser(measurements, workOnChunk),
+        analyser: scriptedAnalyser(SCOUTED.measurements, workOnChunk),
         AnalyserView: () => null,
         previews: { near: async () => null },
         haptics: { tap: nothing, tick: nothing, success: nothing },

@@ -6,9 +6,14 @@ import { fingerprintOf } from '~/analyser/video/fingerprint';
 import type { Upload } from '~/dev/server/client';
 import { analyseSample } from '~/dev/server/sample';
 
+let sample: Promise<Upload> | undefined;
+
+/** The sample as another device would send it. It takes seconds to make, so it is made once. */
+export const sampleUpload = (): Promise<Upload> => (sample ??= analyseSample());
+
 /** An analysis of a video of any length: the sample's Measurements, as many times as they fit. */
 export const repeatSampleOver = async (file: string, durationSec: number): Promise<Upload> => {
-    const { details, bout, measurements, keyFrames } = await analyseSample();
+    const { details, bout, measurements, keyFrames } = await sampleUpload();
     const blob = await openAsBlob(file);
     const video = { durationSec, sizeBytes: blob.size, fingerprint: await fingerprintOf(blob) };
     return {

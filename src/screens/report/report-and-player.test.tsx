@@ -1,9 +1,7 @@
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import { formatClock } from '~/contract/time';
-import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
-import { scout } from '~/test/bouts/scout';
-import { renderApp } from '~/test/phone/render-app';
+import { renderApp, SCOUTED } from '~/test/phone/render-app';
 
 // The sheet's stand-in has no portal, so it lies in the screen that a sheet hides from screen readers.
 const IN_SHEET = { includeHiddenElements: true };
@@ -38,7 +36,7 @@ test('a chip opens the Player on its finding, and a note made there reaches the 
     const sharePdf = jest.fn(async () => {});
     const tap = jest.fn();
     await openReport('Boxing', { sharing: { sharePdf }, haptics: { tap, success: () => {} } });
-    const { title, timestamps } = scout(SAMPLE_CLIP.script).report.findings.find(
+    const { title, timestamps } = SCOUTED.report.findings.find(
         ({ aspect }) => aspect === 'punches',
     );
 

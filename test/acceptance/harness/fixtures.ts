@@ -4,6 +4,7 @@ import type { DevBackend } from '~/dev/server/backend';
 import type { Client } from '~/dev/server/client';
 import { MINUTE_MS } from '~/server/time';
 import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
+import { BROWSER_ARGS } from '~/test/browser-args';
 
 import { analyseFromKeptPoses } from './kept-poses';
 import { openPhone, type Phone } from './phone';
@@ -41,7 +42,8 @@ export const test = base.extend<ForEachTest, { site: Site; analysedSample: Sampl
     ],
 
     launchOptions: [
-        ({ launchOptions, site }, provide) => provide({ ...launchOptions, args: site.browserArgs }),
+        ({ launchOptions, site }, provide) =>
+            provide({ ...launchOptions, args: [...BROWSER_ARGS, ...site.browserArgs] }),
         { scope: 'worker' },
     ],
 

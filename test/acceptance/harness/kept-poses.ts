@@ -9,9 +9,6 @@ import { POSE_PIECE, trackFolderOf } from '~/test/pose/run-tracks';
 
 import { type Fight, startAnalysis, waitForReport } from './steps';
 
-/** For a test that runs the models on a whole clip: they take every core, and others want the poses. */
-export const ALONE = { lock: '-exclusive-' };
-
 const folderOnPhone = (page: Page, analysisId: string) =>
     page.evaluateHandle(async (id) => {
         const root = await navigator.storage.getDirectory();
