@@ -86,7 +86,7 @@ test('Fighter pick asks for another frame when it finds one person, and warns of
     });
     await describeFight();
 
-    await sees('Only one person found');
+    await sees('Only one fighter found');
     await sees(/^Nothing can be assessed in 25 s/);
     expect(screen.queryByRole('radio')).toBeNull();
     await press('Frame: more');
