@@ -20,6 +20,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
     kind?: keyof typeof KINDS;
     size?: 'small' | 'large';
     icon?: LucideIcon;
+    /** The label is only spoken. */
+    iconOnly?: boolean;
     busy?: boolean;
 }
 
@@ -44,6 +46,7 @@ export const Button = ({
     kind = 'primary',
     size = 'large',
     icon,
+    iconOnly,
     busy,
     style,
     ...rest
@@ -62,9 +65,11 @@ export const Button = ({
             ) : (
                 <>
                     {icon && <Icon as={icon} size={small ? 16 : 20} tone={tone} />}
-                    <Text variant={small ? 'label' : 'bodyStrong'} tone={tone} center>
-                        {label}
-                    </Text>
+                    {!iconOnly && (
+                        <Text variant={small ? 'label' : 'bodyStrong'} tone={tone} center>
+                            {label}
+                        </Text>
+                    )}
                 </>
             )}
         </Touchable>

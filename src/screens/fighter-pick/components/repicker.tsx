@@ -35,9 +35,11 @@ export const Repicker = ({ analysis, videoName, corrections }: RepickerProps) =>
     return (
         <Screen header={<Header title={t('title')} onBack={goBack} />} footer={footer}>
             <FighterField analysis={analysis} frame={frame} />
-            <Text variant="small" tone="muted" center>
-                {t('again')}
-            </Text>
+            {analysis.kept && (
+                <Text variant="small" tone="muted" center>
+                    {t('again')}
+                </Text>
+            )}
         </Screen>
     );
 };

@@ -7,7 +7,6 @@ import { Row } from '@/components/primitives/stack';
 import { LeaveOutSheet } from '@/components/report/leave-out-sheet';
 import type { Corrections } from '@/hooks/use-corrections';
 import { useStills } from '@/hooks/use-stills';
-import type { Still } from '~/analyser/protocol/analyser';
 import type { Sighting } from '~/contract/setup';
 
 import { useOpenReport } from '../hooks/use-open-report';
@@ -34,7 +33,9 @@ export const CorrectReport = ({ corrections }: { corrections: Corrections }) => 
         STILL_PX,
     );
     const [sheet, setSheet] = useState<'sighting' | 'leave_out' | 'rounds' | null>(null);
-    const [chosen, setChosen] = useState<{ sighting: Sighting; still?: Still } | null>(null);
+    const [chosen, setChosen] = useState<Sighting | null>(null);
+    const stillOf = ({ tSec }: Sighting) =>
+        stills.data?.[followed.findIndex((each) => each.tSec === tSec)];
     const close = () => setSheet(null);
 
     return (
@@ -46,16 +47,16 @@ export const CorrectReport = ({ corrections }: { corrections: Corrections }) => 
                 >
                     <ScrollView horizontal style={styles.bleed}>
                         <Row gap={2} style={styles.thumbs}>
-                            {followed.map((sighting, index) => {
-                                const thumb = { sighting, still: stills.data?.[index] };
+                            {followed.map((sighting) => {
                                 const choose = () => {
-                                    setChosen(thumb);
+                                    setChosen(sighting);
                                     setSheet('sighting');
                                 };
                                 return (
                                     <FollowedThumb
                                         key={sighting.tSec}
-                                        {...thumb}
+                                        sighting={sighting}
+                                        still={stillOf(sighting)}
                                         onPress={choose}
                                     />
                                 );
@@ -71,7 +72,8 @@ export const CorrectReport = ({ corrections }: { corrections: Corrections }) => 
             />
             {chosen && (
                 <SightingSheet
-                    {...chosen}
+                    sighting={chosen}
+                    still={stillOf(chosen)}
                     open={sheet === 'sighting'}
                     onLeaveOut={() => setSheet('leave_out')}
                     onDisown={() => {
@@ -85,7 +87,7 @@ export const CorrectReport = ({ corrections }: { corrections: Corrections }) => 
                 open={sheet === 'leave_out'}
                 analysis={analysis}
                 corrections={corrections}
-                aroundSec={chosen?.sighting.tSec ?? corrections.setup.stretch.startSec}
+                aroundSec={chosen?.tSec ?? corrections.setup.stretch.startSec}
                 onClose={close}
             />
             <RoundsSheet open={sheet === 'rounds'} corrections={corrections} onClose={close} />

@@ -15,6 +15,7 @@ import { TitledCard } from './titled-card';
 const HEIGHT = 180;
 const BANDS = 4;
 const AXIS_WIDTH = 28;
+const LABEL_HEIGHT = 18;
 /** With more phases than fit at this width each, the chart scrolls. */
 const NARROWEST_SLOT = 34;
 const WIDEST_BAR = 64;
@@ -22,11 +23,13 @@ const WIDEST_BAR = 64;
 const HEADROOM = 1.12;
 
 export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
-    const { colors, radius, space } = useUnistyles().theme;
+    const { theme, rt } = useUnistyles();
+    const { colors, radius, space } = theme;
     const { openAt } = useOpenPlayer();
     const [{ width }, onLayout] = useSize();
 
-    const plotWidth = width - AXIS_WIDTH;
+    const axisWidth = AXIS_WIDTH * rt.fontScale;
+    const plotWidth = width - axisWidth;
     const slot = Math.max(NARROWEST_SLOT, plotWidth / columns.length);
     const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
     const top = Math.max(BANDS, (max(columns, ({ perMinute }) => perMinute) ?? 0) * HEADROOM);
@@ -65,7 +68,6 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
                         initialSpacing={space(1.5)}
                         endSpacing={0}
                         disableScroll={slot > NARROWEST_SLOT}
-
                         barBorderTopLeftRadius={radius.icon}
                         barBorderTopRightRadius={radius.icon}
                         stepValue={step}
@@ -74,8 +76,9 @@ export const PaceChart = ({ columns }: { columns: PhaseColumn[] }) => {
                         rulesColor={colors.raised}
                         xAxisColor={colors.line}
                         xAxisLabelTextStyle={axisText}
+                        xAxisLabelsHeight={LABEL_HEIGHT * rt.fontScale}
                         yAxisThickness={0}
-                        yAxisLabelWidth={AXIS_WIDTH}
+                        yAxisLabelWidth={axisWidth}
                         yAxisTextStyle={axisText}
                     />
                 )}
