@@ -77,7 +77,7 @@ export const CorrectReport = ({ corrections }: { corrections: Corrections }) => 
                     open={sheet === 'sighting'}
                     onLeaveOut={() => setSheet('leave_out')}
                     onDisown={() => {
-                        corrections.add({ kind: 'not_my_fighter', ...chosen.sighting });
+                        corrections.add({ kind: 'not_my_fighter', ...chosen });
                         close();
                     }}
                     onClose={close}

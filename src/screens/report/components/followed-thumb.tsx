@@ -21,22 +21,27 @@ interface FollowedThumbProps {
 }
 
 const TILE = { width: 84, height: 112 };
-/** The share of the tile that the fighter may fill. */
-const FILLED = 0.72;
+/** The share of the tile that the fighter fills. */
+const FILLED = { usually: 0.72, atMost: 0.86 };
 
-/** Where the whole picture lies, so that the tile is covered and shows the fighter in its middle. */
+/** Brings a place towards the tile's middle. A picture that is smaller than the tile is centred. */
+const offsetFor = (middle: number, picture: number, tile: number) =>
+    picture < tile ? (tile - picture) / 2 : clamp(tile / 2 - middle * picture, tile - picture, 0);
+
+/** Where the whole picture lies, so that the tile shows all of the fighter, and is covered if it can be. */
 const placePicture = ([left, top, right, bottom]: PictureBox, aspectRatio: number) => {
     const fitting = Math.min(
         TILE.height / (bottom - top),
         TILE.width / (right - left) / aspectRatio,
     );
-    const height = Math.max(fitting * FILLED, TILE.height, TILE.width / aspectRatio);
+    const covering = Math.max(TILE.height, TILE.width / aspectRatio);
+    const height = clamp(covering, fitting * FILLED.usually, fitting * FILLED.atMost);
     const width = height * aspectRatio;
     return {
         width,
         height,
-        left: clamp((TILE.width - (left + right) * width) / 2, TILE.width - width, 0),
-        top: clamp((TILE.height - (top + bottom) * height) / 2, TILE.height - height, 0),
+        left: offsetFor((left + right) / 2, width, TILE.width),
+        top: offsetFor((top + bottom) / 2, height, TILE.height),
     };
 };
 
