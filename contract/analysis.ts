@@ -14,7 +14,7 @@ export const KEY_FRAME_MAX_BYTES = 512 * 1024;
 
 export const opponentNameSchema = typedTextSchema(OPPONENT_NAME_MAX, 'Enter the opponent’s name.');
 
-export const fightDateSchema = z.iso
+const fightDateSchema = z.iso
     .date('Enter a date.')
     .refine((date) => date >= '1890', 'Enter a date from 1890 on.');
 
