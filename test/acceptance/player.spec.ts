@@ -56,6 +56,8 @@ test('the strip opens the Player at the time under the finger, and keys drive it
         playbackRate: 0.5,
         paused: true,
     });
+    await expect(page.locator('video')).toHaveJSProperty('seeking', false);
+    await waitForVideo(page);
     await page.keyboard.press('Space');
     await expect.poll(() => timeOf(page)).toBeGreaterThan(5.2);
 });

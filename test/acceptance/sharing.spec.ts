@@ -1,10 +1,9 @@
-import { readdir } from 'node:fs/promises';
-
 import { min } from 'd3-array';
 
 import { ASPECT_LABELS } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 import { BANNER, RELIABILITY } from '~/report/labels';
+import { listFiles } from '~/test/server/fixtures';
 
 import { expect, test } from './harness/fixtures';
 import {
@@ -30,9 +29,7 @@ test('check 8: after 31 days a link shows the report and notes with “Video exp
     backend,
 }) => {
     const videosOnDisk = async () =>
-        (await readdir(backend.dataDir, { recursive: true })).filter((file) =>
-            file.endsWith('.mp4'),
-        );
+        (await listFiles(backend.dataDir, id)).filter((file) => file.endsWith('.mp4'));
 
     await addNoteAt(page, id, 12, 'squares up on the ropes');
     const url = await createLink(page);
