@@ -7,7 +7,7 @@ it('takes its pace from new work only, and never falls back', () => {
     expect(progressOf({ made: 0, kept: 50, left: 50 }).secondsLeft).toBeNull();
     nowSec = 23;
     const { done, secondsLeft } = progressOf({ made: 10, kept: 50, left: 40 });
-    expect(secondsLeft).toBe(80);
+    expect(secondsLeft).toBe(83);
     expect(done).toBeCloseTo(0.6, 1);
     expect(progressOf({ made: 11, kept: 50, left: 90 }).done).toBe(done);
 });
@@ -19,5 +19,5 @@ it('forgets a slow start, and is not misled by lanes that finish together', () =
         nowSec = atSec;
         return progressOf({ made: index + 1, kept: 0, left: 19 - index }).secondsLeft;
     });
-    expect(promises.slice(3)).toEqual([16, 15]);
+    expect(promises.slice(3)).toEqual([19, 18]);
 });

@@ -4,6 +4,7 @@ import type { AnalysisProgress } from './protocol/analyser';
 
 /** The rest is measuring and the key frames. */
 const MODELS_SHARE = 0.98;
+const FINISHING_SEC = 3;
 
 /** The pace is that of the latest chunks: the first ones pay for start-up, and a phone warms up. */
 const RECENT_SHARE = 0.4;
@@ -28,6 +29,9 @@ export const createProgress = (lanes: number, nowSec: () => number) => {
         if (made > marks[marks.length - 1].made) marks.push({ made, atSec: nowSec() });
         done = Math.max(done, (MODELS_SHARE * (made + kept)) / (made + kept + left));
         const secPerWork = pace();
-        return { done, secondsLeft: secPerWork === null ? null : left * secPerWork };
+        return {
+            done,
+            secondsLeft: secPerWork === null ? null : left * secPerWork + FINISHING_SEC,
+        };
     };
 };
