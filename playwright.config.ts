@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/lib/chromium';
-import { BROWSER_ARGS } from './test/browser-args';
 
 const MINUTE_MS = 60_000;
 
@@ -15,7 +14,7 @@ export default defineConfig({
     forbidOnly: true,
     reporter: 'list',
     use: {
-        launchOptions: { executablePath: findChromium(), args: BROWSER_ARGS },
+        launchOptions: { executablePath: findChromium() },
         actionTimeout: MINUTE_MS,
     },
     // The order saves time: acceptance/1-afresh/ runs the pose models, and later tests reuse the poses.

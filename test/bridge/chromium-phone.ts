@@ -3,14 +3,13 @@ import { buildAnalyser } from '~/scripts/build-analyser/build-analyser';
 import { loadInTab } from '~/scripts/lib/browser-carrier';
 import { launchChromium } from '~/scripts/lib/chromium';
 
-import { BROWSER_ARGS } from '../browser-args';
 import { rangedFiles } from './ranged-files';
 
 /** The phone's page and host logic, with a Chromium tab in the place of Android's web view. */
 export const openChromiumPhone = async () => {
     const pagePath = await buildAnalyser();
     // The web view's `allowFileAccessFromFileURLs`, without which a video element hides its pixels.
-    const browser = await launchChromium([...BROWSER_ARGS, '--allow-file-access-from-files']);
+    const browser = await launchChromium(['--allow-file-access-from-files']);
     const context = await browser.newContext();
     const rangeSizes: number[] = [];
     const host = createAnalyserHost(async (events) => ({

@@ -4,7 +4,6 @@ import type { DevBackend } from '~/dev/server/backend';
 import type { Client } from '~/dev/server/client';
 import { MINUTE_MS } from '~/server/time';
 import { SAMPLE_CLIP } from '~/test/bouts/clips/sample';
-import { BROWSER_ARGS } from '~/test/browser-args';
 
 import { analyseFromKeptPoses } from './kept-poses';
 import { openPhone, type Phone } from './phone';
@@ -42,8 +41,7 @@ export const test = base.extend<ForEachTest, { site: Site; analysedSample: Sampl
     ],
 
     launchOptions: [
-        ({ launchOptions, site }, provide) =>
-            provide({ ...launchOptions, args: [...BROWSER_ARGS, ...site.browserArgs] }),
+        ({ launchOptions, site }, provide) => provide({ ...launchOptions, args: site.browserArgs }),
         { scope: 'worker' },
     ],
 
