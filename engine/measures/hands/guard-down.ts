@@ -69,8 +69,7 @@ export const guardDownSpells: Measure = (scene) =>
             .map(({ indexes, startSec, endSec }) => {
                 const down = called(scene, indexes, hands);
                 const inRange = whileInRange(scene, down);
-                const shown = inRange.length > 0 ? inRange : down;
-                const clearest = greatest(shown, ({ confidence }) => confidence) ?? down[0];
+                const clearest = greatest(down, ({ confidence }) => confidence) ?? down[0];
                 return guardDownKind.write({
                     tSec: startSec,
                     endSec,
