@@ -2,6 +2,7 @@ import { type Browser, expect, test } from '@playwright/test';
 import { mean } from 'd3-array';
 
 import { VideoBroke } from '~/analyser/protocol/video-broke';
+import { percent } from '~/contract/percent';
 import { analyseFile, type FileAnalysis, type FileJob } from '~/scripts/analyse/analyse-file';
 
 import { tapOn } from '../bouts/clips/clip';
@@ -34,6 +35,15 @@ const agreement = <T>(ours: T[], theirs: T[], same: (a: T, b: T) => boolean) => 
     return mean([...matched(ours, theirs), ...matched(theirs, ours)]) ?? 0;
 };
 
+/** One borderline window that is counted or not changes a number in several sentences. */
+const saysTheSame = (a: string, b: string) => {
+    const numbers = (text: string) => (text.match(/\d+/g) ?? []).map(Number);
+    return (
+        a.replace(/\d+/g, '#') === b.replace(/\d+/g, '#') &&
+        numbers(a).every((number, index) => Math.abs(number - numbers(b)[index]) <= 1)
+    );
+};
+
 const assessed = ({ findings }: FileAnalysis) =>
     findings.filter(({ reliability }) => reliability !== 'not_assessed');
 
@@ -53,7 +63,7 @@ for (const [engine, openPhone] of Object.entries({
         const findings = agreement(
             assessed(ours),
             assessed(web),
-            (a, b) => a.text === b.text && a.reliability === b.reliability,
+            (a, b) => saysTheSame(a.text, b.text) && a.reliability === b.reliability,
         );
         const strikes = agreement(
             ours.strikes,
@@ -61,7 +71,7 @@ for (const [engine, openPhone] of Object.entries({
             (a, b) => a.type === b.type && Math.abs(a.tSec - b.tSec) <= SAME_STRIKE_SEC,
         );
         console.log(
-            `${engine}: ${findings} of ${assessed(web).length} findings and ${strikes} of ${web.strikes.length} strikes agree`,
+            `${engine}: ${percent(findings)} of ${assessed(web).length} findings and ${percent(strikes)} of ${web.strikes.length} strikes agree`,
         );
         expect(ours.mainStance).toBe(web.mainStance);
         expect(findings).toBeGreaterThanOrEqual(TOLERANCE.findings);
