@@ -49,15 +49,17 @@ test('the strip opens the Player at the time under the finger, and keys drive it
     await strip.click({ position: { x: width * 0.4, y: 20 } });
     await expect.poll(() => timeOf(page)).toBeCloseTo(30, 0);
 
-    for (const key of ['Home', 'ArrowRight', '.', '.', '.', ',', '2'])
+    for (const key of ['Home', 'ArrowRight', '.', '.', '.', ',', '2']) {
+        // On busy cores, Chromium now and then never ends a seek that overlaps others.
+        await expect(page.locator('video')).toHaveJSProperty('seeking', false);
+        await waitForVideo(page);
         await page.keyboard.press(key);
+    }
     expect(await videoState(page)).toMatchObject({
         currentTime: expect.closeTo(5 + 2 / 30, 2),
         playbackRate: 0.5,
         paused: true,
     });
-    await expect(page.locator('video')).toHaveJSProperty('seeking', false);
-    await waitForVideo(page);
     await page.keyboard.press('Space');
     await expect.poll(() => timeOf(page)).toBeGreaterThan(5.2);
 });
