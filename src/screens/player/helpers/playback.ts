@@ -13,6 +13,8 @@ export const SKIP_SEC = 5;
 const TICK_SEC = 1 / 30;
 /** A time that was rounded to just under a frame's start still names that frame. */
 const FRAME_SLACK = 0.1;
+/** Chromium can hang when sent back to the very time that it is still seeking, so targets differ. */
+const NUDGE = { sec: 1e-5, steps: 20 };
 
 /** Drives a player in the report's own time. Its ticking state is a store, apart from React's. */
 export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
@@ -23,6 +25,7 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
     // When the first frame comes late, Chromium's duration starts too short and grows with each seek.
     let cutShort: { tSec: number; duration: number } | null = null;
 
+    let seeks = 0;
     const seek = (toSec: number) => {
         const tSec = clamp(toSec, 0, lastFrameSec);
         state.setState({ tSec });
@@ -30,7 +33,8 @@ export const createPlayback = (player: VideoPlayer, facts: VideoFacts) => {
         const target = toPlayerSec(tSec, facts);
         const duration = facts.firstFrameSec > 0 ? player.duration : Infinity;
         cutShort = target > duration ? { tSec, duration } : null;
-        player.currentTime = target;
+        seeks += 1;
+        player.currentTime = target + NUDGE.sec * (seeks % NUDGE.steps);
     };
 
     const play = () => {
