@@ -50,7 +50,7 @@ test('the strip opens the Player at the time under the finger, and keys drive it
     await expect.poll(() => timeOf(page)).toBeCloseTo(30, 0);
 
     for (const key of ['Home', 'ArrowRight', '.', '.', '.', ',', '2']) {
-        // On busy cores, Chromium now and then never ends a seek that overlaps others.
+        // Each key waits for the picture of the one before.
         await expect(page.locator('video')).toHaveJSProperty('seeking', false);
         await waitForVideo(page);
         await page.keyboard.press(key);

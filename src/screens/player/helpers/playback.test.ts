@@ -81,3 +81,13 @@ test('a video that cannot play is reported, and leaving stops the ticks', () => 
     detach();
     expect(player.timeUpdateEventInterval).toBe(0);
 });
+
+test('stepping away and back reaches the same frame at a slightly different time', () => {
+    const { player, playback } = start();
+    const [there, , back] = [1, 1, -1].map((by) => {
+        playback.step(by);
+        return player.currentTime;
+    });
+    expect(back).not.toBe(there);
+    expect(back).toBeCloseTo(there, 3);
+});

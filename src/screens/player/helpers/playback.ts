@@ -13,7 +13,7 @@ export const SKIP_SEC = 5;
 const TICK_SEC = 1 / 30;
 /** A time that was rounded to just under a frame's start still names that frame. */
 const FRAME_SLACK = 0.1;
-/** Chromium can hang when sent back to the very time that it is still seeking, so targets differ. */
+/** Chromium can hang when a seek is turned back to the very time that it left, so targets differ. */
 const NUDGE = { sec: 1e-5, steps: 20 };
 
 /** Drives a player in the report's own time. Its ticking state is a store, apart from React's. */
