@@ -4,9 +4,8 @@ import type { Span } from '~/contract/time';
 import type { Fight, FightFrame } from '../../tracking/fight';
 import { nearbyMeans } from '../../tracking/nearby';
 import { facingOf } from '../range';
+import { isSeen } from '../seen';
 
-/** A joint is seen when it is more likely right than wrong. */
-const SEEN = 0.5;
 /** Each frame takes the view of most of this time on either side, so that flicker makes no rows. */
 const STEADY_SEC = 0.5;
 
@@ -16,25 +15,22 @@ interface ViewSpan extends Span {
 
 /** In the order in which they are named when several hold. */
 const SHORTFALLS: [View, (frame: FightFrame) => boolean][] = [
-    [
-        'feet_out',
-        ({ target: { joints } }) =>
-            Math.min(joints.leftAnkle.score, joints.rightAnkle.score) < SEEN,
-    ],
+    ['feet_out', ({ target: { joints } }) => ![joints.leftAnkle, joints.rightAnkle].every(isSeen)],
     [
         'hands_hidden',
-        ({ target: { joints } }) =>
-            Math.max(joints.leftWrist.score, joints.rightWrist.score) < SEEN,
+        ({ target: { joints } }) => ![joints.leftWrist, joints.rightWrist].some(isSeen),
     ],
     ['bad_angle', (frame) => !facingOf(frame)?.sideOn],
 ];
 
-const isSeen = ({ target: { joints } }: FightFrame) =>
+const showsTarget = ({ target: { joints } }: FightFrame) =>
     Object.values(joints).some(({ score }) => score > 0);
 
 const trackedViews = (frames: readonly FightFrame[]): ViewSpan[] => {
     const shares = SHORTFALLS.map(([, holds]) =>
-        nearbyMeans(frames, STEADY_SEC, (frame) => (isSeen(frame) ? Number(holds(frame)) : null)),
+        nearbyMeans(frames, STEADY_SEC, (frame) =>
+            showsTarget(frame) ? Number(holds(frame)) : null,
+        ),
     );
     return frames.map(({ tSec, spanSec, contact }, index) => {
         const shortfall = SHORTFALLS.find((_, which) => (shares[which][index] ?? 1) > 0.5);
