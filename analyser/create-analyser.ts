@@ -1,17 +1,17 @@
 import type { Accelerator } from '@litertjs/core';
 
-import { analyseVideo } from './analyse-video';
+import { analyseVideo, type Threads } from './analyse-video';
 import type { Analyser } from './protocol/analyser';
 import { takeStills } from './take-stills';
 import { inspectVideo } from './video/inspect';
 import { toStill } from './video/stills';
 import type { VideoFile } from './video/video-file';
-import type { Pool } from './workers/pool';
 
 export const createAnalyser = (
-    pool: Pool,
+    threads: Threads,
     chooseAccelerator: () => Promise<Accelerator>,
 ): Analyser<VideoFile> => {
+    const { pool } = threads;
     // Chosen at the first analysis, so that Fighter pick never waits for the check.
     let accelerator: Promise<Accelerator> | undefined;
     return {
@@ -25,6 +25,6 @@ export const createAnalyser = (
             (await pool.run({ name: 'survey', input: discipline, video })).result,
         stills: takeStills,
         analyse: async (video, job) =>
-            analyseVideo(video, job, pool, await (accelerator ??= chooseAccelerator())),
+            analyseVideo(video, job, threads, await (accelerator ??= chooseAccelerator())),
     };
 };

@@ -9,7 +9,9 @@ import { createPool } from './workers/pool';
 const MOST_WORKERS = 4;
 
 let kit: Promise<WorkerKit> | undefined;
-const newLane = async () => openLane(await (kit ??= unpackWorkerKit()));
+const openKit = () => (kit ??= unpackWorkerKit());
+const conductorUrl = async () => (await openKit()).conductorUrl;
+const newLane = async () => openLane(await openKit());
 const pool = createPool(Math.min(navigator.hardwareConcurrency, MOST_WORKERS), newLane);
 
-servePage(createAnalyser(pool, () => chooseAccelerator(newLane)));
+servePage(createAnalyser({ pool, conductorUrl }, () => chooseAccelerator(newLane)));

@@ -17,14 +17,19 @@ export const MODEL_FILE_NAMES = [
     'moveNetWide',
     'moveNetSquare',
     'moveNetWeights',
+    'moveNetHeads',
     'thunder',
+    'thunderHeads',
     'blazePose',
 ] as const;
 export type ModelFileName = (typeof MODEL_FILE_NAMES)[number];
-export type ModelFiles = Record<ModelFileName, Pick<Blob, 'arrayBuffer'>>;
+
+/** Gives a copy, which the caller may discard. */
+export type ReadModelFile = (name: ModelFileName) => Promise<ArrayBuffer>;
 
 /** `fast` needs relaxed SIMD, which WebKit lacks. */
 type RuntimeBuild = 'fast' | 'compat';
 
 /** What the build packs into the page, each gzipped in an element with its name as id. */
-export type AssetName = ModelFileName | `litert-${RuntimeBuild}-${'js' | 'wasm'}` | 'worker';
+export type AssetName =
+    ModelFileName | `litert-${RuntimeBuild}-${'js' | 'wasm'}` | 'worker' | 'conductor';

@@ -5,8 +5,8 @@ import type { Picture } from '~/engine/pose/models';
 import { mapJoints, type Detection, type Joint } from '~/engine/pose/skeleton';
 
 import { placeOnPicture, type Region } from './crop';
-import { HEAD, pairAt, pointedAt, toGrid, valueAt, type Grid } from './movenet-grid';
-import type { Network } from './network';
+import { centreAt, heatAt, toGrid, type Grid, type MoveNet } from './movenet-grid';
+import { pairsAt, pointedAt } from './movenet-heads';
 import { sigmoid } from './sigmoid';
 
 const MOST_PEOPLE = 6;
@@ -18,7 +18,7 @@ const findCentres = (grid: Grid): Joint[] => {
     const likely: Joint[] = [];
     for (let y = 0; y < grid.rows; y++) {
         for (let x = 0; x < grid.columns; x++) {
-            const logit = valueAt(grid, x, y, HEAD.centre);
+            const logit = centreAt(grid, x, y);
             if (logit >= LEAST_CENTRE_LOGIT) likely.push({ x, y, score: sigmoid(logit) });
         }
     }
@@ -33,8 +33,8 @@ const findCentres = (grid: Grid): Joint[] => {
 
 const readBox = (grid: Grid, cell: Point): Box => {
     const [size, centre] = [
-        pairAt(grid, cell, HEAD.boxSize),
-        pointedAt(grid, cell, HEAD.boxOffset),
+        pairsAt(grid, cell, 'boxSize')(0),
+        pointedAt(grid, cell, 'boxOffset')(0),
     ];
     const [halfWidth, halfHeight] = [Math.max(0, size.x) / 2, Math.max(0, size.y) / 2];
     return {
@@ -46,8 +46,7 @@ const readBox = (grid: Grid, cell: Point): Box => {
 };
 
 /** The hottest cell of the person's box, weighed by its nearness to where their centre points. */
-const readJoint = (grid: Grid, centre: Point, box: Box, joint: number): Joint => {
-    const guess = pointedAt(grid, centre, HEAD.guess + 2 * joint);
+const readJoint = (grid: Grid, guess: Point, box: Box, joint: number): Joint => {
     const spread = 0.3 * Math.min(grid.rows, grid.columns);
     const reach = Math.sqrt(7 * spread);
     const [left, right] = [
@@ -65,20 +64,21 @@ const readJoint = (grid: Grid, centre: Point, box: Box, joint: number): Joint =>
     };
     for (let y = Math.ceil(top); y < bottom; y++) {
         for (let x = Math.ceil(left); x < right; x++) {
-            const heat = sigmoid(valueAt(grid, x, y, HEAD.heat + joint));
+            const heat = sigmoid(heatAt(grid, x, y, joint));
             if (heat <= best.score) continue;
             const score = heat * Math.exp(-((y - guess.y) ** 2 + (x - guess.x) ** 2) / spread);
             if (score > best.score) best = { x, y, score };
         }
     }
-    return { ...pointedAt(grid, best, HEAD.offset + 2 * joint), score: best.score };
+    return { ...pointedAt(grid, best, 'offset')(joint), score: best.score };
 };
 
 const readPerson = (grid: Grid, centre: Joint, region: Region): Detection => {
     const place = (x: number, y: number) => placeOnPicture(region, x / grid.columns, y / grid.rows);
     const box = readBox(grid, centre);
+    const guessOf = pointedAt(grid, centre, 'guess');
     const joints = mapJoints((_, index) => {
-        const { x, y, score } = readJoint(grid, centre, box, index);
+        const { x, y, score } = readJoint(grid, guessOf(index), box, index);
         return { ...place(x, y), score };
     });
     const counted = Object.values(joints).filter(({ score }) => score > LEAST_COUNTED_JOINT);
@@ -92,15 +92,15 @@ const readPerson = (grid: Grid, centre: Joint, region: Region): Detection => {
 
 /** Runs MoveNet MultiPose on the smallest region of the network's shape that holds the window. */
 export const findPeople = (
-    network: Network,
+    network: MoveNet,
     picture: Picture,
     window: Box,
 ): Promise<Detection[]> => {
     const shape = network.width / network.height;
     const height = Math.max(window.bottom - window.top, (window.right - window.left) / shape);
     const region = { centre: boxCentre(window), width: height * shape, height, turn: 0 };
-    return network.run(picture, region, ([values]) => {
-        const grid = toGrid(values, network);
+    return network.run(picture, region, (outputs) => {
+        const grid = toGrid(outputs, network);
         return findCentres(grid)
             .map((centre) => readPerson(grid, centre, region))
             .filter(({ score }) => score > 0)

@@ -1,15 +1,15 @@
 import { gpuPays } from './gpu-check';
 
-const WASM = { ms: 50, values: [0.5, 120] };
+const WASM = { ms: 50, values: [0.5, -6, 3] };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it.each([
-    ['agrees and is faster', { ms: 10, values: [0.501, 120.2] }, true],
+    ['agrees and is faster', { ms: 10, values: [0.7, -6.2, 3.1] }, true],
     ['is hardly faster', { ms: 40, values: WASM.values }, false],
-    ['disagrees', { ms: 10, values: [0.7, 120] }, false],
-    ['gives no numbers', { ms: 10, values: [NaN, NaN] }, false],
+    ['disagrees', { ms: 10, values: [3, -6, 0.5] }, false],
+    ['loses a number', { ms: 10, values: [0.5, NaN, 3] }, false],
 ])('judges a GPU that %s', async (_, gpu, pays) => {
     const load = async (_name, accelerator) => ({
         run: async () => {

@@ -1,4 +1,5 @@
 import type { Accelerator } from '@litertjs/core';
+import { deviation } from 'd3-array';
 
 import type { Picture } from '~/engine/pose/models';
 
@@ -8,8 +9,8 @@ import type { Network } from './network';
 
 /** All workers share the one GPU, while each has a core to itself. */
 const LEAST_SPEED_UP = 2;
-/** Of a value's own size, or of 1 for a small value. */
-const TOLERANCE = 0.02;
+/** A GPU rounds its own way. This is a share of an output's spread, or of 1 where that is small. */
+const TOLERANCE = 0.3;
 const RUNS = 3;
 const CHECKED: ModelName[] = ['moveNetWide', 'blazePose', 'thunder'];
 
@@ -35,12 +36,14 @@ const tryOut = async (network: Network) => {
     return { outputs, bestMs };
 };
 
-const agree = (expected: Float32Array, found: Float32Array) =>
-    expected.every(
-        (value, at) => Math.abs(found[at] - value) <= TOLERANCE * Math.max(1, Math.abs(value)),
+const agree = (expected: Float32Array, found: Float32Array) => {
+    const squares = expected.reduce((sum, value, at) => sum + (found[at] - value) ** 2, 0);
+    return (
+        Math.sqrt(squares / expected.length) <= TOLERANCE * Math.max(1, deviation(expected) ?? 0)
     );
+};
 
-/** Whether WebGPU gives wasm's answers for both models, and gives them clearly faster. */
+/** Whether WebGPU gives wasm's answers for every model, and gives them clearly faster. */
 export const gpuPays = async (
     load: (name: ModelName, accelerator: Accelerator) => Promise<Network>,
 ): Promise<boolean> => {

@@ -1,32 +1,29 @@
-import type { Point } from '~/engine/pose/geometry';
+import { JOINT_NAMES } from '~/engine/pose/skeleton';
 
-import type { InputSize } from './assets';
+import type { Features, Heads } from './movenet-heads';
+import type { Network } from './network';
 
-/** Where each head starts in a cell of MoveNet's output. Pairs are y, then x. Thunder has no box. */
-export const HEAD = { centre: 0, heat: 1, guess: 18, offset: 52, boxSize: 86, boxOffset: 88 };
 const CELL_PX = 4;
 
-export interface Grid {
-    columns: number;
-    rows: number;
-    channels: number;
-    values: Float32Array;
+export interface MoveNet extends Network {
+    heads: Heads;
 }
 
-export const toGrid = (values: Float32Array, { width, height }: InputSize): Grid => {
-    const [columns, rows] = [width / CELL_PX, height / CELL_PX];
-    return { columns, rows, channels: values.length / columns / rows, values };
-};
+/** What a MoveNet says of each cell of its input. */
+export interface Grid extends Features {
+    centres: Float32Array;
+    heat: Float32Array;
+}
 
-export const valueAt = (grid: Grid, x: number, y: number, channel: number): number =>
-    grid.values[(y * grid.columns + x) * grid.channels + channel];
+export const toGrid = (
+    [centres, heat, features]: Float32Array[],
+    { width, height, heads }: MoveNet,
+): Grid => ({ columns: width / CELL_PX, rows: height / CELL_PX, centres, heat, features, heads });
 
-export const pairAt = (grid: Grid, { x, y }: Point, channel: number): Point => ({
-    x: valueAt(grid, x, y, channel + 1),
-    y: valueAt(grid, x, y, channel),
-});
+/** The logit that a person's centre is in this cell. */
+export const centreAt = (grid: Grid, x: number, y: number): number =>
+    grid.centres[y * grid.columns + x];
 
-export const pointedAt = (grid: Grid, cell: Point, channel: number): Point => {
-    const offset = pairAt(grid, cell, channel);
-    return { x: cell.x + offset.x, y: cell.y + offset.y };
-};
+/** The logit that such a joint is in this cell. */
+export const heatAt = (grid: Grid, x: number, y: number, joint: number): number =>
+    grid.heat[(y * grid.columns + x) * JOINT_NAMES.length + joint];

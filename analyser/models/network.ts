@@ -2,7 +2,7 @@ import { loadAndCompile, Tensor, type Accelerator } from '@litertjs/core';
 
 import type { Picture } from '~/engine/pose/models';
 
-import type { InputSize, ModelFiles, ModelName } from './assets';
+import type { InputSize, ModelName, ReadModelFile } from './assets';
 import { createInput, crop, type Region } from './crop';
 import { discard } from './discard';
 
@@ -14,25 +14,27 @@ export interface Network extends InputSize {
         region: Region,
         decode: (outputs: Float32Array[]) => Result,
     ): Promise<Result>;
-    release(): void;
 }
 
-const compile = async (files: ModelFiles, name: ModelName, accelerator: Accelerator) => {
-    const graph = new Uint8Array(await files[name].arrayBuffer());
-    if (name === 'blazePose' || name === 'thunder') return loadAndCompile(graph, { accelerator });
-    const weights = new Uint8Array(await files.moveNetWeights.arrayBuffer());
+const readTflite = async (read: ReadModelFile, name: ModelName): Promise<Uint8Array> => {
+    const graph = new Uint8Array(await read(name));
+    if (name === 'blazePose' || name === 'thunder') return graph;
+    const weights = new Uint8Array(await read('moveNetWeights'));
     const whole = new Uint8Array(graph.length + weights.length);
     whole.set(graph);
     whole.set(weights, graph.length);
-    return loadAndCompile(whole, { accelerator }).finally(() => discard(whole));
+    discard(weights);
+    return whole;
 };
 
 export const loadNetwork = async (
-    files: ModelFiles,
+    read: ReadModelFile,
     name: ModelName,
     accelerator: Accelerator,
 ): Promise<Network> => {
-    const model = await compile(files, name, accelerator);
+    const file = await readTflite(read, name);
+    const model = await loadAndCompile(file, { accelerator });
+    discard(file);
     const [{ shape }] = model.getInputDetails();
     const size = { width: shape[2], height: shape[1] };
     // BlazePose takes values from 0 to 1, and MoveNet from -1 to 1.
@@ -49,6 +51,5 @@ export const loadNetwork = async (
             outputs.forEach(discard);
             return decoded;
         },
-        release: () => model.delete(),
     };
 };

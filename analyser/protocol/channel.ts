@@ -5,9 +5,10 @@ import { VideoBroke } from './video-broke';
 
 type Channel = ChannelOptions & { timeout: number };
 
-/** The parts of birpc's messages that a channel looks at: arguments and error. */
+/** The parts of birpc's messages that a channel looks at: arguments, result and error. */
 interface Message<Failure> {
     a?: unknown[];
+    r?: unknown;
     e?: Failure;
 }
 
@@ -63,11 +64,14 @@ interface Port {
     onmessage: ((event: MessageEvent) => void) | null;
 }
 
-/** Between the page and a worker. An argument that is a port is transferred. */
+// A model file is not cloned, since a clone's message lingers until it is collected.
+const isHandedOver = (part: unknown) => part instanceof ArrayBuffer || part instanceof MessagePort;
+
+/** Between the page and a worker. */
 export const portChannel = (port: Port): Channel => ({
     post: (message: Message<unknown>) =>
         port.postMessage(message, {
-            transfer: (message.a ?? []).filter((argument) => argument instanceof MessagePort),
+            transfer: [...(message.a ?? []), message.r].filter(isHandedOver),
         }),
     on: (receive) => {
         port.onmessage = (event) => receive(event.data);

@@ -37,10 +37,14 @@ const FRAMES_FOR_RATE = 120;
 const CUT_SHORT_SEC = 2;
 const INDEX_ONLY = { metadataOnly: true };
 
+/** Each worker has its own cache, and reads forward. */
+const CACHE = { maxCacheSize: 2 * 2 ** 20 };
+
 const sourceOf = (bytes: VideoFile['bytes']) =>
     bytes instanceof Blob
-        ? new BlobSource(bytes)
+        ? new BlobSource(bytes, CACHE)
         : new CustomSource({
+              ...CACHE,
               getSize: () => bytes.size,
               read: bytes.read,
               prefetchProfile: 'fileSystem',

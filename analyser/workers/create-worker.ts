@@ -2,7 +2,7 @@ import type { Accelerator } from '@litertjs/core';
 
 import type { PoseModels } from '~/engine/pose/models';
 
-import type { ModelFiles, ModelFileName } from '../models/assets';
+import type { ModelFileName, ModelName, ReadModelFile } from '../models/assets';
 import { createModels } from '../models/create-models';
 import { gpuPays } from '../models/gpu-check';
 import { loadNetwork } from '../models/network';
@@ -18,14 +18,16 @@ export interface PageFunctions {
 }
 
 /** What the page can ask of a worker. It asks one thing at a time. */
-export const createWorker = (files: ModelFiles) => {
+export const createWorker = (read: ReadModelFile) => {
+    const load = (name: ModelName, accelerator: Accelerator) =>
+        loadNetwork(read, name, accelerator);
     const models: Partial<Record<Accelerator, PoseModels>> = {};
     let video: OpenVideo | undefined;
     return {
         start: async (runtime: WebAssembly.Module) => {
             await startRuntime(runtime);
         },
-        gpuPays: () => gpuPays((name, accelerator) => loadNetwork(files, name, accelerator)),
+        gpuPays: () => gpuPays(load),
         open: async (port: MessagePort) => {
             video?.close();
             const borrowed = await borrowVideo(port);
@@ -39,7 +41,8 @@ export const createWorker = (files: ModelFiles) => {
             if (!video) throw new Error('No video is open.');
             const { seconds, start, timeModels, timeSource } = createStopwatch();
             const source = { ...video.facts, ...timeSource(video) };
-            const timed = timeModels((models[accelerator] ??= createModels(files, accelerator)));
+            models[accelerator] ??= createModels(read, (model) => load(model, accelerator));
+            const timed = timeModels(models[accelerator]);
             const stop = start('all');
             return { result: await TASKS[name](input, source, timed).finally(stop), seconds };
         },

@@ -5,9 +5,10 @@ import { toUint8Array } from 'js-base64';
 import type { AssetName, ModelFileName } from '../models/assets';
 import { discard } from '../models/discard';
 
-/** All that a worker is made from. */
+/** All that the threads are made from. */
 export interface WorkerKit {
     scriptUrl: string;
+    conductorUrl: string;
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
     /** A fresh copy. Not a Blob, because in WebKit a worker of a local page can read none. */
@@ -25,14 +26,18 @@ const unpack = (name: AssetName): ArrayBuffer => {
     return buffer as ArrayBuffer;
 };
 
+const toScriptUrl = (...names: AssetName[]): string => {
+    const parts = names.flatMap((name) => [unpack(name), '\n;']);
+    return URL.createObjectURL(new Blob(parts, { type: 'text/javascript' }));
+};
+
 export const unpackWorkerKit = async (): Promise<WorkerKit> => {
     const build = (await supportsFeature('relaxedSimd')) ? 'fast' : 'compat';
     const runtime = await WebAssembly.compile(unpack(`litert-${build}-wasm`));
-    const [loader, worker] = [unpack(`litert-${build}-js`), unpack('worker')];
     const models: Partial<Record<ModelFileName, ArrayBuffer>> = {};
-    const script = new Blob([loader, '\n;', worker], { type: 'text/javascript' });
     return {
-        scriptUrl: URL.createObjectURL(script),
+        scriptUrl: toScriptUrl(`litert-${build}-js`, 'worker'),
+        conductorUrl: toScriptUrl('conductor'),
         runtime,
         readModel: (name) => (models[name] ??= unpack(name)).slice(0),
     };

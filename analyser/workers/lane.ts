@@ -1,13 +1,12 @@
 import type { Accelerator } from '@litertjs/core';
-import { createBirpc } from 'birpc';
 
-import { portChannel } from '../protocol/channel';
 import { lendVideo } from '../video/lend';
 import type { VideoFile } from '../video/video-file';
 import type { PageFunctions, WorkerFunctions } from './create-worker';
 import type { WorkerKit } from './embedded';
 import type { StageSeconds } from './stages';
 import type { TaskInput, TaskName, TaskResult } from './tasks';
+import { startThread } from './thread';
 
 export interface Task<Name extends TaskName> {
     name: Name;
@@ -30,20 +29,10 @@ export interface Lane {
     close(): void;
 }
 
-const isHandedOver = (part: unknown) => part instanceof ArrayBuffer || part instanceof MessagePort;
-
 export const openLane = ({ scriptUrl, runtime, readModel }: WorkerKit): Lane => {
-    const thread = new Worker(scriptUrl);
-    const worker = createBirpc<WorkerFunctions, PageFunctions>(
-        { readModel },
-        {
-            ...portChannel(thread),
-            // A model is handed over, not cloned: a clone's message lingers until it is collected.
-            post: (message: { a?: unknown[]; r?: unknown }) =>
-                thread.postMessage(message, [...(message.a ?? []), message.r].filter(isHandedOver)),
-        },
-    );
-    thread.addEventListener('error', ({ message }) => worker.$close(new Error(message)));
+    const { remote: worker, close } = startThread<WorkerFunctions, PageFunctions>(scriptUrl, {
+        readModel,
+    });
     const started = worker.start(runtime);
     let videoId: string | null = null;
     return {
@@ -58,9 +47,6 @@ export const openLane = ({ scriptUrl, runtime, readModel }: WorkerKit): Lane => 
             return worker.run(name, input, accelerator) as Promise<Outcome<Name>>;
         },
         gpuPays: () => started.then(() => worker.gpuPays()),
-        close: () => {
-            thread.terminate();
-            worker.$close(new Error('The analysis was stopped.'));
-        },
+        close,
     };
 };

@@ -63,19 +63,15 @@ describe('analyseFight', () => {
         expect(Math.abs(early.made + early.left - total)).toBeLessThan(total / 4);
     });
 
-    it('stops when told to, and resumes to the same result without repeating kept chunks', async () => {
-        const [track, signal, replay] = [
-            memoryTrack(),
-            { aborted: false },
-            replayTracker(recorder),
-        ];
+    it('resumes a stopped run to the same result without repeating kept chunks', async () => {
+        const [track, replay] = [memoryTrack(), replayTracker(recorder)];
         let calls = 0;
-        const counted = (make) => (input) => {
-            signal.aborted = ++calls === 12;
+        const counted = (make) => async (input) => {
+            if (++calls === 12) throw new Error('stopped');
             return make(input);
         };
         const tracker = { lanes: 1, scan: counted(replay.scan), refine: counted(replay.refine) };
-        await expect(analyse({ tracker, track, signal })).rejects.toThrow('stopped');
+        await expect(analyse({ tracker, track })).rejects.toThrow('stopped');
         expect(calls).toBe(12);
         expect(await analyse({ tracker, track })).toEqual(first);
         expect(calls).toBe(CHUNKS + 1);

@@ -27,7 +27,6 @@ export interface FightJob {
     setup: Setup;
     tracker: PoseTracker;
     track: TrackStore;
-    signal?: { aborted: boolean };
     onWork?(workload: Workload): void;
     /** Names this build of the engine. With it, a part that nothing changed is not measured again. */
     edition?: string;
@@ -46,22 +45,9 @@ export interface FightAnalysis {
     targetTrackId: number;
 }
 
-/** Every step starts by reading the track and ends by writing it, so this is where a run stops. */
-const stoppable = ({ track, signal }: FightJob): TrackStore => {
-    const open = () => {
-        if (signal?.aborted) throw new Error('The analysis was stopped.');
-        return track;
-    };
-    return {
-        read: async (name) => open().read(name),
-        write: async (name, bytes) => open().write(name, bytes),
-    };
-};
-
 /** Mirroring and leaving a part out do not change who is who, so they find it kept. */
 const follow = async (
-    { setup, edition }: FightJob,
-    track: TrackStore,
+    { setup, track, edition }: FightJob,
     requests: ScanRequest[],
     scan: (requests: ScanRequest[]) => Promise<ScanSummary[]>,
 ): Promise<Following> => {
@@ -81,11 +67,10 @@ const follow = async (
 
 /** From a video's poses to its report. Resuming and correcting are this same call. */
 export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
-    const { setup, tracker, partSec = PART_SEC, onWork = () => {} } = job;
-    const track = stoppable(job);
+    const { setup, tracker, track, partSec = PART_SEC, onWork = () => {} } = job;
     const requests = scanRequests(job, setup);
     const passes = createPasses(tracker, track, createWorkMeter(requests, onWork));
-    const following = await follow(job, track, requests, passes.scan);
+    const following = await follow(job, requests, passes.scan);
 
     const kept = keptParts(track, job.edition);
     const parts = await mapInLanes(splitIntoParts(setup.stretch, partSec), 1, async (part) => {

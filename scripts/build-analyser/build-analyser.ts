@@ -40,15 +40,19 @@ const generate = (name: string, inputs: string[], make: () => string[]): string 
 /** Bundles the analyser, its runtime and its models into one page, and gives that page's path. */
 export const buildAnalyser = async (): Promise<string> => {
     const recipe = [
-        ...readdirSync(__dirname).map((name) => path.join(__dirname, name)),
+        ...[__dirname, path.join(ROOT, 'scripts/models')].flatMap((folder) =>
+            readdirSync(folder).map((name) => path.join(folder, name)),
+        ),
         path.join(ROOT, 'analyser/models/assets.ts'),
         path.join(ROOT, 'node_modules/@litertjs/core/package.json'),
-    ].map((file) => readFileSync(file, 'utf8'));
+    ].map((file) => sha256(readFileSync(file)));
     const assets = generate('analyser-assets.txt', recipe, () =>
         Object.entries(prepareAssets()).map(([name, bytes]) => embed(name, bytes)),
     );
     const worker = await bundle('analyser/workers/main.ts');
-    const page = await bundle('analyser/main.ts', { ENGINE_EDITION: `'${sha256(worker)}'` });
+    const conductor = await bundle('analyser/conductor/main.ts');
+    const ENGINE_EDITION = `'${sha256(worker + conductor)}'`;
+    const page = await bundle('analyser/main.ts', { ENGINE_EDITION });
     return generate('analyser.html', [...recipe, page], () => [
         '<!doctype html>',
         '<html lang="en"><meta charset="utf-8"><title>Tapework analyser</title>',
@@ -56,6 +60,7 @@ export const buildAnalyser = async (): Promise<string> => {
         '<body>',
         readFileSync(assets, 'utf8'),
         embed('worker', worker),
+        embed('conductor', conductor),
         `<script>${page}</script>`,
     ]);
 };

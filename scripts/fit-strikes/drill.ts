@@ -5,7 +5,7 @@ import { perform } from '~/test/bouts/perform';
 import type { Move, StrikeMove } from '~/test/bouts/script';
 
 import type { Lesson, Thrown } from './lesson';
-import type { Luck } from './luck';
+import type { Luck } from '../lib/luck';
 
 const DRILL_SEC = 7;
 const STRIKE_MIX = {

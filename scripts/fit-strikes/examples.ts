@@ -7,7 +7,7 @@ import { listLooks } from '~/engine/measures/strikes/looks';
 import { isLegStrike } from '~/engine/measures/strikes/strike-type';
 
 import type { Lesson, Thrown } from './lesson';
-import type { Luck } from './luck';
+import type { Luck } from '../lib/luck';
 import { filmRoughly } from './mistakes/film-roughly';
 
 /** A candidate with its true answers. A question without one teaches nothing. */

@@ -3,7 +3,7 @@ import { otherSide } from '~/engine/pose/skeleton';
 
 import { stage } from '../motion/stage';
 import type { Lesson } from './lesson';
-import type { Luck } from './luck';
+import type { Luck } from '../lib/luck';
 import type { Recording } from './recordings';
 
 const LONGEST_SEC = 5;

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 
 import { drill } from './drill';
 import { drawExamples, type Example } from './examples';
-import { makeLuck, type Luck } from './luck';
+import { makeLuck, type Luck } from '../lib/luck';
 import type { readRecordings, Recording } from './recordings';
 import { replay } from './replay';
 import { spar } from './sparring/spar';

@@ -11,7 +11,7 @@ import {
 } from '~/engine/measures/strikes/network';
 
 import type { Example } from './examples';
-import { makeLuck } from './luck';
+import { makeLuck } from '../lib/luck';
 
 export interface Plan {
     questions: Questions;

@@ -7,7 +7,7 @@ import type { Fighter, FightFrame } from '~/engine/tracking/fight';
 import type { Who } from '~/test/bouts/motion';
 
 import type { Lesson } from '../lesson';
-import { makeWander, type Luck } from '../luck';
+import { makeWander, type Luck } from '../../lib/luck';
 import { imitateModel } from './model';
 import { drawSamples, type Sample } from './sample';
 

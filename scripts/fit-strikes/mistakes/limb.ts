@@ -4,7 +4,7 @@ import { clamp, distance, midpoint, type Point } from '~/engine/pose/geometry';
 import { otherSide } from '~/engine/pose/skeleton';
 import { pointBetween } from '~/engine/tracking/body';
 
-import type { Luck } from '../luck';
+import type { Luck } from '../../lib/luck';
 import { coverOf, overlapWith, type Truth } from './truth';
 
 /** A limb's elbow and wrist, or knee and ankle, in torso lengths from its root. */

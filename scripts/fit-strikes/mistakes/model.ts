@@ -4,7 +4,7 @@ import { clamp, distance } from '~/engine/pose/geometry';
 import { JOINT_NAMES, mapJoints, type Skeleton } from '~/engine/pose/skeleton';
 import { ARMS, LEGS, swapSides } from '~/engine/tracking/assemble/sides';
 
-import type { Luck } from '../luck';
+import type { Luck } from '../../lib/luck';
 import { followLimb } from './limb';
 import { MUDDLES } from './muddle';
 import type { Truth } from './truth';

@@ -3,7 +3,7 @@ import { LIMBS } from '~/engine/measures/strikes/limbs';
 import { JOINT_NAMES, type JointName, type Skeleton } from '~/engine/pose/skeleton';
 import { pointBetween } from '~/engine/tracking/body';
 
-import type { Luck } from '../luck';
+import type { Luck } from '../../lib/luck';
 import type { Truth } from './truth';
 
 type Muddle = (joints: Skeleton, luck: Luck, own: Truth, neighbour: Truth | null) => void;

@@ -4,7 +4,7 @@ import { distance } from '~/engine/pose/geometry';
 import { makeLens } from '~/test/bouts/camera/lens';
 
 import type { Lesson } from '../lesson';
-import { makeWander, type Luck } from '../luck';
+import { makeWander, type Luck } from '../../lib/luck';
 import { projectBody, type Truth } from './truth';
 
 /** The target and the opponent on one frame. */

@@ -9,7 +9,7 @@ import { ramp } from '~/test/bouts/figure/timing';
 import type { Body } from '~/test/bouts/motion';
 
 import type { Aim, Thrown } from '../lesson';
-import type { Luck } from '../luck';
+import type { Luck } from '../../lib/luck';
 import { layGesture, type TimedGesture } from './gesture';
 import { kick, knee } from './kicks';
 import { LOOK_ALIKES } from './look-alikes';

@@ -1,7 +1,7 @@
 import { blend, type Pose } from '~/test/bouts/figure/pose';
 import { ramp } from '~/test/bouts/figure/timing';
 
-import type { Luck } from '../luck';
+import type { Luck } from '../../lib/luck';
 
 /** A movement of a left-lead figure away from its guard and back. */
 export interface Gesture {

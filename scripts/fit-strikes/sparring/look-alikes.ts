@@ -2,7 +2,7 @@ import { turned, withLead, type Pose } from '~/test/bouts/figure/pose';
 import { arm, leg } from '~/test/bouts/figure/strike-shapes';
 import { add } from '~/test/bouts/vector';
 
-import type { Luck } from '../luck';
+import type { Luck } from '../../lib/luck';
 import type { Cue, Gesture } from './gesture';
 import { guardArm } from './style';
 

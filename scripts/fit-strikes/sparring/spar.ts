@@ -4,7 +4,7 @@ import { along, scale } from '~/test/bouts/vector';
 
 import { axesFacing, mapBody } from '../../motion/body';
 import type { Aim, Lesson } from '../lesson';
-import { makeWander, type Luck } from '../luck';
+import { makeWander, type Luck } from '../../lib/luck';
 import { makeFighter, type Family, type LookAlike, type SparringFighter } from './fighter';
 
 interface Habit {

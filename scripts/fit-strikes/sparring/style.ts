@@ -2,7 +2,7 @@ import { turned, type Pose } from '~/test/bouts/figure/pose';
 import { arm, leg } from '~/test/bouts/figure/strike-shapes';
 import { add, type Vector } from '~/test/bouts/vector';
 
-import { makeWander, type Luck } from '../luck';
+import { makeWander, type Luck } from '../../lib/luck';
 
 /** A place where a fighter might carry a hand. */
 export const guardArm = ({ between, weighted }: Luck, lead: boolean): Partial<Pose> => {

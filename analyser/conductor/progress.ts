@@ -1,6 +1,6 @@
 import type { Workload } from '~/engine/pipeline/workload';
 
-import type { AnalysisProgress } from './protocol/analyser';
+import type { AnalysisProgress } from '../protocol/analyser';
 
 /** The rest is measuring and the key frames. */
 const MODELS_SHARE = 0.98;

@@ -1,4 +1,4 @@
-import type { GraphTensor } from './tflite-graph';
+import { fromHalves } from './halves';
 
 export interface TfjsNode {
     name: string;
@@ -14,8 +14,7 @@ interface TfjsFile {
 
 export interface TfjsModel {
     nodes: Record<string, TfjsNode>;
-    /** Half-precision weights, bit for bit. */
-    weights: Record<string, Pick<GraphTensor, 'shape'> & { data: Uint16Array }>;
+    weights: Record<string, { shape: number[]; data: Float32Array }>;
 }
 
 export const parseTfjsModel = (json: Buffer, binary: Buffer): TfjsModel => {
@@ -25,7 +24,8 @@ export const parseTfjsModel = (json: Buffer, binary: Buffer): TfjsModel => {
     let offset = 0;
     for (const { name, shape, quantization } of weightsManifest[0].weights) {
         const count = shape.reduce((product, size) => product * size, 1);
-        if (quantization) weights[name] = { shape, data: new Uint16Array(buffer, offset, count) };
+        if (quantization)
+            weights[name] = { shape, data: fromHalves(new Uint16Array(buffer, offset, count)) };
         offset += count * (quantization ? 2 : 4);
     }
     const nodes = Object.fromEntries(modelTopology.node.map((node) => [node.name, node]));
