@@ -14,6 +14,7 @@ export interface Network extends InputSize {
         region: Region,
         decode: (outputs: Float32Array[]) => Result,
     ): Promise<Result>;
+    release(): void;
 }
 
 const readTflite = async (read: ReadModelFile, name: ModelName): Promise<Uint8Array> => {
@@ -51,5 +52,6 @@ export const loadNetwork = async (
             outputs.forEach(discard);
             return decoded;
         },
+        release: () => model.delete(),
     };
 };

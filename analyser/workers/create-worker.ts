@@ -2,7 +2,7 @@ import type { Accelerator } from '@litertjs/core';
 
 import type { PoseModels } from '~/engine/pose/models';
 
-import type { ModelFileName, ModelName, ReadModelFile } from '../models/assets';
+import type { ModelName, ReadModelFile } from '../models/assets';
 import { createModels } from '../models/create-models';
 import { gpuPays } from '../models/gpu-check';
 import { loadNetwork } from '../models/network';
@@ -14,7 +14,7 @@ import { createStopwatch } from './stages';
 import { TASKS, type TaskInput, type TaskName } from './tasks';
 
 export interface PageFunctions {
-    readModel(name: ModelFileName): ArrayBuffer;
+    readModel: ReadModelFile;
 }
 
 /** What the page can ask of a worker. It asks one thing at a time. */

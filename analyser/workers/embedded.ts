@@ -1,9 +1,7 @@
 import { supportsFeature } from '@litertjs/core';
-import { gunzipSync } from 'fflate';
 import { toUint8Array } from 'js-base64';
 
-import type { AssetName, ModelFileName } from '../models/assets';
-import { discard } from '../models/discard';
+import type { AssetName, ModelFileName, ReadModelFile } from '../models/assets';
 
 /** All that the threads are made from. */
 export interface WorkerKit {
@@ -11,34 +9,36 @@ export interface WorkerKit {
     conductorUrl: string;
     /** Compiled once, so that the workers share its machine code. */
     runtime: WebAssembly.Module;
-    /** A fresh copy. Not a Blob, because in WebKit a worker of a local page can read none. */
-    readModel(name: ModelFileName): ArrayBuffer;
+    /** Not a Blob, because in WebKit a worker of a local page can read none. */
+    readModel: ReadModelFile;
 }
 
 /** Takes an asset out of the page, which frees the memory of its text. */
-const unpack = (name: AssetName): ArrayBuffer => {
-    const element = document.getElementById(name);
-    if (!element) throw new Error(`The analyser was built without ${name}.`);
-    element.remove();
-    const gzipped = toUint8Array(element.textContent);
-    const { buffer } = gunzipSync(gzipped);
-    discard(gzipped);
-    return buffer as ArrayBuffer;
+const unpack = (name: AssetName): Promise<ArrayBuffer> => {
+    const pieces = [...document.querySelectorAll(`script.${name}`)];
+    const gzipped = new ReadableStream({
+        pull: (stream) => {
+            const piece = pieces.shift();
+            if (!piece) return stream.close();
+            piece.remove();
+            stream.enqueue(toUint8Array(piece.textContent));
+        },
+    });
+    return new Response(gzipped.pipeThrough(new DecompressionStream('gzip'))).arrayBuffer();
 };
 
-const toScriptUrl = (...names: AssetName[]): string => {
-    const parts = names.flatMap((name) => [unpack(name), '\n;']);
+const toScriptUrl = async (...names: AssetName[]): Promise<string> => {
+    const parts = (await Promise.all(names.map(unpack))).flatMap((script) => [script, '\n;']);
     return URL.createObjectURL(new Blob(parts, { type: 'text/javascript' }));
 };
 
 export const unpackWorkerKit = async (): Promise<WorkerKit> => {
     const build = (await supportsFeature('relaxedSimd')) ? 'fast' : 'compat';
-    const runtime = await WebAssembly.compile(unpack(`litert-${build}-wasm`));
-    const models: Partial<Record<ModelFileName, ArrayBuffer>> = {};
+    const models: Partial<Record<ModelFileName, Promise<ArrayBuffer>>> = {};
     return {
-        scriptUrl: toScriptUrl(`litert-${build}-js`, 'worker'),
-        conductorUrl: toScriptUrl('conductor'),
-        runtime,
-        readModel: (name) => (models[name] ??= unpack(name)).slice(0),
+        runtime: await WebAssembly.compile(await unpack(`litert-${build}-wasm`)),
+        scriptUrl: await toScriptUrl(`litert-${build}-js`, 'worker'),
+        conductorUrl: await toScriptUrl('conductor'),
+        readModel: async (name) => (await (models[name] ??= unpack(name))).slice(0),
     };
 };

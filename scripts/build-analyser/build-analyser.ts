@@ -9,6 +9,8 @@ import {
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { range } from 'd3-array';
+
 import { MODEL_FILE_NAMES } from '~/analyser/models/assets';
 import { PAGE_POLICY } from '~/analyser/page/policy';
 
@@ -18,11 +20,17 @@ import { ROOT, sha256 } from './sources';
 
 const GENERATED = path.join(ROOT, 'generated');
 
+/** The page decodes a piece at a time: a whole asset as text would stay in memory for a while. */
+const PIECE_BYTES = 48 * 1024;
+
 const embed = (name: string, content: string | Uint8Array) => {
     // Weights hardly shrink, and stored as they are they unpack at once.
     const level = MODEL_FILE_NAMES.some((model) => model === name) ? 0 : 6;
-    const text = gzipSync(content, { level }).toString('base64');
-    return `<script type="text/plain" id="${name}">${text}</script>`;
+    const packed = gzipSync(content, { level });
+    return range(0, packed.length, PIECE_BYTES)
+        .map((start) => packed.toString('base64', start, start + PIECE_BYTES))
+        .map((text) => `<script type="text/plain" class="${name}">${text}</script>`)
+        .join('\n');
 };
 
 /** Makes the file again only when its inputs changed. Builds that run at once never see half a file. */
