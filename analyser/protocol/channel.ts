@@ -64,10 +64,9 @@ interface Port {
     onmessage: ((event: MessageEvent) => void) | null;
 }
 
-// A model file is not cloned, since a clone's message lingers until it is collected.
 const isHandedOver = (part: unknown) => part instanceof ArrayBuffer || part instanceof MessagePort;
 
-/** Between the page and a worker. */
+/** Between the page and a worker. A port or a bare buffer is transferred. */
 export const portChannel = (port: Port): Channel => ({
     post: (message: Message<unknown>) =>
         port.postMessage(message, {

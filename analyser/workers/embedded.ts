@@ -2,6 +2,7 @@ import { supportsFeature } from '@litertjs/core';
 import { toUint8Array } from 'js-base64';
 
 import type { AssetName, ModelFileName, ReadModelFile } from '../models/assets';
+import { packParcel } from './parcel';
 
 /** All that the threads are made from. */
 export interface WorkerKit {
@@ -39,6 +40,6 @@ export const unpackWorkerKit = async (): Promise<WorkerKit> => {
         runtime: await WebAssembly.compile(await unpack(`litert-${build}-wasm`)),
         scriptUrl: await toScriptUrl(`litert-${build}-js`, 'worker'),
         conductorUrl: await toScriptUrl('conductor'),
-        readModel: async (name) => (await (models[name] ??= unpack(name))).slice(0),
+        readModel: (name) => (models[name] ??= unpack(name)).then(packParcel),
     };
 };
