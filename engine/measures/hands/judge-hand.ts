@@ -22,6 +22,9 @@ const FAINT_WEIGHT = 0.4;
 /** The chance of being right, at the line and far from it; the margin is in torso lengths. */
 const CHANCE = { atLine: 0.65, most: 0.97, margin: 0.12 };
 
+/** Any nearer to the line, and a call is right only half of the time. */
+const LEAST_MARGIN = 0.01;
+
 /** When they cannot find a raised glove, the models leave the wrist low, so "down" needs both. */
 const clarityOf = (sighting: WristSighting): number => {
     const by = (name: keyof typeof SCORES) => {
@@ -53,7 +56,7 @@ export const judgeHand = (sighting: WristSighting): HandReading | null => {
     return {
         height,
         band: bandOf(height),
-        guard: margin > 0 ? call : null,
+        guard: margin > LEAST_MARGIN ? call : null,
         forearm,
         confidence: CHANCE.most - (CHANCE.most - CHANCE.atLine) * Math.exp(-margin / CHANCE.margin),
     };

@@ -17,7 +17,7 @@ const byTime = (a: Strike, b: Strike) => a.tSec - b.tSec;
 export const findStrikes = ({ frames }: Pick<Footage, 'frames'>, who: Who): Strike[] => {
     const looks = listLooks(frames, who);
     const thrownBy = (kind: LimbKind): Strike[] =>
-        chooseThrows(judgeCandidates(looks, kind), looks)
+        chooseThrows(judgeCandidates(looks, kind), looks, who)
             .filter(({ peak }) => !isVetoed(peak, looks, frames))
             .map((thrown) => ({ ...timeSwing(thrown.peak, looks), ...nameThrow(thrown) }))
             .sort(byTime);

@@ -1,4 +1,5 @@
 import { between } from '../../spans';
+import type { Who } from '../scene';
 import { outOf } from './candidates';
 import type { Judged } from './judge';
 import type { Look } from './looks';
@@ -11,7 +12,8 @@ export interface Throw {
     witnesses: Judged[];
 }
 
-const LEAST_CHANCE = { arm: 0.5, leg: 0.6 };
+/** Only one model looks at the opponent, so a punch of theirs that is just as real scores lower. */
+const LEAST_CHANCE = { target: { arm: 0.5, leg: 0.6 }, opponent: { arm: 0.4, leg: 0.6 } };
 /** Candidates this close in time show one strike, whichever limb they are of. */
 const ONE_STRIKE_SEC = { arm: 0.19, leg: 0.45 };
 /** Within this time a limb strikes again only if it came back this far in between. */
@@ -27,10 +29,14 @@ const isSameStrike = (a: Judged, b: Judged, looks: readonly Look[]): boolean => 
 };
 
 /** Of the candidates for one kind of limb, in order of time, those that are separate strikes. */
-export const chooseThrows = (judged: readonly Judged[], looks: readonly Look[]): Throw[] => {
+export const chooseThrows = (
+    judged: readonly Judged[],
+    looks: readonly Look[],
+    who: Who,
+): Throw[] => {
     const around = ({ tSec }: Judged, reachSec: number) =>
         between(judged, tSec - reachSec, tSec + reachSec);
-    const likely = judged.filter(({ chance, kind }) => chance >= LEAST_CHANCE[kind]);
+    const likely = judged.filter(({ chance, kind }) => chance >= LEAST_CHANCE[who][kind]);
     const chosen = new Set<Judged>();
     for (const next of likely.sort((a, b) => b.chance - a.chance)) {
         const known = around(next, AGAIN.sec).some(
