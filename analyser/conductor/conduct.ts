@@ -1,11 +1,12 @@
 import type { Setup } from '~/contract/setup';
 import { analyseFight, type FightAnalysis, type FightJob } from '~/engine/pipeline/analyse-fight';
-import type { PoseTracker } from '~/engine/pose/tracker';
 import type { TrackStore } from '~/engine/track/store';
 
 import type { AnalysisProgress } from '../protocol/analyser';
 import { refuse } from '../protocol/refusal';
 import { VideoBroke } from '../protocol/video-broke';
+import type { Outcome } from '../workers/lane';
+import type { TaskInput, TaskResult } from '../workers/tasks';
 import { createProgress } from './progress';
 
 /** How far short of the damage the analysis stops. */
@@ -18,10 +19,16 @@ export interface Commission {
     edition: string;
 }
 
+type Step = 'scan' | 'refine' | 'measure';
+export type PoolErrands = { [Name in Step]: (input: TaskInput<Name>) => Promise<Outcome<Name>> };
+
 /** What the conductor asks of the page, which passes it on to the workers or to the host. */
-export interface Errands extends TrackStore, Omit<PoseTracker, 'lanes'> {
-    measure: NonNullable<FightJob['measureElsewhere']>;
+export interface Errands extends PoolErrands, TrackStore {
     progress(progress: AnalysisProgress): void;
+}
+
+export interface Conducted extends FightAnalysis {
+    stageSec: Record<string, number>;
 }
 
 /** Starts again on the part before any damage, which costs little since its chunks were kept. */
@@ -34,16 +41,24 @@ const analyseUndamaged = (job: FightJob): Promise<FightAnalysis> =>
         return analyseUndamaged({ ...job, durationSec, brokeAtSec });
     });
 
-export const conduct = (
-    { lanes, ...job }: Commission,
-    { scan, refine, measure, read, write, progress }: Errands,
-): Promise<FightAnalysis> => {
+export const conduct = async ({ lanes, ...job }: Commission, page: Errands): Promise<Conducted> => {
+    const stageSec: Record<string, number> = {};
+    const inPool =
+        <Name extends Step>(name: Name) =>
+        async (input: TaskInput<Name>): Promise<TaskResult<Name>> => {
+            const { result, seconds } = await (page as PoolErrands)[name](input);
+            for (const [stage, spent] of Object.entries(seconds))
+                stageSec[`${name} ${stage}`] = (stageSec[`${name} ${stage}`] ?? 0) + spent;
+            return result;
+        };
+    const modelShare = () => stageSec['scan moveNet'] / stageSec['scan all'];
     const progressOf = createProgress(lanes, () => performance.now() / 1000);
-    return analyseUndamaged({
+    const analysis = await analyseUndamaged({
         ...job,
-        tracker: { lanes, scan, refine },
-        measureElsewhere: measure,
-        track: { read, write },
-        onWork: (workload) => progress(progressOf(workload)),
+        tracker: { lanes, scan: inPool('scan'), refine: inPool('refine'), modelShare },
+        measureElsewhere: inPool('measure'),
+        track: page,
+        onWork: (workload) => page.progress(progressOf(workload)),
     });
+    return { ...analysis, stageSec };
 };

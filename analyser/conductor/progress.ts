@@ -1,33 +1,45 @@
+import { sum } from 'd3-array';
+
 import type { Workload } from '~/engine/pipeline/workload';
 
 import type { AnalysisProgress } from '../protocol/analyser';
 
-/** The rest is measuring and the key frames. */
-const MODELS_SHARE = 0.98;
-const FINISHING_SEC = 3;
+/** The rest is the report and the key frames. */
+const METERED_SHARE = 0.99;
+const FINISHING_SEC = 2;
 
-/** The pace is that of the latest chunks: the first ones pay for start-up, and a phone warms up. */
-const RECENT_SHARE = 0.4;
+/** The pace is that of the latest work, since a phone slows as it warms up. */
+const RECENT_SHARE = 0.6;
+
+/** From one finished chunk to the next. */
+interface Lap {
+    sec: number;
+    work: number;
+}
 
 /** Turns the pipeline's workload into a share that never falls, and a time at this run's own pace. */
 export const createProgress = (lanes: number, nowSec: () => number) => {
     let done = 0;
-    const marks = [{ made: 0, atSec: nowSec() }];
+    let last = { made: 0, atSec: nowSec() };
+    const laps: Record<Workload['stage'], Lap[]> = { scan: [], refine: [], measure: [] };
 
+    // Lanes tend to finish together, so only whole rounds count.
+    const wholeRounds = (some: Lap[]) => some.slice(some.length % lanes);
     const pace = (): number | null => {
-        const last = marks.length - 1;
-        // Whole rounds of chunks, since the lanes tend to finish together.
-        const back = lanes * Math.ceil((last * RECENT_SHARE) / lanes);
-        if (last === 0 || back > last) return null;
-        const [from, to] = [marks[last - back], marks[last]];
-        return (to.atSec - from.atSec) / (to.made - from.made);
+        // A stage's first round pays for starting workers and loading models.
+        const warm = Object.values(laps).flatMap((ofStage) => wholeRounds(ofStage.slice(lanes)));
+        const known = warm.length > 0 ? warm : Object.values(laps).flatMap(wholeRounds);
+        const recent = known.slice(-lanes * Math.ceil((known.length * RECENT_SHARE) / lanes));
+        if (recent.length === 0) return null;
+        return sum(recent, ({ sec }) => sec) / sum(recent, ({ work }) => work);
     };
 
-    return ({ made, kept, left }: Workload): AnalysisProgress => {
+    return ({ stage, made, kept, left }: Workload): AnalysisProgress => {
+        const work = made - last.made;
+        if (work > 0) laps[stage].push({ sec: nowSec() - last.atSec, work });
         // Reading what was kept says nothing of the pace.
-        if (made === 0) marks[0].atSec = nowSec();
-        if (made > marks[marks.length - 1].made) marks.push({ made, atSec: nowSec() });
-        done = Math.max(done, (MODELS_SHARE * (made + kept)) / (made + kept + left));
+        if (work > 0 || made === 0) last = { made, atSec: nowSec() };
+        done = Math.max(done, (METERED_SHARE * (made + kept)) / (made + kept + left));
         const secPerWork = pace();
         return {
             done,

@@ -1,10 +1,8 @@
-import type { FightAnalysis } from '~/engine/pipeline/analyse-fight';
-
 import { startThread } from '../workers/thread';
-import type { Commission, Errands } from './conduct';
+import type { Commission, Conducted, Errands } from './conduct';
 
 export interface Conductor {
-    conduct(commission: Commission): Promise<FightAnalysis>;
+    conduct(commission: Commission): Promise<Conducted>;
 }
 
 /**
@@ -16,7 +14,7 @@ export const runConductor = async (
     commission: Commission,
     errands: Errands,
     signal: AbortSignal,
-): Promise<FightAnalysis> => {
+): Promise<Conducted> => {
     const { remote, close } = startThread<Conductor, Errands>(scriptUrl, errands);
     if (signal.aborted) close();
     signal.addEventListener('abort', close);

@@ -1,4 +1,4 @@
-import type { Box } from '~/engine/pose/geometry';
+import { isUpright, type Box } from '~/engine/pose/geometry';
 import type { PoseModels } from '~/engine/pose/models';
 
 import type { ModelName, ReadModelFile } from './assets';
@@ -10,9 +10,6 @@ import type { MoveNet } from './movenet-grid';
 import type { Heads } from './movenet-heads';
 import type { Network } from './network';
 import { readOnePerson } from './read-one-person';
-
-/** As in a portrait video. The wide network would spend a third of its time on black bars. */
-const isUpright = ({ left, top, right, bottom }: Box) => right - left <= bottom - top;
 
 /** For one look at a time. */
 export const createModels = (
@@ -28,6 +25,7 @@ export const createModels = (
     };
     return {
         findPeople: async (picture, window, effort) => {
+            // On a portrait video the wide network would spend its extra time on black bars.
             const isSquare = effort === 'pair' || isUpright(window);
             const network = await getMoveNet(isSquare ? 'moveNetSquare' : 'moveNetWide');
             const look = (part: Box) => findPeople(network, picture, part);

@@ -69,7 +69,8 @@ const follow = async (
 export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     const { setup, tracker, track, partSec = PART_SEC, onWork = () => {} } = job;
     const requests = scanRequests(job, setup);
-    const passes = createPasses(tracker, track, createWorkMeter(requests, onWork));
+    const meter = createWorkMeter(requests, tracker, onWork);
+    const passes = createPasses(tracker, track, meter);
     const following = await follow(job, requests, passes.scan);
 
     const kept = keptParts(track, job.edition);
@@ -77,15 +78,17 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
         const basis = basisOf(part, requests, following, setup);
         return { basis, known: await kept.read(basis) };
     });
-    const needed = parts.flatMap(({ basis, known }) => (known ? [] : basis.requests));
-    await passes.refine([...new Set(needed)], following);
+    const unknown = parts.flatMap(({ basis, known }) => (known ? [] : basis));
+    const needed = [...new Set(unknown.flatMap((basis) => basis.requests))];
+    const toMeasure = unknown.map(({ part }) => part);
+    meter.plan(needed, toMeasure, following);
+    await passes.refine(needed, following);
 
     const measure = async (basis: PartBasis) => {
         const input = { ...basis, chunks: await mapInLanes(basis.requests, 1, passes.readPacked) };
-        return kept.write(
-            basis,
-            await (job.measureElsewhere?.(input) ?? measurePart(input, job.onFight)),
-        );
+        const measured = await (job.measureElsewhere?.(input) ?? measurePart(input, job.onFight));
+        meter.finished('measure', basis.part, true);
+        return kept.write(basis, measured);
     };
     const measurements = joinParts(
         await mapInLanes(parts, tracker.lanes, async ({ basis, known }) => ({

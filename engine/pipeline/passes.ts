@@ -16,28 +16,20 @@ export const createPasses = (tracker: PoseTracker, track: TrackStore, meter: Wor
     const scanOf = (request: ScanRequest) =>
         readOrMake(pieceName('scan', request), () => tracker.scan(request));
 
-    const scanned = new Set<ScanRequest>();
-    const scan = (requests: ScanRequest[]) =>
-        mapInLanes(requests, tracker.lanes, async (request) => {
-            const { chunk, made } = await scanOf(request);
-            scanned.add(request);
-            meter.scanned(request, chunk, made);
-            return summariseScan(chunk);
-        });
-
     return {
-        scan,
-        refine: async (requests: ScanRequest[], following: Following) => {
-            // The meter weighs a chunk by its scan, which a run with a kept following has not read.
-            await scan(requests.filter((request) => !scanned.has(request)));
-            meter.willRefine(requests, following);
-            return mapInLanes(requests, tracker.lanes, async (request) => {
+        scan: (requests: ScanRequest[]) =>
+            mapInLanes(requests, tracker.lanes, async (request) => {
+                const { chunk, made } = await scanOf(request);
+                meter.scanned(request, chunk, made);
+                return summariseScan(chunk);
+            }),
+        refine: (requests: ScanRequest[], following: Following) =>
+            mapInLanes(requests, tracker.lanes, async (request) => {
                 const plan = planRefinement((await scanOf(request)).chunk, following);
                 const name = (detailNames[request.startSec] = pieceName('detail', plan));
                 const { made } = await readOrMake(name, () => tracker.refine(plan));
-                meter.refined(request, made);
-            });
-        },
+                meter.finished('refine', request, made);
+            }),
         /** Both chunks of a request that has been through both passes. */
         readPacked: async (request: ScanRequest) => ({
             scan: await track.read(pieceName('scan', request)),

@@ -1,13 +1,17 @@
-import { greatest, mean, pairs, sum } from 'd3-array';
+import { mean, sum } from 'd3-array';
 
-import { boxArea, clamp, distance } from '../pose/geometry';
-import { torsoLength, type JointName } from '../pose/skeleton';
+import type { Span } from '~/contract/time';
+
+import type { PoseTracker } from '../pose/tracker';
 import { between, lengthOf } from '../spans';
 import type { Following } from '../tracking';
-import type { ScanChunk, ScanFrame, ScanRequest } from '../tracking/scan';
+import type { ScanChunk, ScanRequest } from '../tracking/scan';
+import { guessLooks, USUAL_LOOKS } from './guess-looks';
 
 /** Work is counted in the time that the first pass takes over one second of video. */
 export interface Workload {
+    /** That of the work just finished. */
+    stage: 'scan' | 'refine' | 'measure';
     /** Done by this run. */
     made: number;
     /** Found in the pose track. */
@@ -16,60 +20,59 @@ export interface Workload {
     left: number;
 }
 
-/** What the second pass takes over a second of video, and how much more when it is all dense. */
-const REFINE_WORK = { steps: 0.9, dense: 1.9 };
+const USUAL_MODEL_SHARE = 0.7;
+const MEASURE_WORK = 0.03;
 
-/** The share of dense frames rises with how far these joints move in a step, in torso lengths. */
-const LIVELY: JointName[] = ['nose', 'leftElbow', 'rightElbow', 'leftWrist', 'rightWrist'];
-const DENSE = { fromTorsos: 0.15, perTorso: 2.5, most: 0.8 };
+/** Of the steps that show anyone, the share on which there is a standing target to refine. */
+const shareWithTarget = ({ startSec, endSec }: Span, { steps }: Following): number =>
+    mean(
+        between(steps, startSec, endSec).filter(({ figures }) => figures.length > 0),
+        ({ target, contact }) => (target && contact !== 'ground' ? 1 : 0),
+    ) ?? 0;
 
-/** Until it is known who is who, the most prominent person stands in for the target. */
-const guessRefineWork = (before: ScanFrame, { people }: ScanFrame): number => {
-    const now = greatest(people, ({ score, box }) => score * boxArea(box));
-    if (!now) return 0;
-    const then = before.people.find(({ trackId }) => trackId === now.trackId);
-    const moved = then && mean(LIVELY, (name) => distance(now.joints[name], then.joints[name]));
-    const torsos = (moved ?? Infinity) / torsoLength(now.joints);
-    const share = clamp((torsos - DENSE.fromTorsos) * DENSE.perTorso, 0, DENSE.most);
-    return REFINE_WORK.steps + REFINE_WORK.dense * share;
-};
-
-export const createWorkMeter = (requests: ScanRequest[], report: (workload: Workload) => void) => {
+export const createWorkMeter = (
+    requests: ScanRequest[],
+    tracker: Pick<PoseTracker, 'modelShare'>,
+    report: (workload: Workload) => void,
+) => {
     const done = { made: 0, kept: 0 };
     const totalSec = sum(requests, lengthOf);
-    const refineWork: Record<number, number> = {};
-    let [scannedSec, refineLeft] = [0, 0];
-    const add = (work: number, made: boolean) => {
+    const scanned = { sec: 0, looks: 0, looksOf: new Map<Span, number>() };
+    const planned = new Map<Span, number>();
+
+    // Both passes take about as long to decode.
+    const refineWork = (sec: number, looks: number) => {
+        const modelShare = tracker.modelShare?.() || USUAL_MODEL_SHARE;
+        return sec * (1 - modelShare + modelShare * looks);
+    };
+    const add = (stage: Workload['stage'], work: number, made: boolean, left: number) => {
         done[made ? 'made' : 'kept'] += work;
-        // What is not yet scanned is taken to be as busy as what is.
-        const left = totalSec - scannedSec + (refineLeft * totalSec) / scannedSec;
-        report({ ...done, left: Math.max(0, left) });
+        report({ stage, ...done, left });
     };
     return {
-        scanned: (request: ScanRequest, { frames }: ScanChunk, made: boolean) => {
-            const work = lengthOf(request) * (mean(pairs(frames, guessRefineWork)) ?? 0);
-            refineWork[request.startSec] = work;
-            refineLeft += work;
-            scannedSec += lengthOf(request);
-            add(lengthOf(request), made);
+        scanned: (request: ScanRequest, chunk: ScanChunk, made: boolean) => {
+            const [sec, looks] = [lengthOf(request), guessLooks(chunk)];
+            scanned.looksOf.set(request, looks);
+            scanned.looks += sec * looks;
+            scanned.sec += sec;
+            // What is not yet scanned is taken to be as busy as what is.
+            const later =
+                refineWork(totalSec, scanned.looks / scanned.sec) + MEASURE_WORK * totalSec;
+            add('scan', sec, made, totalSec - scanned.sec + later);
         },
-        /** Now it is known where the target stands, and only there is anything to refine. */
-        willRefine: (needed: ScanRequest[], { steps }: Following) => {
-            for (const { startSec, endSec } of needed) {
-                const peopled = between(steps, startSec, endSec).filter(
-                    ({ figures }) => figures.length > 0,
-                );
-                refineWork[startSec] *=
-                    mean(peopled, ({ target, contact }) =>
-                        target && contact !== 'ground' ? 1 : 0,
-                    ) ?? 0;
+        /** Who is who is settled, and with it what is left to do. */
+        plan: (toRefine: ScanRequest[], toMeasure: Span[], following: Following) => {
+            for (const request of toRefine) {
+                const sec = lengthOf(request) * shareWithTarget(request, following);
+                planned.set(request, refineWork(sec, scanned.looksOf.get(request) ?? USUAL_LOOKS));
             }
-            scannedSec = totalSec;
-            refineLeft = sum(needed, ({ startSec }) => refineWork[startSec]);
+            for (const part of toMeasure) planned.set(part, MEASURE_WORK * lengthOf(part));
         },
-        refined: ({ startSec }: ScanRequest, made: boolean) => {
-            refineLeft -= refineWork[startSec];
-            add(refineWork[startSec], made);
+        /** Takes a request or a part that was planned. */
+        finished: (stage: Workload['stage'], span: Span, made: boolean) => {
+            const work = planned.get(span) ?? 0;
+            planned.delete(span);
+            add(stage, work, made, sum(planned.values()));
         },
     };
 };

@@ -24,6 +24,9 @@ export const distance = (a: Point, b: Point): number =>
 
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
+export const isUpright = ({ left, top, right, bottom }: Box): boolean =>
+    right - left <= bottom - top;
+
 export const boxCentre = (box: Box): Point => ({
     x: (box.left + box.right) / 2,
     y: (box.top + box.bottom) / 2,

@@ -12,4 +12,6 @@ export interface PoseTracker {
     scan(request: ScanRequest): Promise<ScanChunk>;
     /** The second pass: the two fighters, densely where something happens. */
     refine(plan: RefinePlan): Promise<DetailChunk>;
+    /** The model's share of the first pass's time so far. Most of the rest is decoding. */
+    modelShare?(): number;
 }
