@@ -66,7 +66,7 @@ module.exports = {
             transform: { '\\.m?[jt]s$': '@swc/jest' },
             // These ship only as ES modules.
             transformIgnorePatterns: [
-                '/node_modules/(?!(.*/)?(birpc|content-disposition|cookie)/)',
+                '/node_modules/(?!(.*/)?(@litertjs|birpc|content-disposition|cookie)/)',
             ],
         },
         phone('ios'),

@@ -1,0 +1,27 @@
+import { scriptVideo } from '~/test/pose/scripted-video';
+
+import { createWorkMeter } from './workload';
+
+const REQUESTS = [0, 4, 8].map((startSec) => ({ startSec, endSec: startSec + 4 }));
+
+it('expects less of the second pass where decoding takes most of the first', async () => {
+    const chunk = await scriptVideo({ durationSec: 12, target: [] }).tracker.scan(REQUESTS[0]);
+    const [mostlyDecoding, mostlyModels] = [0.1, 0.9].map((share) => {
+        const report = jest.fn();
+        const meter = createWorkMeter(REQUESTS, { modelShare: () => share }, report);
+        meter.scanned(REQUESTS[0], chunk, true);
+        return report.mock.lastCall[0].left;
+    });
+    expect(mostlyDecoding).toBeLessThan(mostlyModels);
+    expect(mostlyDecoding).toBeGreaterThan(8 + 12);
+});
+
+it('has work left until the last part is measured', () => {
+    const lefts = [];
+    const meter = createWorkMeter(REQUESTS, {}, ({ left }) => lefts.push(left));
+    const parts = [0, 6].map((startSec) => ({ startSec, endSec: startSec + 6 }));
+    meter.plan([REQUESTS[0]], parts, { steps: [] });
+    meter.finished('refine', REQUESTS[0], true);
+    parts.forEach((part) => meter.finished('measure', part, true));
+    expect(lefts.map((left) => left / lefts[0])).toEqual([1, 0.5, 0]);
+});
