@@ -5,6 +5,7 @@ import { repeat } from '~/test/bouts/script';
 import { recordTracker, replayTracker } from '~/test/pose/replay-tracker';
 import { scriptVideo } from '~/test/pose/scripted-video';
 
+import { readPiece } from '../track/keep';
 import { readMomentPage } from '../track/kept-moments';
 import { analyseFight } from './analyse-fight';
 
@@ -119,6 +120,27 @@ describe('analyseFight', () => {
             expect(starts).toEqual([0]);
             expect(report.viewSec.left_out).toBeCloseTo(3);
             expect(report).toEqual((await analyse({ setup: { ...setup, corrections } })).report);
+        });
+
+        it('mirrors without reading the first pass', async () => {
+            const [own, names] = [copyOf(track), []];
+            const read = (name) => names.push(name) && own.read(name);
+            const job = { setup: { ...setup, mirrored: true } };
+            const { report } = await measuredBy({ ...job, track: { ...own, read } });
+            expect(names.filter((name) => name.startsWith('scan'))).toEqual([]);
+            expect(report).toEqual((await analyse(job)).report);
+        });
+
+        it.each([
+            ['cut short', (bytes) => bytes.slice(0, 40)],
+            ['zeroed', (bytes) => bytes.map(() => 0)],
+        ])('makes a chunk again that was %s after its plan was kept', async (_, spoil) => {
+            const [own, tracker] = [copyOf(track), recordTracker(replayTracker(recorder))];
+            const { name } = (await readPiece(own, 'plan-4')).detail;
+            await own.write(name, spoil(await own.read(name)));
+            await own.write('part-0', new Uint8Array());
+            expect((await measuredBy({ tracker, track: own })).report).toEqual(first.report);
+            expect([...tracker.details.keys()]).toEqual([4]);
         });
 
         it('measures everything again in a new edition of the engine', async () => {

@@ -20,6 +20,11 @@ import { joinParts, PART_SEC, splitIntoParts } from './parts';
 import { createPasses } from './passes';
 import { createWorkMeter, type Workload } from './workload';
 
+/** Measuring a part takes over 100 MB. */
+const PARTS_AT_ONCE = 2;
+/** On a phone each read is a trip to the app and back. */
+const READS_AT_ONCE = 4;
+
 export interface FightJob {
     durationSec: number;
     /** Where a damaged file stops. `durationSec` then ends just short of it. */
@@ -70,7 +75,7 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     const { setup, tracker, track, partSec = PART_SEC, onWork = () => {} } = job;
     const requests = scanRequests(job, setup);
     const meter = createWorkMeter(requests, tracker, onWork);
-    const passes = createPasses(tracker, track, meter);
+    const passes = createPasses(job, meter);
     const following = await follow(job, requests, passes.scan);
 
     const kept = keptParts(track, job.edition);
@@ -85,13 +90,15 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     await passes.refine(needed, following);
 
     const measure = async (basis: PartBasis) => {
-        const input = { ...basis, chunks: await mapInLanes(basis.requests, 1, passes.readPacked) };
+        const read = (request: ScanRequest) => passes.readPacked(request, following);
+        const input = { ...basis, chunks: await mapInLanes(basis.requests, READS_AT_ONCE, read) };
         const measured = await (job.measureElsewhere?.(input) ?? measurePart(input, job.onFight));
         meter.finished('measure', basis.part, true);
         return kept.write(basis, measured);
     };
+    const lanes = Math.min(tracker.lanes, PARTS_AT_ONCE);
     const measurements = joinParts(
-        await mapInLanes(parts, tracker.lanes, async ({ basis, known }) => ({
+        await mapInLanes(parts, lanes, async ({ basis, known }) => ({
             ...basis.part,
             measurements: known ?? (await measure(basis)),
         })),

@@ -11,16 +11,6 @@ interface Head extends Omit<Following, 'steps'> {
     pieces: number;
 }
 
-/** Looks and signatures serve only to decide who is who, so they are not kept. */
-const NO_PIXELS = new Uint8Array();
-
-const withoutPixels = (steps: Following['steps']): Following['steps'] =>
-    steps.map((step) => ({
-        ...step,
-        signature: NO_PIXELS,
-        figures: step.figures.map((figure) => ({ ...figure, look: NO_PIXELS })),
-    }));
-
 /** Who is who, kept so that a correction which cannot change it need not read every scan. */
 export const keptFollowing = (track: TrackStore, key: string) => {
     // As text, which the codec does not round: plans are named after these exact numbers.
@@ -39,7 +29,7 @@ export const keptFollowing = (track: TrackStore, key: string) => {
             for (const index of range(pieces)) {
                 const piece = await read<Following['steps']>(index);
                 if (!piece) return null;
-                steps.push(...withoutPixels(piece));
+                steps.push(...piece);
             }
             return { ...rest, steps };
         },
@@ -47,7 +37,7 @@ export const keptFollowing = (track: TrackStore, key: string) => {
             const firsts = range(0, steps.length, STEPS_PER_PIECE);
             await write('head', null);
             for (const [index, first] of firsts.entries())
-                await write(index, withoutPixels(steps.slice(first, first + STEPS_PER_PIECE)));
+                await write(index, steps.slice(first, first + STEPS_PER_PIECE));
             await write('head', { ...rest, key, pieces: firsts.length } satisfies Head);
         },
     };

@@ -48,11 +48,9 @@ interface KeptPart {
 /** Measured parts in the pose track. Only the same `edition` of the engine reads one back. */
 export const keptParts = (track: TrackStore, edition: string | undefined) => {
     const nameOf = ({ part }: PartBasis) => `part-${part.index}`;
-    const keyOf = ({ following: { steps, ...following }, ...basis }: PartBasis) => {
-        // These two are bulky, and follow from the requests.
-        const slim = steps.map((step) => ({ ...step, figures: 0, signature: 0 }));
-        return fingerprint([edition, basis, following, slim]);
-    };
+    // The steps stand apart, since a following that was read back has them in another place.
+    const keyOf = ({ following: { steps, ...following }, ...basis }: PartBasis) =>
+        fingerprint([edition, basis, following, steps]);
     return {
         read: async (basis: PartBasis): Promise<Measurement[] | null> => {
             const kept = edition ? await readPiece<KeptPart>(track, nameOf(basis)) : null;

@@ -2,20 +2,28 @@ import type { Measurement } from '~/contract/measurement';
 import type { Setup } from '~/contract/setup';
 
 import { measureFight } from '../measures';
-import type { DetailChunk } from '../refine/detail';
+import type { DetailChunk, RefinePlan } from '../refine/detail';
 import { decodePiece } from '../track/codec';
 import { encodeMomentPages } from '../track/kept-moments';
 import { assembleFight, type Following } from '../tracking';
 import type { Fight } from '../tracking/fight';
-import type { ScanChunk } from '../tracking/scan';
 import { withoutMargins, type Part } from './parts';
+
+/** Kept once its chunk is, so that measuring again reads none of the first pass. */
+export interface FulfilledPlan extends RefinePlan {
+    /** Names all that it was made from. */
+    key: string;
+    detail: { name: string; checksum: string };
+}
+
+export type PackedChunk = Record<'plan' | 'detail', Uint8Array>;
 
 /** Plain data with the chunks still packed, so that it crosses to a worker cheaply. */
 export interface PartToMeasure {
     part: Part;
     setup: Setup;
     following: Following;
-    chunks: { scan: Uint8Array | null; detail: Uint8Array | null }[];
+    chunks: PackedChunk[];
 }
 
 export interface MeasuredPart {
@@ -23,7 +31,7 @@ export interface MeasuredPart {
     momentPages: [name: string, bytes: Uint8Array][];
 }
 
-const unpack = <Chunk>(bytes: Uint8Array | null): Chunk => {
+const unpack = <Chunk>(bytes: Uint8Array): Chunk => {
     const chunk = decodePiece<Chunk>(bytes);
     if (!chunk) throw new Error('Part of the analysis could not be read back from this device.');
     return chunk;
@@ -33,9 +41,9 @@ export const measurePart = (
     { part, setup, following, chunks }: PartToMeasure,
     onFight?: (fight: Fight) => void,
 ): MeasuredPart => {
-    const scans = chunks.map(({ scan }) => unpack<ScanChunk>(scan));
+    const plans = chunks.map(({ plan }) => unpack<FulfilledPlan>(plan));
     const details = chunks.map(({ detail }) => unpack<DetailChunk>(detail));
-    const fight = assembleFight(part.withMargins, scans, details, following, setup);
+    const fight = assembleFight(part.withMargins, plans, details, following, setup);
     onFight?.(fight);
     const { measurements, moments } = measureFight(fight, setup.discipline);
     return {

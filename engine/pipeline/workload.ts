@@ -26,7 +26,7 @@ const MEASURE_WORK = 0.03;
 /** Of the steps that show anyone, the share on which there is a standing target to refine. */
 const shareWithTarget = ({ startSec, endSec }: Span, { steps }: Following): number =>
     mean(
-        between(steps, startSec, endSec).filter(({ figures }) => figures.length > 0),
+        between(steps, startSec, endSec).filter(({ scores }) => scores.length > 0),
         ({ target, contact }) => (target && contact !== 'ground' ? 1 : 0),
     ) ?? 0;
 

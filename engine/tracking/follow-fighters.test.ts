@@ -23,8 +23,10 @@ const follow = (actors, { corrections = [], change = (frame) => frame, ...option
     const distinct =
         (read) =>
         (from = 0, to = Infinity) => [...new Set(between(following.steps, from, to).map(read))];
+    const scanned = summaries.flatMap(({ steps }) => steps);
+    const figuresOn = ({ tSec }) => scanned.find((step) => step.tSec === tSec).figures;
     const actorAs = (role) => (step) =>
-        step[role] ? (step.figures[step[role].person]?.trackId ?? 'carried') : step.cause;
+        step[role] ? (figuresOn(step)[step[role].person]?.trackId ?? 'carried') : step.cause;
     return {
         ...following,
         target: distinct(actorAs('target')),

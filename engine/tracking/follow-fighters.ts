@@ -6,7 +6,13 @@ import { carryOverDropOuts } from './carry';
 import { excludeRefused, excludeUnreadable, explainAbsences } from './causes';
 import { markClinches } from './clinch';
 import { findCuts } from './cuts';
-import { SURE_IDENTITY, type FollowedStep, type Following, type Whereabouts } from './following';
+import {
+    SURE_IDENTITY,
+    type FollowedStep,
+    type Following,
+    type SettledStep,
+    type Whereabouts,
+} from './following';
 import { markGround } from './ground';
 import { identify } from './identity/identify';
 import { STEP_SEC } from './scan';
@@ -46,6 +52,11 @@ const likeliest = ({ figures }: Step, chances: number[]): Whereabouts | null => 
     };
 };
 
+const settle = ({ figures, signature: _, ...step }: FollowedStep): SettledStep => ({
+    ...step,
+    scores: figures.map(({ score }) => score),
+});
+
 /** Settles who is who on every step, from the summaries of all chunks in time order. */
 export const followFighters = (summaries: readonly ScanSummary[], setup: Setup): Following => {
     const aspectRatio = summaries[0]?.aspectRatio ?? 1;
@@ -75,7 +86,7 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
         explainAbsences(take);
         excludeRefused(take, refused);
         excludeUnreadable(take, aspectRatio);
-        return take;
+        return take.map(settle);
     });
     return {
         aspectRatio,

@@ -22,10 +22,16 @@ export interface FollowedStep extends Step, Record<Role, Whereabouts | null> {
     cause: Gap['cause'];
 }
 
+/** What is kept of a step once who is who is settled. A long video has tens of thousands. */
+export interface SettledStep extends Omit<FollowedStep, 'figures' | 'signature'> {
+    /** The finding model's score of each person in view. */
+    scores: number[];
+}
+
 /** Who is who through the whole video. */
 export interface Following {
     aspectRatio: number;
-    steps: FollowedStep[];
+    steps: SettledStep[];
     cuts: number[];
     /** The target's track id in the chunk of the pick. */
     targetTrackId: number;

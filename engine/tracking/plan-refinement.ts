@@ -3,7 +3,7 @@ import { least } from 'd3-array';
 import { mapJoints, type Detection } from '../pose/skeleton';
 import type { RefinePlan } from '../refine/detail';
 import { between } from '../spans';
-import type { FollowedStep, Following, Role } from './following';
+import type { Following, Role, SettledStep } from './following';
 import type { ScanChunk } from './scan';
 
 /** Tells the second pass who is who in one chunk. Mirroring and left-out parts do not change it. */
@@ -11,7 +11,7 @@ export const planRefinement = (scan: ScanChunk, following: Following): RefinePla
     const { startSec, endSec } = scan;
     const steps = between(following.steps, startSec, endSec);
 
-    const detectionOf = (step: FollowedStep, role: Role): Detection | null => {
+    const detectionOf = (step: SettledStep, role: Role): Detection | null => {
         const place = step[role];
         if (!place) return null;
         const sightings = steps.flatMap(({ tSec, [role]: seen }, index) =>

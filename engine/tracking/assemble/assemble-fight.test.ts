@@ -33,9 +33,10 @@ const assemble = ({ away = [], cuts = [], spoil = (seen) => seen, ...changes } =
     const { scans, ...staged } = stage(actors, { cuts });
     const setup = { ...staged.setup, ...changes };
     const following = followFighters(scans.map(summariseScan), setup);
-    const details = scans.map((scan) => ({
-        frames: planRefinement(scan, following)
-            .steps.filter(({ target }) => target?.score)
+    const plans = scans.map((scan) => planRefinement(scan, following));
+    const details = plans.map(({ steps }) => ({
+        frames: steps
+            .filter(({ target }) => target?.score)
             .flatMap(({ tSec, target }) =>
                 [tSec, tSec + 0.1].map((at) => ({
                     tSec: at,
@@ -47,7 +48,7 @@ const assemble = ({ away = [], cuts = [], spoil = (seen) => seen, ...changes } =
                 })),
             ),
     }));
-    const fight = assembleFight(setup.stretch, scans, details, following, setup);
+    const fight = assembleFight(setup.stretch, plans, details, following, setup);
     return { fight, setup, frames: fight.shots.flatMap((shot) => shot.frames) };
 };
 

@@ -4,12 +4,10 @@ import type { Setup } from '~/contract/setup';
 import type { Span } from '~/contract/time';
 
 import { analysedSpans } from '../../phases';
-import type { DetailChunk } from '../../refine/detail';
+import type { DetailChunk, RefinePlan } from '../../refine/detail';
 import { between, spanAt, subtractSpans } from '../../spans';
 import type { Fight, Gap } from '../fight';
 import type { Following } from '../following';
-import { planRefinement } from '../plan-refinement';
-import type { ScanChunk } from '../scan';
 import { framesOfStep } from './frames';
 import { gapsOf } from './gaps';
 import { makeShot } from './shot';
@@ -19,10 +17,10 @@ const splitAt = ({ startSec, endSec }: Span, cuts: readonly number[]): Span[] =>
         ([from, to]) => ({ startSec: from, endSec: to }),
     );
 
-/** Makes a span ready to measure, from the chunks of both passes that overlap it, in time order. */
+/** Makes a span ready to measure, from the second pass's plans and chunks that overlap it, in time order. */
 export const assembleFight = (
     { startSec, endSec }: Span,
-    scans: readonly ScanChunk[],
+    plans: readonly RefinePlan[],
     details: readonly DetailChunk[],
     following: Following,
     setup: Setup,
@@ -31,10 +29,10 @@ export const assembleFight = (
     const analysed = subtractSpans([{ startSec, endSec }], leftOut);
     const cuts = following.cuts.filter((tSec) => tSec > (spanAt(analysed, tSec)?.startSec ?? tSec));
 
-    const steps = scans.flatMap((scan) => between(following.steps, scan.startSec, scan.endSec));
-    const plans = scans.flatMap((scan) => planRefinement(scan, following).steps);
+    const steps = plans.flatMap((plan) => between(following.steps, plan.startSec, plan.endSec));
+    const planned = plans.flatMap((plan) => plan.steps);
     const seen = details.flatMap(({ frames }) => frames);
-    const frames = steps.flatMap((step, at) => framesOfStep(step, plans.slice(at, at + 2), seen));
+    const frames = steps.flatMap((step, at) => framesOfStep(step, planned.slice(at, at + 2), seen));
     const shots = analysed
         .flatMap((part) => splitAt(part, cuts))
         .map((span) => makeShot(span, frames, setup.mirrored));

@@ -3,7 +3,7 @@ import type { DetailFrame, PlanStep, SeenPose } from '../../refine/detail';
 import { expectBetween } from '../../refine/match';
 import { between, TOUCHING_SEC } from '../../spans';
 import type { FightFrame } from '../fight';
-import type { FollowedStep, Role } from '../following';
+import type { Role, SettledStep } from '../following';
 import type { CameraMove } from '../scan';
 import { blendPose } from './blend';
 
@@ -20,7 +20,7 @@ const partOf = (move: CameraMove | null, share: number): CameraMove | null =>
  * is the move during its own span.
  */
 export const framesOfStep = (
-    step: FollowedStep,
+    step: SettledStep,
     [plan, next]: readonly PlanStep[],
     details: readonly DetailFrame[],
 ): FightFrame[] => {

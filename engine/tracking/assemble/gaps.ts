@@ -4,13 +4,13 @@ import type { Span } from '~/contract/time';
 
 import { between, lengthOf } from '../../spans';
 import type { Gap, Shot } from '../fight';
-import type { FollowedStep } from '../following';
+import type { SettledStep } from '../following';
 import { STEP_SEC } from '../scan';
 
 /** Anything shorter is rounding. */
 const SLIVER_SEC = 1e-6;
 
-const explain = ({ startSec, endSec }: Span, steps: readonly FollowedStep[]): Gap[] => {
+const explain = ({ startSec, endSec }: Span, steps: readonly SettledStep[]): Gap[] => {
     const gaps: Gap[] = [];
     const from = (tSec: number, cause: Gap['cause']) => {
         const last = gaps.at(-1);
@@ -29,7 +29,7 @@ const explain = ({ startSec, endSec }: Span, steps: readonly FollowedStep[]): Ga
 };
 
 /** The time of a shot that no frame stands for, with its causes. */
-export const gapsOf = (shot: Shot, steps: readonly FollowedStep[]): Gap[] =>
+export const gapsOf = (shot: Shot, steps: readonly SettledStep[]): Gap[] =>
     pairs([{ tSec: shot.startSec, spanSec: 0 }, ...shot.frames, { tSec: shot.endSec, spanSec: 0 }])
         .map(([before, after]) => ({ startSec: before.tSec + before.spanSec, endSec: after.tSec }))
         .filter((span) => lengthOf(span) > SLIVER_SEC)
