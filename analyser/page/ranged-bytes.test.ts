@@ -4,7 +4,7 @@ import { MAX_RANGE_BYTES } from '../protocol/messages';
 import { createRangedBytes } from './ranged-bytes';
 
 const FILE = Buffer.alloc(2.5 * MAX_RANGE_BYTES, 'a pattern whose length divides no block');
-const serve = () => jest.fn(async (start, end) => FILE.toString('base64', start, end));
+const serve = () => jest.fn(async (start, end) => FILE.subarray(start, end));
 
 test('any range gives its bytes, and no block is asked for twice', async () => {
     const ask = serve();

@@ -1,22 +1,23 @@
-import { toUint8Array } from 'js-base64';
-
 import { MAX_RANGE_BYTES } from '../protocol/messages';
 import type { RangedBytes } from '../video/video-file';
 
 /** A few for each worker, since each reads its own part of the file. */
 const KEPT_BLOCKS = 16;
 
-/** Turns the decoders' many small reads into few messages, since each one wakes the app's thread. */
+/** The end is exclusive. */
+export type ByteRange = [start: number, end: number];
+
+/** Turns the decoders' many small reads into few large ones, since each leaves the page's process. */
 export const createRangedBytes = (
     size: number,
-    ask: (start: number, end: number) => Promise<string>,
+    ask: (...range: ByteRange) => Promise<Uint8Array>,
 ): RangedBytes => {
     // In order of use, the oldest first.
     const blocks = new Map<number, Promise<Uint8Array>>();
 
     const fetchBlock = async (from: number) => {
         try {
-            return toUint8Array(await ask(from, Math.min(size, from + MAX_RANGE_BYTES)));
+            return await ask(from, Math.min(size, from + MAX_RANGE_BYTES));
         } catch (error) {
             blocks.delete(from);
             throw error;

@@ -1,13 +1,11 @@
 import { type BirpcReturn, createBirpc } from 'birpc';
-import { fromUint8Array, toUint8Array } from 'js-base64';
-
-import type { TrackStore } from '~/engine/track/store';
 
 import type { Analyser } from '../protocol/analyser';
 import { stringChannel } from '../protocol/channel';
 import type { HostCalls, PageCalls, VideoHandOver, VideoRef } from '../protocol/messages';
 import { refuse } from '../protocol/refusal';
 import type { VideoFile } from '../video/video-file';
+import { hostedTrack } from './hosted-track';
 import { createShelf } from './shelf';
 
 declare global {
@@ -31,14 +29,6 @@ export const servePage = (analyser: Analyser<VideoFile>): void => {
         return shelf.find(video);
     };
 
-    const trackOf = (jobId: number): TrackStore => ({
-        read: async (piece) => {
-            const base64 = await host.readTrack(jobId, piece);
-            return base64 === null ? null : toUint8Array(base64);
-        },
-        write: (piece, bytes) => host.writeTrack(jobId, piece, fromUint8Array(bytes)),
-    });
-
     const calls: PageCalls = {
         ping: () => {},
         inspect: (video, anyLength) => analyser.inspect(open(video), { anyLength }),
@@ -46,13 +36,13 @@ export const servePage = (analyser: Analyser<VideoFile>): void => {
             analyser.pickFrame(open(video), tSec ?? undefined, { needsBoth }),
         survey: (video, discipline) => analyser.survey(open(video), discipline),
         stills: (video, times, longSidePx) => analyser.stills(open(video), times, longSidePx),
-        analyse: async (video, jobId, setup) => {
+        analyse: async (video, jobId, setup, trackUrl) => {
             const controller = new AbortController();
             jobs.set(jobId, controller);
             try {
                 return await analyser.analyse(open(video), {
                     setup,
-                    track: trackOf(jobId),
+                    track: hostedTrack(host, jobId, trackUrl),
                     signal: controller.signal,
                     onProgress: (progress) => void host.progress.asEvent(jobId, progress),
                 });

@@ -95,7 +95,8 @@ export const createAnalyserHost = (carrier: Carrier): AnalyserHost => {
             const run = async (page: Page, video: VideoRef) => {
                 if (job.signal.aborted) throw cancelled();
                 running = page;
-                return page.analyse(video, jobId, job.setup);
+                const trackUrl = (video.direct && job.track.folderUrl) || null;
+                return page.analyse(video, jobId, job.setup, trackUrl);
             };
             void call(name, run, () => written.size)
                 .then(resolve, reject)

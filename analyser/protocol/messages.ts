@@ -18,6 +18,8 @@ export interface VideoRef {
     sizeBytes: number;
     /** Where the page's `<video>` element can play it. */
     url: string | null;
+    /** The page may read this file, and a pose track's, by their addresses. */
+    direct?: boolean;
 }
 
 /** The one message that is not a string. A carrier that can send it saves the page asking for ranges. */
@@ -33,7 +35,12 @@ export interface PageCalls {
     pickFrame(video: VideoRef, tSec: number | null, needsBoth: boolean): Promise<PickFrame>;
     survey(video: VideoRef, discipline: Discipline): Promise<Survey>;
     stills(video: VideoRef, times: number[], longSidePx: number): Promise<Still[]>;
-    analyse(video: VideoRef, jobId: number, setup: Setup): Promise<AnalysisResult>;
+    analyse(
+        video: VideoRef,
+        jobId: number,
+        setup: Setup,
+        trackUrl: string | null,
+    ): Promise<AnalysisResult>;
     cancel(jobId: number): void;
 }
 

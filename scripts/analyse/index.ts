@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { disciplineSchema } from '~/contract/disciplines';
 import { formatClock } from '~/contract/time';
 
+import { withScratchTrack } from '../lib/folder-track';
 import { openAnalyser } from '../lib/node-analyser';
 import { analyseFile } from './analyse-file';
 
@@ -47,7 +48,9 @@ const main = async () => {
     const { out, ...job } = readArguments();
     await mkdir(path.dirname(out), { recursive: true });
     const analyser = await openAnalyser();
-    const analysis = await analyseFile(analyser, job).finally(() => analyser.close());
+    const analysis = await withScratchTrack((track) =>
+        analyseFile(analyser, { ...job, track }),
+    ).finally(() => analyser.close());
     await writeFile(out, JSON.stringify(analysis));
     if (analysis.brokeAtSec !== undefined)
         console.error(

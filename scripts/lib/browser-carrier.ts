@@ -7,6 +7,9 @@ import type { Carrier, PageEvents, PageLink } from '~/analyser/protocol/carrier'
 import { deliveryScript, type VideoRef } from '~/analyser/protocol/messages';
 import { Refusal } from '~/analyser/protocol/refusal';
 
+/** Chromium's name for the web view's `allowFileAccessFromFileURLs`. */
+export const FILE_ACCESS = '--allow-file-access-from-files';
+
 export const describeFile = (file: string): VideoRef => {
     const stats = statSync(file, { throwIfNoEntry: false });
     if (!stats?.isFile()) throw new Refusal('missing', `There is no file at ${file}.`);
@@ -55,7 +58,7 @@ export const browserCarrier =
             offer: async (file) => {
                 const video = describeFile(file);
                 await handOver(tab, file);
-                return video;
+                return { ...video, direct: true };
             },
         };
     };

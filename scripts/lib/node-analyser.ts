@@ -4,7 +4,7 @@ import type { Analyser } from '~/analyser/protocol/analyser';
 import { createAnalyserHost } from '~/analyser/protocol/host';
 
 import { buildAnalyser } from '../build-analyser/build-analyser';
-import { browserCarrier } from './browser-carrier';
+import { browserCarrier, FILE_ACCESS } from './browser-carrier';
 import { launchChromium } from './chromium';
 
 export interface NodeAnalyser extends Analyser<string> {
@@ -22,7 +22,7 @@ interface Options {
 /** The app's own analyser page in Chromium. Videos are named by their paths. */
 export const openAnalyser = async ({ pagePath, cores }: Options = {}): Promise<NodeAnalyser> => {
     const page = pagePath ?? (await buildAnalyser());
-    const browser = await launchChromium();
+    const browser = await launchChromium([FILE_ACCESS]);
     const context = await browser.newContext();
     if (cores) {
         await context.addInitScript(

@@ -1,4 +1,5 @@
-import { readFile, truncate, writeFile } from 'node:fs/promises';
+import { cp, readFile, truncate, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import { max, sum } from 'd3-array';
 
@@ -19,9 +20,9 @@ import { writePaddedVideo } from './padded-video';
 import { openWebBuild } from './web-build';
 
 const test = scripted.extend({
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    phone: async ({}, provide) => {
-        const phone = await openChromiumPhone();
+    fileAccess: [true, { option: true }],
+    phone: async ({ fileAccess }, provide) => {
+        const phone = await openChromiumPhone({ fileAccess });
         await provide(phone);
         await phone.close();
     },
@@ -36,7 +37,7 @@ const crashPage = async (context) => {
     session.send('Page.crash').catch(() => {});
 };
 
-test('over strings alone, and through a crash, a bout gives the findings that a Blob gives', async ({
+test('read in ranges, and through a crash, a bout gives the findings that a Blob gives', async ({
     phone,
     analyse,
 }) => {
@@ -122,25 +123,51 @@ test('a file that breaks part-way is surveyed and analysed up to the damage', as
     expect(report.stretch.endSec).toBeCloseTo(report.brokeAtSec, 0);
 });
 
-test('a 4 GB file is read in a few ranges, and one byte more is refused unread', async ({
-    phone,
-}) => {
-    const video = test.info().outputPath('large.mp4');
-    await writePaddedVideo(clipPath('20-s.mp4'), video, VIDEO_LIMITS.maxBytes);
-    expect(await phone.host.inspect(video)).toMatchObject({ durationSec: 20 });
-    expect(await numbersIn(await phone.host.stills(video, [19, 3, 19], 128))).toEqual([
-        190, 30, 190,
-    ]);
-    expect(max(phone.rangeSizes)).toBeLessThanOrEqual(MAX_RANGE_BYTES);
-    expect(sum(phone.rangeSizes.splice(0))).toBeLessThan(8 * MAX_RANGE_BYTES);
+for (const reader of ['page', 'host']) {
+    test.describe(() => {
+        test.use({ fileAccess: reader === 'page' });
 
-    await truncate(video, VIDEO_LIMITS.maxBytes + 1);
-    await expect(phone.host.inspect(video)).rejects.toMatchObject({
-        code: 'too_large',
-        message: expect.stringMatching(/4\.1 GB.*4 GB/),
+        test(`the ${reader} reads a 4 GB file in a few ranges, and one byte more is refused unread`, async ({
+            phone,
+        }) => {
+            const video = test.info().outputPath('large.mp4');
+            await writePaddedVideo(clipPath('20-s.mp4'), video, VIDEO_LIMITS.maxBytes);
+            expect(await phone.host.inspect(video)).toMatchObject({ durationSec: 20 });
+            expect(await numbersIn(await phone.host.stills(video, [19, 3, 19], 128))).toEqual([
+                190, 30, 190,
+            ]);
+            expect(max(phone.ranges[reader])).toBeLessThanOrEqual(MAX_RANGE_BYTES);
+            expect(sum(phone.ranges[reader].splice(0))).toBeLessThan(8 * MAX_RANGE_BYTES);
+
+            await truncate(video, VIDEO_LIMITS.maxBytes + 1);
+            await expect(phone.host.inspect(video)).rejects.toMatchObject({
+                code: 'too_large',
+                message: expect.stringMatching(/4\.1 GB.*4 GB/),
+            });
+            expect(phone.ranges).toEqual({ page: [], host: [] });
+            await truncate(video);
+        });
     });
-    expect(phone.rangeSizes).toEqual([]);
-    await truncate(video);
+}
+
+test('the page reads kept poses from their folder, without asking the host', async ({
+    phone,
+    analyse,
+}) => {
+    const expected = await analyse(MUAY_THAI_CLIP);
+    const [source, folder] = [trackFolderOf(MUAY_THAI_CLIP), test.info().outputPath('poses #1')];
+    const filter = (file) => file === source || POSE_PIECE.test(path.basename(file));
+    await cp(source, folder, { recursive: true, filter });
+
+    const [track, asked] = [folderTrack(folder), []];
+    const { report } = await phone.host.analyse(MUAY_THAI_CLIP.path, {
+        setup: expected.setup,
+        track: { ...track, read: (piece) => asked.push(piece) && track.read(piece) },
+        signal: new AbortController().signal,
+        onProgress: () => {},
+    });
+    expect(asked.filter((piece) => POSE_PIECE.test(piece))).toEqual([]);
+    expect(report.findings).toEqual(expected.findings);
 });
 
 test('the page says when WebAssembly is turned off', async ({ phone }) => {

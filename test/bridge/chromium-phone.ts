@@ -1,24 +1,32 @@
 import { createAnalyserHost } from '~/analyser/protocol/host';
 import { buildAnalyser } from '~/scripts/build-analyser/build-analyser';
-import { loadInTab } from '~/scripts/lib/browser-carrier';
+import { describeFile, FILE_ACCESS, loadInTab } from '~/scripts/lib/browser-carrier';
 import { launchChromium } from '~/scripts/lib/chromium';
 
 import { rangedFiles } from './ranged-files';
 
-/** The phone's page and host logic, with a Chromium tab in the place of Android's web view. */
-export const openChromiumPhone = async () => {
+/**
+ * The phone's page and host logic, with a Chromium tab in the place of Android's web view. Without
+ * file access the page has to ask the host for every range, as it does on iOS.
+ */
+export const openChromiumPhone = async ({ fileAccess = true } = {}) => {
     const pagePath = await buildAnalyser();
-    // The web view's `allowFileAccessFromFileURLs`, without which a video element hides its pixels.
-    const browser = await launchChromium(['--allow-file-access-from-files']);
+    const browser = await launchChromium(fileAccess ? [FILE_ACCESS] : []);
     const context = await browser.newContext();
-    const rangeSizes: number[] = [];
+    /** The sizes of the ranges of video that each has read. */
+    const ranges: Record<'page' | 'host', number[]> = { page: [], host: [] };
+    context.on('requestfinished', (request) => {
+        const [first, last] = request.headers().range?.match(/\d+/g) ?? [];
+        if (last) ranges.page.push(Number(last) + 1 - Number(first));
+    });
     const host = createAnalyserHost(async (events) => ({
         ...(await loadInTab(await context.newPage(), pagePath, events)),
-        ...rangedFiles((size) => rangeSizes.push(size)),
+        ...rangedFiles((size) => ranges.host.push(size)),
+        offer: async (file) => ({ ...describeFile(file), direct: true }),
     }));
     const close = () => {
         host.close();
         return browser.close();
     };
-    return { host, browser, context, rangeSizes, close };
+    return { host, browser, context, ranges, close };
 };

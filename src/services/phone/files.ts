@@ -21,7 +21,7 @@ const filesOf = (analysisId: string): AnalysisFiles => {
         });
 
     return {
-        track: { read: async (name) => find(name)?.bytes() ?? null, write },
+        track: { read: async (name) => find(name)?.bytes() ?? null, write, folderUrl: folder.uri },
         readText: async (name) => find(name)?.text() ?? null,
         writeText: write,
         writeImage: (name, jpegBase64) => write(name, jpegBase64, 'base64'),

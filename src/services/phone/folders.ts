@@ -6,7 +6,7 @@ import { refuse } from '~/analyser/protocol/refusal';
 /** With less than this free, a long fight's pose track might not fit. */
 const RESERVE_BYTES = 100 * 1024 ** 2;
 
-/** All that the web view may read: its page and the videos. The app config keeps it out of backups. */
+/** All that iOS lets the web view read: its page and the videos. The app config keeps it out of backups. */
 export const mediaFolder = (): Directory => new Directory(Paths.document, 'media');
 
 export const videosFolder = (): Directory => new Directory(mediaFolder(), 'videos');

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { createRef, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { createStore, useStore } from 'zustand';
 
@@ -79,7 +79,8 @@ export const createWebViewCarrier = (
             send: (text) => page.viewRef.current?.injectJavaScript(deliveryScript(text)),
             offer: async (name) => {
                 const { size, uri } = existingVideo(name);
-                return { name, sizeBytes: size, url: uri };
+                // Only Chromium is known to give a range of a local file, and not the whole of it.
+                return { name, sizeBytes: size, url: uri, direct: Platform.OS === 'android' };
             },
             readRange: (name, start, end) =>
                 withRange(name, [start, end], (piece) => piece.base64()),
