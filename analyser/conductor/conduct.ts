@@ -23,7 +23,7 @@ type Step = 'scan' | 'refine' | 'measure';
 export type PoolErrands = { [Name in Step]: (input: TaskInput<Name>) => Promise<Outcome<Name>> };
 
 /** What the conductor asks of the page, which passes it on to the workers or to the host. */
-export interface Errands extends PoolErrands, TrackStore {
+export interface Errands extends PoolErrands, Pick<TrackStore, 'read' | 'write'> {
     progress(progress: AnalysisProgress): void;
 }
 

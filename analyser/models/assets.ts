@@ -30,6 +30,6 @@ export type ReadModelFile = (name: ModelFileName) => Promise<ArrayBuffer>;
 /** `fast` needs relaxed SIMD, which WebKit lacks. */
 type RuntimeBuild = 'fast' | 'compat';
 
-/** What the build packs into the page, each gzipped in an element with its name as id. */
+/** What the build packs into the page, each gzipped across elements with its name as class. */
 export type AssetName =
     ModelFileName | `litert-${RuntimeBuild}-${'js' | 'wasm'}` | 'worker' | 'conductor';

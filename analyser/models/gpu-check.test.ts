@@ -8,7 +8,7 @@ afterEach(() => jest.useRealTimers());
 it.each([
     ['agrees and is faster', { ms: 10, values: [0.7, -6.2, 3.1] }, true],
     ['is hardly faster', { ms: 40, values: WASM.values }, false],
-    ['disagrees', { ms: 10, values: [3, -6, 0.5] }, false],
+    ['disagrees', { ms: 10, values: [1.2, -6, 3] }, false],
     ['loses a number', { ms: 10, values: [0.5, NaN, 3] }, false],
 ])('judges a GPU that %s', async (_, gpu, pays) => {
     const load = async (_name, accelerator) => ({

@@ -1,5 +1,4 @@
 import type { Accelerator } from '@litertjs/core';
-import { deviation } from 'd3-array';
 
 import type { Picture } from '~/engine/pose/models';
 
@@ -9,8 +8,8 @@ import type { Network } from './network';
 
 /** All workers share the one GPU, while each has a core to itself. */
 const LEAST_SPEED_UP = 2;
-/** A GPU rounds its own way. This is a share of an output's spread, or of 1 where that is small. */
-const TOLERANCE = 0.3;
+/** A GPU rounds its own way. An output may differ by this share of its size, and a little more. */
+const TOLERANCE = { share: 0.05, plus: 0.1 };
 const RUNS = 3;
 const CHECKED: ModelName[] = ['moveNetWide', 'blazePose', 'thunder'];
 
@@ -36,12 +35,12 @@ const tryOut = async (network: Network) => {
     return { outputs, bestMs };
 };
 
-const agree = (expected: Float32Array, found: Float32Array) => {
-    const squares = expected.reduce((sum, value, at) => sum + (found[at] - value) ** 2, 0);
-    return (
-        Math.sqrt(squares / expected.length) <= TOLERANCE * Math.max(1, deviation(expected) ?? 0)
-    );
-};
+const rootMeanSquare = (values: Float32Array) =>
+    Math.sqrt(values.reduce((sum, value) => sum + value ** 2, 0) / values.length);
+
+const agree = (expected: Float32Array, found: Float32Array) =>
+    rootMeanSquare(expected.map((value, at) => found[at] - value)) <=
+    TOLERANCE.share * rootMeanSquare(expected) + TOLERANCE.plus;
 
 /** Whether WebGPU gives wasm's answers for every model, and gives them clearly faster. */
 export const gpuPays = async (

@@ -10,7 +10,12 @@ export const readLocalFile = (url: string, range?: ByteRange): Promise<Uint8Arra
         const request = new XMLHttpRequest();
         request.open('GET', url);
         request.responseType = 'arraybuffer';
-        if (range) request.setRequestHeader('Range', `bytes=${range[0]}-${range[1] - 1}`);
+        if (range) {
+            const [start, end] = range;
+            request.setRequestHeader('Range', `bytes=${start}-${end - 1}`);
+            // A web view that ignored the range would load the whole video.
+            request.onprogress = ({ loaded }) => loaded > end - start && request.abort();
+        }
         request.onloadend = () => resolve(request.response && new Uint8Array(request.response));
         request.send();
     });

@@ -10,10 +10,12 @@ export const createShelf = (readRange: HostCalls['readRange']) => {
     const handedOver = new Map<string, VideoFile>();
     // Only the latest, because it holds blocks of the file in memory.
     let ranged: VideoFile | null = null;
+    let readsRanges = true;
 
     const readFrom = async ({ name, url, direct }: VideoRef, [start, end]: ByteRange) => {
-        const bytes = direct && url ? await readLocalFile(url, [start, end]) : null;
+        const bytes = direct && url && readsRanges ? await readLocalFile(url, [start, end]) : null;
         if (bytes?.length === end - start) return bytes;
+        readsRanges = false;
         return toUint8Array(await readRange(name, start, end));
     };
 

@@ -9,7 +9,8 @@ import { readBytes, type VideoFile } from './video-file';
 interface Lender extends ElementFrames {
     /** A Blob crosses to the worker as it is. For ranged bytes, only their size does. */
     source(): Blob | number;
-    read(start: number, end: number): Promise<Uint8Array>;
+    /** A bare buffer, which crosses without being copied. */
+    read(start: number, end: number): Promise<ArrayBufferLike>;
 }
 
 /** On the page. Transfer the port to a worker. */
@@ -19,7 +20,7 @@ export const lendVideo = ({ bytes, playableUrl }: VideoFile): MessagePort => {
     createBirpc<object, Lender>(
         {
             source: () => (bytes instanceof Blob ? bytes : bytes.size),
-            read: (start, end) => readBytes(bytes, start, end),
+            read: async (start, end) => (await readBytes(bytes, start, end)).buffer,
             frameAt: element.frameAt,
             close: () => {
                 element.close();
@@ -35,5 +36,6 @@ export const lendVideo = ({ bytes, playableUrl }: VideoFile): MessagePort => {
 export const borrowVideo = async (port: MessagePort): Promise<OpenVideo> => {
     const page = createBirpc<Lender, object>({}, { ...portChannel(port), eventNames: ['close'] });
     const source = await page.source();
-    return openBytes(source instanceof Blob ? source : { size: source, read: page.read }, page);
+    const read = async (start: number, end: number) => new Uint8Array(await page.read(start, end));
+    return openBytes(source instanceof Blob ? source : { size: source, read }, page);
 };

@@ -1,6 +1,6 @@
 export interface RangedBytes {
     size: number;
-    /** `end` is exclusive. */
+    /** `end` is exclusive. The array has a buffer of its own. */
     read(start: number, end: number): Promise<Uint8Array>;
 }
 

@@ -5,6 +5,7 @@ import { repeat } from '~/test/bouts/script';
 import { recordTracker, replayTracker } from '~/test/pose/replay-tracker';
 import { scriptVideo } from '~/test/pose/scripted-video';
 
+import { decodePiece, encodePiece } from '../track/codec';
 import { readPiece } from '../track/keep';
 import { readMomentPage } from '../track/kept-moments';
 import { analyseFight } from './analyse-fight';
@@ -133,7 +134,7 @@ describe('analyseFight', () => {
 
         it.each([
             ['cut short', (bytes) => bytes.slice(0, 40)],
-            ['zeroed', (bytes) => bytes.map(() => 0)],
+            ['altered', (bytes) => encodePiece({ ...decodePiece(bytes), frames: [] })],
         ])('makes a chunk again that was %s after its plan was kept', async (_, spoil) => {
             const [own, tracker] = [copyOf(track), recordTracker(replayTracker(recorder))];
             const { name } = (await readPiece(own, 'plan-4')).detail;

@@ -8,7 +8,7 @@ import { damageKind } from '../measures/damage';
 import type { PoseTracker } from '../pose/tracker';
 import { fingerprint } from '../track/fingerprint';
 import type { TrackStore } from '../track/store';
-import { followFighters, scanRequests, type Following, type ScanSummary } from '../tracking';
+import { followFighters, scanRequests, type ScanSummary } from '../tracking';
 import type { Fight } from '../tracking/fight';
 import type { ScanRequest } from '../tracking/scan';
 import { chooseSightings } from '../tracking/sightings';
@@ -22,8 +22,6 @@ import { createWorkMeter, type Workload } from './workload';
 
 /** Measuring a part takes over 100 MB. */
 const PARTS_AT_ONCE = 2;
-/** On a phone each read is a trip to the app and back. */
-const READS_AT_ONCE = 4;
 
 export interface FightJob {
     durationSec: number;
@@ -55,19 +53,14 @@ const follow = async (
     { setup, track, edition }: FightJob,
     requests: ScanRequest[],
     scan: (requests: ScanRequest[]) => Promise<ScanSummary[]>,
-): Promise<Following> => {
+) => {
     const corrections = setup.corrections.filter(({ kind }) => kind !== 'leave_out');
     const identity = { ...setup, corrections, mirrored: false };
     const kept = edition ? keptFollowing(track, fingerprint([edition, requests, identity])) : null;
-    let following = await kept?.read();
-    if (!following) {
-        following = followFighters(await scan(requests), identity);
-        await kept?.write(following);
-    }
-    return {
-        ...following,
-        followed: chooseSightings(following.steps, setup, following.aspectRatio),
-    };
+    const known = await kept?.read();
+    const settled = known ?? followFighters(await scan(requests), identity);
+    const followed = chooseSightings(settled.steps, setup, settled.aspectRatio);
+    return { following: { ...settled, followed }, keep: async () => known ?? kept?.write(settled) };
 };
 
 /** From a video's poses to its report. Resuming and correcting are this same call. */
@@ -76,7 +69,7 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     const requests = scanRequests(job, setup);
     const meter = createWorkMeter(requests, tracker, onWork);
     const passes = createPasses(job, meter);
-    const following = await follow(job, requests, passes.scan);
+    const { following, keep } = await follow(job, requests, passes.scan);
 
     const kept = keptParts(track, job.edition);
     const parts = await mapInLanes(splitIntoParts(setup.stretch, partSec), 1, async (part) => {
@@ -86,12 +79,14 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     const unknown = parts.flatMap(({ basis, known }) => (known ? [] : basis));
     const needed = [...new Set(unknown.flatMap((basis) => basis.requests))];
     const toMeasure = unknown.map(({ part }) => part);
-    meter.plan(needed, toMeasure, following);
-    await passes.refine(needed, following);
+    const toRefine = await passes.findUnrefined(needed, following);
+    meter.plan(toRefine, toMeasure, following);
+    await passes.refine(toRefine, following);
+    // Not sooner: a resumed run may have to make a scan again, and find other people in it.
+    await keep();
 
     const measure = async (basis: PartBasis) => {
-        const read = (request: ScanRequest) => passes.readPacked(request, following);
-        const input = { ...basis, chunks: await mapInLanes(basis.requests, READS_AT_ONCE, read) };
+        const input = { ...basis, chunks: await passes.readPacked(basis.requests, following) };
         const measured = await (job.measureElsewhere?.(input) ?? measurePart(input, job.onFight));
         meter.finished('measure', basis.part, true);
         return kept.write(basis, measured);

@@ -3,7 +3,7 @@ import type { Setup } from '~/contract/setup';
 
 import { between, contains, overlapSec } from '../spans';
 import { fingerprint } from '../track/fingerprint';
-import { keepPiece, readPiece } from '../track/keep';
+import { forgetPiece, keepPiece, readPiece } from '../track/keep';
 import type { TrackStore } from '../track/store';
 import type { Following } from '../tracking';
 import type { ScanRequest } from '../tracking/scan';
@@ -58,7 +58,7 @@ export const keptParts = (track: TrackStore, edition: string | undefined) => {
         },
         write: async (basis: PartBasis, { measurements, momentPages }: MeasuredPart) => {
             // Were the run killed between two pages, the old part would no longer match them.
-            await keepPiece(track, nameOf(basis), null);
+            await forgetPiece(track, nameOf(basis));
             for (const [name, bytes] of momentPages) await track.write(name, bytes);
             const part: KeptPart = { key: keyOf(basis), measurements };
             return (await keepPiece(track, nameOf(basis), part)).measurements;

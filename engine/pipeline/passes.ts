@@ -2,13 +2,16 @@ import type { PoseTracker } from '../pose/tracker';
 import { between } from '../spans';
 import { decodePiece, encodePiece } from '../track/codec';
 import { checksumOf, fingerprint } from '../track/fingerprint';
-import { pieceName } from '../track/keep';
+import { forgetPiece, pieceName, readOrMake } from '../track/keep';
 import type { TrackStore } from '../track/store';
 import { planRefinement, summariseScan, type Following } from '../tracking';
 import type { ScanRequest } from '../tracking/scan';
 import { mapInLanes } from './in-lanes';
 import type { FulfilledPlan, PackedChunk } from './measure-part';
 import type { WorkMeter } from './workload';
+
+/** On a phone each read leaves the page's process. */
+const READS_AT_ONCE = 4;
 
 interface Means {
     tracker: PoseTracker;
@@ -18,17 +21,8 @@ interface Means {
 
 /** The two passes over the video. Neither asks the tracker for a chunk that the track holds. */
 export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMeter) => {
-    const readOrMake = async <Chunk>(name: string, make: () => Promise<Chunk>) => {
-        const kept = await track.read(name);
-        const chunk = decodePiece<Chunk>(kept);
-        if (kept && chunk) return { bytes: kept, chunk, made: false };
-        const bytes = encodePiece(await make());
-        await track.write(name, bytes);
-        // As a later run will read it, so that fresh and resumed runs agree exactly.
-        return { bytes, chunk: decodePiece(bytes) as Chunk, made: true };
-    };
     const scanOf = (request: ScanRequest) =>
-        readOrMake(pieceName('scan', request), () => tracker.scan(request));
+        readOrMake(track, pieceName('scan', request), () => tracker.scan(request));
 
     const planName = ({ startSec }: ScanRequest) => `plan-${startSec}`;
     const keyOf = ({ startSec, endSec }: ScanRequest, { steps }: Following) =>
@@ -40,9 +34,9 @@ export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMete
         return bytes && plan?.key === keyOf(request, following) ? { bytes, ...plan.detail } : null;
     };
     const fulfil = async (request: ScanRequest, following: Following) => {
-        const plan = planRefinement((await scanOf(request)).chunk, following);
+        const plan = planRefinement((await scanOf(request)).piece, following);
         const name = pieceName('detail', plan);
-        const { bytes, made } = await readOrMake(name, () => tracker.refine(plan));
+        const { bytes, made } = await readOrMake(track, name, () => tracker.refine(plan));
         const [key, detail] = [keyOf(request, following), { name, checksum: checksumOf(bytes) }];
         const packed = encodePiece({ ...plan, key, detail } satisfies FulfilledPlan);
         await track.write(planName(request), packed);
@@ -52,26 +46,32 @@ export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMete
     return {
         scan: (requests: ScanRequest[]) =>
             mapInLanes(requests, tracker.lanes, async (request) => {
-                const { chunk, made } = await scanOf(request);
-                meter.scanned(request, chunk, made);
-                return summariseScan(chunk);
+                const { piece, made } = await scanOf(request);
+                meter.scanned(request, piece, made);
+                return summariseScan(piece);
             }),
+        findUnrefined: async (requests: ScanRequest[], following: Following) => {
+            if (!edition) return requests;
+            const planned = await mapInLanes(requests, READS_AT_ONCE, async (request) =>
+                Boolean(await readPlan(request, following)),
+            );
+            return requests.filter((_, index) => !planned[index]);
+        },
         refine: (requests: ScanRequest[], following: Following) =>
             mapInLanes(requests, tracker.lanes, async (request) => {
-                const known = edition && (await readPlan(request, following));
-                meter.finished(
-                    'refine',
-                    request,
-                    !known && (await fulfil(request, following)).made,
-                );
+                const { made } = await fulfil(request, following);
+                meter.finished('refine', request, made);
             }),
-        /** For a request that has been through both passes. What was damaged since is made again. */
-        readPacked: async (request: ScanRequest, following: Following): Promise<PackedChunk> => {
-            const plan = await readPlan(request, following);
-            const detail = plan && (await track.read(plan.name));
-            if (plan && detail && checksumOf(detail) === plan.checksum)
-                return { plan: plan.bytes, detail };
-            return (await fulfil(request, following)).chunk;
-        },
+        /** For requests that have been through both passes. What was damaged since is made again. */
+        readPacked: (requests: ScanRequest[], following: Following) =>
+            mapInLanes(requests, READS_AT_ONCE, async (request): Promise<PackedChunk> => {
+                const plan = await readPlan(request, following);
+                const detail = plan && (await track.read(plan.name));
+                if (plan && detail) {
+                    if (checksumOf(detail) === plan.checksum) return { plan: plan.bytes, detail };
+                    await forgetPiece(track, plan.name);
+                }
+                return (await fulfil(request, following)).chunk;
+            }),
     };
 };

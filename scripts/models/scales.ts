@@ -3,7 +3,7 @@ import { max } from 'd3-array';
 import { isClamped } from './backbone';
 import type { GraphTensor, Layer } from './tflite-graph';
 
-/** What one layer of a backbone held on real pictures, for each of its channels. */
+/** What one layer of a backbone held on the calibration's scenes, for each of its channels. */
 export interface Levels {
     means: number[];
     /** The furthest from zero. A clamped layer needs none. */

@@ -37,42 +37,46 @@ const crashPage = async (context) => {
     session.send('Page.crash').catch(() => {});
 };
 
-test('read in ranges, and through a crash, a bout gives the findings that a Blob gives', async ({
-    phone,
-    analyse,
-}) => {
-    const expected = await analyse(MUAY_THAI_CLIP);
+test.describe(() => {
+    test.use({ fileAccess: false });
 
-    const fromBlob = folderTrack(trackFolderOf(MUAY_THAI_CLIP));
-    const kept = memoryTrack();
-    const [asked, remade] = [[], []];
-    let crashes = 0;
-    phone.context.on('page', (tab) => tab.on('crash', () => crashes++));
-    const read = (piece) => {
-        if (POSE_PIECE.test(piece) && !asked.includes(piece)) asked.push(piece);
-        return (asked.indexOf(piece) % REMADE_EVERY > 0 ? fromBlob : kept).read(piece);
-    };
-    const write = async (piece, bytes) => {
-        await kept.write(piece, bytes);
-        if (POSE_PIECE.test(piece) && remade.push(piece) === PIECES_BEFORE_CRASH)
-            await crashPage(phone.context);
-    };
-    const progress = [];
-    const { report } = await phone.host.analyse(MUAY_THAI_CLIP.path, {
-        setup: expected.setup,
-        track: { read, write },
-        signal: new AbortController().signal,
-        onProgress: ({ done }) => progress.push(done),
+    test('over strings alone, and through a crash, a bout gives the findings that a Blob gives', async ({
+        phone,
+        analyse,
+    }) => {
+        const expected = await analyse(MUAY_THAI_CLIP);
+
+        const fromBlob = folderTrack(trackFolderOf(MUAY_THAI_CLIP));
+        const kept = memoryTrack();
+        const [asked, remade] = [[], []];
+        let crashes = 0;
+        phone.context.on('page', (tab) => tab.on('crash', () => crashes++));
+        const read = (piece) => {
+            if (POSE_PIECE.test(piece) && !asked.includes(piece)) asked.push(piece);
+            return (asked.indexOf(piece) % REMADE_EVERY > 0 ? fromBlob : kept).read(piece);
+        };
+        const write = async (piece, bytes) => {
+            await kept.write(piece, bytes);
+            if (POSE_PIECE.test(piece) && remade.push(piece) === PIECES_BEFORE_CRASH)
+                await crashPage(phone.context);
+        };
+        const progress = [];
+        const { report } = await phone.host.analyse(MUAY_THAI_CLIP.path, {
+            setup: expected.setup,
+            track: { read, write },
+            signal: new AbortController().signal,
+            onProgress: ({ done }) => progress.push(done),
+        });
+
+        expect(crashes).toBe(1);
+        expect(remade.length).toBeGreaterThan(PIECES_BEFORE_CRASH);
+        expect(remade).toEqual([...new Set(remade)]);
+        for (const piece of remade)
+            expect(await readPiece(kept, piece), piece).toEqual(await readPiece(fromBlob, piece));
+        expect(max(progress)).toBeGreaterThan(0.9);
+        expect(report.findings.flatMap(({ timestamps }) => timestamps).length).toBeGreaterThan(10);
+        expect(report.findings).toEqual(expected.findings);
     });
-
-    expect(crashes).toBe(1);
-    expect(remade.length).toBeGreaterThan(PIECES_BEFORE_CRASH);
-    expect(remade).toEqual([...new Set(remade)]);
-    for (const piece of remade)
-        expect(await readPiece(kept, piece), piece).toEqual(await readPiece(fromBlob, piece));
-    expect(max(progress)).toBeGreaterThan(0.9);
-    expect(report.findings.flatMap(({ timestamps }) => timestamps).length).toBeGreaterThan(10);
-    expect(report.findings).toEqual(expected.findings);
 });
 
 test('workers have a decoder of their own, on a phone and in the web build', async ({
