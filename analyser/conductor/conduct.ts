@@ -1,5 +1,6 @@
 import type { Setup } from '~/contract/setup';
 import { analyseFight, type FightAnalysis, type FightJob } from '~/engine/pipeline/analyse-fight';
+import type { Workload } from '~/engine/pipeline/workload';
 import type { TrackStore } from '~/engine/track/store';
 
 import type { AnalysisProgress } from '../protocol/analyser';
@@ -19,8 +20,8 @@ export interface Commission {
     edition: string;
 }
 
-type Step = 'scan' | 'refine' | 'measure';
-export type PoolErrands = { [Name in Step]: (input: TaskInput<Name>) => Promise<Outcome<Name>> };
+type Stage = Workload['stage'];
+export type PoolErrands = { [Name in Stage]: (input: TaskInput<Name>) => Promise<Outcome<Name>> };
 
 /** What the conductor asks of the page, which passes it on to the workers or to the host. */
 export interface Errands extends PoolErrands, Pick<TrackStore, 'read' | 'write'> {
@@ -44,7 +45,7 @@ const analyseUndamaged = (job: FightJob): Promise<FightAnalysis> =>
 export const conduct = async ({ lanes, ...job }: Commission, page: Errands): Promise<Conducted> => {
     const stageSec: Record<string, number> = {};
     const inPool =
-        <Name extends Step>(name: Name) =>
+        <Name extends Stage>(name: Name) =>
         async (input: TaskInput<Name>): Promise<TaskResult<Name>> => {
             const { result, seconds } = await (page as PoolErrands)[name](input);
             for (const [stage, spent] of Object.entries(seconds))

@@ -7,13 +7,13 @@ import { readInstalled } from './sources';
 
 const LITERT = '@litertjs/core/wasm/litert_wasm';
 
-export const prepareAssets = (): Record<
-    Exclude<AssetName, 'worker' | 'conductor'>,
-    Uint8Array
-> => ({
-    ...makeModelFiles((graph, family) => quantise(graph, readLevels()[family])),
-    'litert-fast-js': readInstalled(`${LITERT}_internal.js`),
-    'litert-fast-wasm': readInstalled(`${LITERT}_internal.wasm`),
-    'litert-compat-js': readInstalled(`${LITERT}_compat_internal.js`),
-    'litert-compat-wasm': readInstalled(`${LITERT}_compat_internal.wasm`),
-});
+export const prepareAssets = (): Record<Exclude<AssetName, 'worker' | 'conductor'>, Uint8Array> => {
+    const levels = readLevels();
+    return {
+        ...makeModelFiles((graph, family) => quantise(graph, levels[family])),
+        'litert-fast-js': readInstalled(`${LITERT}_internal.js`),
+        'litert-fast-wasm': readInstalled(`${LITERT}_internal.wasm`),
+        'litert-compat-js': readInstalled(`${LITERT}_compat_internal.js`),
+        'litert-compat-wasm': readInstalled(`${LITERT}_compat_internal.wasm`),
+    };
+};
