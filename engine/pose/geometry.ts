@@ -59,6 +59,13 @@ export const boxAround = (points: readonly Point[]): Box => {
     };
 };
 
+export const growBox = ({ left, top, right, bottom }: Box, margin: number): Box => ({
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+});
+
 export const toPictureBox = (box: Box, aspectRatio: number): PictureBox => [
     clamp(box.left / aspectRatio),
     clamp(box.top),

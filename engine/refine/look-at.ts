@@ -1,4 +1,4 @@
-import { boxAround, type Box } from '../pose/geometry';
+import { boxAround, growBox, type Box } from '../pose/geometry';
 import type { Picture, PoseModels } from '../pose/models';
 import type { Detection } from '../pose/skeleton';
 import type { DetailFrame } from './detail';
@@ -13,19 +13,13 @@ export interface Sight extends Visit {
 }
 
 const windowOn = ({ target, opponent }: Visit): Box => {
-    const { left, top, right, bottom } = boxAround(
+    const both = boxAround(
         [target, opponent ?? target].flatMap(({ box }) => [
             { x: box.left, y: box.top },
             { x: box.right, y: box.bottom },
         ]),
     );
-    const margin = (bottom - top) * WINDOW_MARGIN;
-    return {
-        left: left - margin,
-        top: top - margin,
-        right: right + margin,
-        bottom: bottom + margin,
-    };
+    return growBox(both, (both.bottom - both.top) * WINDOW_MARGIN);
 };
 
 /** A person whom tracking only carried over a drop-out has no score. */

@@ -82,6 +82,27 @@ test('hidden is never down', () => {
     expect(assessed.filter(({ text }) => /rear|both/.test(text))).toEqual([]);
 });
 
+test('a hand behind the opponent is unknown, whatever the models say of it', () => {
+    const leadsFrom = (yawDegrees) =>
+        new Set(
+            bout([{ at: 0, lead: 'low' }], { yawDegrees, framesPerSec: 5 }).moments.map(
+                ({ lead }) => lead,
+            ),
+        );
+    expect(leadsFrom(45)).toEqual(new Set(['down']));
+    expect(leadsFrom(90)).toEqual(new Set([null]));
+});
+
+test('the head of someone behind the fighter does not make a tight guard a low one', () => {
+    const fight = film({ durationSec: 12, target: [] }, { framesPerSec: 15 });
+    for (const { target } of fight.shots[0].frames.filter(({ tSec }) => tSec % 5 > 4.5)) {
+        for (const name of ['nose', 'leftShoulder', 'rightShoulder'])
+            target.joints[name].y -= 0.8 * target.torso;
+    }
+    const { moments } = measureFight(fight, 'boxing');
+    expect(new Set(moments.map(({ lead }) => lead))).toEqual(new Set(['up', null]));
+});
+
 test('the arm that swings with a kick is no fault, but the other one is', () => {
     const kicks = (otherHand) =>
         bout(
@@ -177,9 +198,14 @@ const LEAD = {
 const leadRows = (kind, value, detail = {}) =>
     ten((tSec) => kind.write({ tSec, value, confidence: 0.9, detail: { ...LEAD, ...detail } }));
 
-test('a hand that is often down, but never clearly, is not said to be kept up', () => {
-    const { finding } = reportOn([...leadRows(guardHeightKind, 0), ...leadRows(guardTimeKind, 1)]);
+test('a hand that is often down, but never clearly, is neither kept up nor down in retreat', () => {
+    const { finding } = reportOn([
+        ...leadRows(guardHeightKind, 0),
+        ...leadRows(guardTimeKind, 1),
+        ...leadRows(retreatGuardKind, 'down'),
+    ]);
     expect(finding('hands.lead-down').reliabilityReason).toMatch(/^The hand often seemed low/);
+    expect(finding('hands.retreating').reliability).toBe('not_assessed');
 });
 
 test('a hand that was only glimpsed has no habit of retreating', () => {

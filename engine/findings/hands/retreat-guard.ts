@@ -7,9 +7,8 @@ import { isHabit, isStrongHabit } from '../habit';
 import { HIDES_HANDS } from '../needs';
 import { defineFinding } from '../rule';
 import { percent } from '../words';
-import { downTimeOf } from './down-time';
+import { downTimeDoubt, downTimeOf } from './down-time';
 import { handName } from './naming';
-import { rearDoubt } from './rear-doubt';
 
 /** It is a habit of retreating only when the hand is down this much more than at other times. */
 const MORE_THAN_USUAL = 0.25;
@@ -22,7 +21,7 @@ export const retreatGuard = defineFinding({
     focus: 'both_hands',
     chances: (evidence) =>
         groups(evidence.rows(retreatGuardKind), ({ detail }) => detail.role)
-            .filter(([role]) => role === 'lead' || !rearDoubt(evidence))
+            .filter(([role]) => !downTimeDoubt(evidence, role))
             // A hand that was only glimpsed has no share of the whole fight to compare with.
             .filter(([role]) => downTimeOf(evidence, role).seenSec > 0)
             .flatMap(([, rows]) => (rows.length >= EVIDENCE_FLOOR.events ? rows : [])),

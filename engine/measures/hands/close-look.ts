@@ -4,7 +4,7 @@ import type { Side } from '~/contract/charts';
 
 import { indexesBetween } from '../../spans';
 import type { HandReading, Scene } from '../scene';
-import { isBehindBody, isStretchedOut } from './blind-spots';
+import { isBehindBody, isBehindOpponent, isStretchedOut } from './blind-spots';
 import { bandOf, isDown } from './height-scale';
 
 const REACH_SEC = 0.14;
@@ -27,7 +27,9 @@ export const closeLookAt = (
     if (index === undefined) return null;
     const [{ arms, torso }, lines] = [frames[index].target, guards[index]];
     if (!arms || !lines) return null;
-    const { y, score } = arms[`${side}Wrist`];
+    const wrist = arms[`${side}Wrist`];
+    if (isBehindOpponent(wrist, frames[index])) return null;
+    const { y, score } = wrist;
     const height = (lines.downY - y) / torso;
     const guard = isDown(height) ? 'down' : 'up';
     const strayed = guard === 'up' && isStretchedOut({ joints: arms, torso }, side);

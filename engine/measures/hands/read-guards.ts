@@ -1,6 +1,7 @@
 import { hipCentre, shoulderCentre } from '../../pose/skeleton';
 import type { FightFrame } from '../../tracking/fight';
 import type { Footage, GuardReading, Strike } from '../scene';
+import { hasBorrowedHead } from './blind-spots';
 import { GLOVE } from './height-scale';
 import { readHand } from './read-hand';
 
@@ -26,7 +27,7 @@ export const readGuards = (
 ): (GuardReading | null)[] => {
     const lines = frames.map((frame) => {
         const chinY = chinLineOf(frame);
-        return chinY === null
+        return chinY === null || hasBorrowedHead(frame, frames)
             ? null
             : {
                   chinY,

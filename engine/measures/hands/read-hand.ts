@@ -7,6 +7,7 @@ import { nearbyMeans } from '../../tracking/nearby';
 import { findRuns } from '../runs';
 import type { HandReading, Strike } from '../scene';
 import { isLegStrike } from '../strikes/strike-type';
+import { isBehindOpponent } from './blind-spots';
 import { judgeHand } from './judge-hand';
 import { sightWrist, steadySighting } from './wrist-sighting';
 
@@ -68,10 +69,11 @@ export const readHand = (
         ({ target: { coarse, fine } }) =>
             coarse && fine && fine.joints[wrist].score + IN_VIEW.coarseWeight * coarse[wrist].score,
     );
-    const sightings = frames.map(({ tSec, target }, index) => {
-        const line = lines[index];
-        const readable = line && (inView[index] ?? 0) >= IN_VIEW.score && !spanAt(busy, tSec);
-        return readable ? sightWrist(target, side, line.downY) : null;
+    const sightings = frames.map((frame, index) => {
+        const [{ tSec, target }, line] = [frame, lines[index]];
+        if (!line || (inView[index] ?? 0) < IN_VIEW.score || spanAt(busy, tSec)) return null;
+        if (isBehindOpponent(target.joints[wrist], frame)) return null;
+        return sightWrist(target, side, line.downY);
     });
     return withoutJitter(
         frames,

@@ -7,8 +7,11 @@ import { defineKind } from '../kind';
 import { CLARITY, findMovesBack } from '../movement/moves';
 import { isInRange } from '../range';
 import type { Measure } from '../scene';
-import { handAt } from './by-role';
+import { handAt, mayBeTucked } from './by-role';
 import { typicalReading } from './typical-reading';
+
+/** A follow-up attack would come within this time. Later the fighter may rest out of reach. */
+const EXPOSED_SEC = 1;
 
 /** Where a hand was during one move backwards, at the frame that shows it. */
 export const retreatGuardKind = defineKind('retreat_guard', z.enum(['up', 'down']), {
@@ -24,12 +27,13 @@ export const retreatGuard: Measure = (scene) =>
         )
         .flatMap(({ startSec, endSec }) =>
             roleSchema.options.flatMap((role) => {
+                const untilSec = Math.min(endSec, startSec + EXPOSED_SEC);
                 const hand = typicalReading(
-                    indexesBetween(scene.frames, startSec, endSec).map((index) =>
+                    indexesBetween(scene.frames, startSec, untilSec).map((index) =>
                         handAt(scene, index, role),
                     ),
                 );
-                if (!hand?.guard) return [];
+                if (!hand?.guard || mayBeTucked(role, hand)) return [];
                 return retreatGuardKind.write({
                     tSec: scene.frames[hand.index].tSec,
                     value: hand.guard,

@@ -1,4 +1,4 @@
-import type { Box } from '../../pose/geometry';
+import { growBox, type Box } from '../../pose/geometry';
 import { hipCentre, type Detection, type Joint, type JointName } from '../../pose/skeleton';
 import { AT_EDGE, isInside, sizeOf } from '../body';
 
@@ -9,13 +9,8 @@ const LEG_ROOM = { Knee: 0.55, Ankle: 1.15 };
 
 /** Tells whether a joint of this person can really be where a model put it. */
 export const viewOf = (person: Detection, content: Box) => {
-    const { left, top, right, bottom } = content;
-    const inner = {
-        left: left + PINNED,
-        top: top + PINNED,
-        right: right - PINNED,
-        bottom: bottom - PINNED,
-    };
+    const { bottom } = content;
+    const inner = growBox(content, -PINNED);
     const hips = hipCentre(person.joints);
     const room =
         person.box.bottom < bottom - AT_EDGE ? Infinity : (bottom - hips.y) / sizeOf(person);
