@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from 'puppeteer-core';
 
 import type { Carrier, PageEvents, PageLink } from '~/analyser/protocol/carrier';
 import { deliveryScript, type VideoRef } from '~/analyser/protocol/messages';
@@ -16,17 +16,25 @@ export const describeFile = (file: string): VideoRef => {
     return { name: file, sizeBytes: stats.size, url: pathToFileURL(file).href };
 };
 
+/** What a phone's web view gives its page. A tab must run this before the page's own scripts. */
+export const WEB_VIEW_SCRIPT =
+    'window.ReactNativeWebView = { postMessage: (text) => sendToNode(text) }';
+
+/** A page of Puppeteer's or of Playwright's. */
+interface Tab {
+    exposeFunction(name: string, call: (text: string) => void): Promise<unknown>;
+    goto(url: string, options: { timeout: number }): Promise<unknown>;
+    evaluate(script: string): Promise<unknown>;
+    close(): Promise<void>;
+}
+
 /** Loads the analyser in a tab as a phone's web view does: from a file, with strings in and out. */
 export const loadInTab = async (
-    tab: Page,
+    tab: Tab,
     pagePath: string,
     { receive, died }: PageEvents,
 ): Promise<Pick<PageLink, 'send' | 'close'>> => {
-    tab.on('crash', died).on('close', died);
     await tab.exposeFunction('sendToNode', receive);
-    await tab.addInitScript(
-        'window.ReactNativeWebView = { postMessage: (text) => sendToNode(text) }',
-    );
     await tab.goto(pathToFileURL(pagePath).href, { timeout: 0 });
     return {
         send: (text) => void tab.evaluate(deliveryScript(text)).catch(died),
@@ -41,7 +49,7 @@ const handOver = async (tab: Page, file: string) => {
             Object.assign(document.createElement('input'), { type: 'file' }),
         ),
     );
-    await input.setInputFiles(file, { timeout: 0 });
+    await input.uploadFile(file);
     await input.evaluate((element, name) => {
         window.postMessage({ name, blob: element.files?.[0] }, '*');
         element.remove();
@@ -50,14 +58,16 @@ const handOver = async (tab: Page, file: string) => {
 
 /** Videos are named by their paths. */
 export const browserCarrier =
-    (context: BrowserContext, pagePath: string): Carrier =>
+    (openTab: () => Promise<Page>, pagePath: string, inRanges = false): Carrier =>
     async (events) => {
-        const tab = await context.newPage();
+        const tab = await openTab();
+        tab.on('error', events.died).on('close', events.died);
+        await tab.evaluateOnNewDocument(WEB_VIEW_SCRIPT);
         return {
             ...(await loadInTab(tab, pagePath, events)),
             offer: async (file) => {
                 const video = describeFile(file);
-                await handOver(tab, file);
+                if (!inRanges) await handOver(tab, file);
                 return { ...video, direct: true };
             },
         };

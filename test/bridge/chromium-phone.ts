@@ -1,6 +1,11 @@
 import { createAnalyserHost } from '~/analyser/protocol/host';
 import { buildAnalyser } from '~/scripts/build-analyser/build-analyser';
-import { describeFile, FILE_ACCESS, loadInTab } from '~/scripts/lib/browser-carrier';
+import {
+    describeFile,
+    FILE_ACCESS,
+    loadInTab,
+    WEB_VIEW_SCRIPT,
+} from '~/scripts/lib/browser-carrier';
 import { launchChromium } from '~/scripts/lib/chromium';
 
 import { rangedFiles } from './ranged-files';
@@ -19,8 +24,11 @@ export const openChromiumPhone = async ({ fileAccess = true } = {}) => {
         const [first, last] = request.headers().range?.match(/\d+/g) ?? [];
         if (last) ranges.page.push(Number(last) + 1 - Number(first));
     });
+    await context.addInitScript(WEB_VIEW_SCRIPT);
+    const openTab = async (died: () => void) =>
+        (await context.newPage()).on('crash', died).on('close', died);
     const host = createAnalyserHost(async (events) => ({
-        ...(await loadInTab(await context.newPage(), pagePath, events)),
+        ...(await loadInTab(await openTab(events.died), pagePath, events)),
         ...rangedFiles((size) => ranges.host.push(size)),
         offer: async (file) => ({ ...describeFile(file), direct: true }),
     }));
@@ -28,5 +36,5 @@ export const openChromiumPhone = async ({ fileAccess = true } = {}) => {
         host.close();
         return browser.close();
     };
-    return { host, browser, context, ranges, close };
+    return { host, context, ranges, close };
 };
