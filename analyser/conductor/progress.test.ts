@@ -8,7 +8,7 @@ it('takes its pace from new work only, and never falls back', () => {
     expect(progressOf({ stage, made: 0, kept: 50, left: 50 }).secondsLeft).toBeNull();
     nowSec = 23;
     const { done, secondsLeft } = progressOf({ stage, made: 10, kept: 50, left: 40 });
-    expect(secondsLeft).toBe(82);
+    expect(secondsLeft).toBe(66);
     expect(done).toBeCloseTo(0.6, 1);
     expect(progressOf({ stage, made: 11, kept: 50, left: 90 }).done).toBe(done);
 });

@@ -11,6 +11,9 @@ const FINISHING_SEC = 2;
 /** The pace is that of the latest work, since a phone slows as it warms up. */
 const RECENT_SHARE = 0.6;
 
+/** A later round takes this share of the time of the very first. */
+const WARM_SHARE = 0.8;
+
 /** From one finished chunk to the next. */
 interface Lap {
     sec: number;
@@ -31,7 +34,8 @@ export const createProgress = (lanes: number, nowSec: () => number) => {
         const known = warm.length > 0 ? warm : Object.values(laps).flatMap(wholeRounds);
         const recent = known.slice(-lanes * Math.ceil((known.length * RECENT_SHARE) / lanes));
         if (recent.length === 0) return null;
-        return sum(recent, ({ sec }) => sec) / sum(recent, ({ work }) => work);
+        const secPerWork = sum(recent, ({ sec }) => sec) / sum(recent, ({ work }) => work);
+        return warm.length > 0 ? secPerWork : WARM_SHARE * secPerWork;
     };
 
     return ({ stage, made, kept, left }: Workload): AnalysisProgress => {

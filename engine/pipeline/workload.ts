@@ -23,11 +23,10 @@ export interface Workload {
 const USUAL_MODEL_SHARE = 0.7;
 const MEASURE_WORK = 0.03;
 
-/** Of the steps that show anyone, the share on which there is a standing target to refine. */
+/** The share of the steps on which there is a standing target to refine. */
 const shareWithTarget = ({ startSec, endSec }: Span, { steps }: Following): number =>
-    mean(
-        between(steps, startSec, endSec).filter(({ scores }) => scores.length > 0),
-        ({ target, contact }) => (target && contact !== 'ground' ? 1 : 0),
+    mean(between(steps, startSec, endSec), ({ target, contact }) =>
+        target && contact !== 'ground' ? 1 : 0,
     ) ?? 0;
 
 export const createWorkMeter = (
@@ -37,13 +36,13 @@ export const createWorkMeter = (
 ) => {
     const done = { made: 0, kept: 0 };
     const totalSec = sum(requests, lengthOf);
-    const scanned = { sec: 0, looks: 0, looksOf: new Map<Span, number>() };
+    const scanned = { sec: 0, targetSec: 0, looksSec: 0, looksOf: new Map<Span, number>() };
     const planned = new Map<Span, number>();
 
     // Both passes take about as long to decode.
-    const refineWork = (sec: number, looks: number) => {
+    const refineWork = (sec: number, looksSec: number) => {
         const modelShare = tracker.modelShare?.() || USUAL_MODEL_SHARE;
-        return sec * (1 - modelShare + modelShare * looks);
+        return (1 - modelShare) * sec + modelShare * looksSec;
     };
     const add = (stage: Workload['stage'], work: number, made: boolean, left: number) => {
         done[made ? 'made' : 'kept'] += work;
@@ -51,20 +50,22 @@ export const createWorkMeter = (
     };
     return {
         scanned: (request: ScanRequest, chunk: ScanChunk, made: boolean) => {
-            const [sec, looks] = [lengthOf(request), guessLooks(chunk)];
+            const [sec, { share, looks }] = [lengthOf(request), guessLooks(chunk)];
             scanned.looksOf.set(request, looks);
-            scanned.looks += sec * looks;
+            scanned.targetSec += sec * share;
+            scanned.looksSec += sec * share * looks;
             scanned.sec += sec;
             // What is not yet scanned is taken to be as busy as what is.
-            const later =
-                refineWork(totalSec, scanned.looks / scanned.sec) + MEASURE_WORK * totalSec;
+            const perSec = refineWork(scanned.targetSec, scanned.looksSec) / scanned.sec;
+            const later = (perSec + MEASURE_WORK) * totalSec;
             add('scan', sec, made, totalSec - scanned.sec + later);
         },
         /** Who is who is settled, and with it what is left to do. */
         plan: (toRefine: ScanRequest[], toMeasure: Span[], following: Following) => {
             for (const request of toRefine) {
                 const sec = lengthOf(request) * shareWithTarget(request, following);
-                planned.set(request, refineWork(sec, scanned.looksOf.get(request) ?? USUAL_LOOKS));
+                const looks = scanned.looksOf.get(request) ?? USUAL_LOOKS;
+                planned.set(request, refineWork(sec, sec * looks));
             }
             for (const part of toMeasure) planned.set(part, MEASURE_WORK * lengthOf(part));
         },
