@@ -9,6 +9,7 @@ import { takeStills } from './take-stills';
 import { inspectVideo } from './video/inspect';
 import type { VideoFile } from './video/video-file';
 import type { Task } from './workers/lane';
+import { workersFor } from './workers/memory-budget';
 import type { Pool } from './workers/pool';
 import type { TaskName } from './workers/tasks';
 
@@ -20,19 +21,11 @@ export interface Threads {
     conductorUrl(): Promise<string>;
 }
 
-const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>): PoolErrands => {
-    let measuring = false;
-    return {
-        scan: (input) => pool.run({ name: 'scan', input, ...shared }, input),
-        refine: (input) => pool.run({ name: 'refine', input, ...shared }, input),
-        measure: (input) => {
-            // The models are done with, and measuring needs their memory.
-            if (!measuring) pool.release();
-            measuring = true;
-            return pool.run({ name: 'measure', input, ...shared });
-        },
-    };
-};
+const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>): PoolErrands => ({
+    scan: (input) => pool.run({ name: 'scan', input, ...shared }, input),
+    refine: (input) => pool.run({ name: 'refine', input, ...shared }, input),
+    measure: (input) => pool.run({ name: 'measure', input, ...shared }),
+});
 
 export const analyseVideo = async (
     video: VideoFile,
@@ -40,12 +33,13 @@ export const analyseVideo = async (
     { pool, conductorUrl }: Threads,
     accelerator: Accelerator,
 ): Promise<AnalysisResult> => {
-    const { durationSec } = await inspectVideo(video, true);
+    const { durationSec, ...picture } = await inspectVideo(video, true);
+    const lanes = Math.min(pool.size, workersFor(picture));
     const work = workInPool(pool, { video, accelerator, signal });
     const { keyFrameTimes, ...analysis } = await runConductor(
         await conductorUrl(),
-        { durationSec, setup, lanes: pool.size, edition: ENGINE_EDITION },
-        { ...work, ...track, progress: onProgress },
+        { durationSec, setup, lanes, edition: ENGINE_EDITION },
+        { ...work, ...track, release: pool.release, progress: onProgress },
         signal,
     );
     pool.release();

@@ -3,10 +3,8 @@ import { servePage } from './page/serve-page';
 import { chooseAccelerator } from './workers/choose-accelerator';
 import { unpackWorkerKit, type WorkerKit } from './workers/embedded';
 import { openLane } from './workers/lane';
+import { MOST_WORKERS } from './workers/memory-budget';
 import { createPool } from './workers/pool';
-
-/** Each worker holds its own models, and a phone has few fast cores. */
-const MOST_WORKERS = 4;
 
 let kit: Promise<WorkerKit> | undefined;
 const openKit = () => (kit ??= unpackWorkerKit());

@@ -25,6 +25,7 @@ export type PoolErrands = { [Name in Stage]: (input: TaskInput<Name>) => Promise
 
 /** What the conductor asks of the page, which passes it on to the workers or to the host. */
 export interface Errands extends PoolErrands, Pick<TrackStore, 'read' | 'write'> {
+    release(): void;
     progress(progress: AnalysisProgress): void;
 }
 
@@ -54,9 +55,10 @@ export const conduct = async ({ lanes, ...job }: Commission, page: Errands): Pro
         };
     const modelShare = () => stageSec['scan moveNet'] / stageSec['scan all'];
     const progressOf = createProgress(lanes, () => performance.now() / 1000);
+    const { release } = page;
     const analysis = await analyseUndamaged({
         ...job,
-        tracker: { lanes, scan: inPool('scan'), refine: inPool('refine'), modelShare },
+        tracker: { lanes, scan: inPool('scan'), refine: inPool('refine'), modelShare, release },
         measureElsewhere: inPool('measure'),
         track: page,
         onWork: (workload) => page.progress(progressOf(workload)),

@@ -6,5 +6,5 @@ import type { Conductor } from './run-conductor';
 
 const page: BirpcReturn<Errands, Conductor> = createBirpc<Errands, Conductor>(
     { conduct: (commission) => conduct(commission, page) },
-    { ...portChannel(self), eventNames: ['progress'] },
+    { ...portChannel(self), eventNames: ['progress', 'release'] },
 );

@@ -1,8 +1,8 @@
 import { createPool } from './pool';
 
-const setUp = () => {
+const setUp = (size = 2) => {
     const lanes = [];
-    const pool = createPool(2, async () => {
+    const pool = createPool(size, async () => {
         const id = lanes.length;
         const lane = {
             run: ({ input }) =>
@@ -37,6 +37,16 @@ it('opens no more workers than its size, and ends idle ones', async () => {
     await lanesFor(0, 4, 8, 12, 16);
     await jest.runAllTimersAsync();
     expect(lanes.map(({ close }) => close.mock.calls.length)).toEqual([1, 1]);
+});
+
+it.each([
+    [2, 1],
+    [4, 2],
+])('in a pool of %d, does 30 chunks in a row with %d workers in turn', async (size, expected) => {
+    const { lanes, lanesFor } = setUp(size);
+    for (let chunk = 0; chunk < 30; chunk++) await lanesFor(4 * chunk);
+    expect(lanes).toHaveLength(expected);
+    expect(lanes.filter(({ close }) => close.mock.calls.length === 0)).toEqual([lanes.at(-1)]);
 });
 
 it('ends the worker of a stopped task at once, and carries on with a new one', async () => {

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { Span } from '~/contract/time';
 
 import type { Lane, Outcome, Task } from './lane';
+import { tasksPerWorker } from './memory-budget';
 import type { TaskName } from './tasks';
 
 /** A worker's memory never shrinks, so an idle one is ended. Starting again takes half a second. */
@@ -27,6 +28,7 @@ interface IdleLane {
 export const createPool = (size: number, openLane: () => Promise<Lane>): Pool => {
     const limit = pLimit(size);
     const idle = new Set<IdleLane>();
+    const tasksDone = new WeakMap<Lane, number>();
 
     /** Prefers the decoder that stopped just before the time: it carries on without a seek. */
     const take = async (startSec: number): Promise<Lane> => {
@@ -59,7 +61,10 @@ export const createPool = (size: number, openLane: () => Promise<Lane>): Pool =>
                     if (task.signal?.aborted) lane.close();
                     task.signal?.addEventListener('abort', lane.close);
                     const outcome = await lane.run(task);
-                    giveBack(lane, span?.endSec ?? 0);
+                    const done = (tasksDone.get(lane) ?? 0) + 1;
+                    tasksDone.set(lane, done);
+                    if (done < tasksPerWorker(size)) giveBack(lane, span?.endSec ?? 0);
+                    else lane.close();
                     return outcome;
                 } catch (error) {
                     // Its decoder or its models may be broken, so the next task gets a new worker.

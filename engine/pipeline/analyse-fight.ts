@@ -20,9 +20,6 @@ import { joinParts, PART_SEC, splitIntoParts } from './parts';
 import { createPasses } from './passes';
 import { createWorkMeter, type Workload } from './workload';
 
-/** Measuring a part takes over 100 MB. */
-const PARTS_AT_ONCE = 2;
-
 export interface FightJob {
     durationSec: number;
     /** Where a damaged file stops. `durationSec` then ends just short of it. */
@@ -44,6 +41,7 @@ export interface FightAnalysis {
     measurements: Measurement[];
     report: Report;
     keyFrameTimes: number[];
+    /** The target at about a dozen moments across the fight, for the user to confirm. */
     followed: Sighting[];
     targetTrackId: number;
 }
@@ -58,9 +56,8 @@ const follow = async (
     const identity = { ...setup, corrections, mirrored: false };
     const kept = edition ? keptFollowing(track, fingerprint([edition, requests, identity])) : null;
     const known = await kept?.read();
-    const settled = known ?? followFighters(await scan(requests), identity);
-    const followed = chooseSightings(settled.steps, setup, settled.aspectRatio);
-    return { following: { ...settled, followed }, keep: async () => known ?? kept?.write(settled) };
+    const following = known ?? followFighters(await scan(requests), identity);
+    return { following, keep: async () => known ?? kept?.write(following) };
 };
 
 /** From a video's poses to its report. Resuming and correcting are this same call. */
@@ -82,6 +79,7 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     const toRefine = await passes.findUnrefined(needed, following);
     meter.plan(toRefine, toMeasure, following);
     await passes.refine(toRefine, following);
+    tracker.release?.();
     // Not sooner: a resumed run may have to make a scan again, and find other people in it.
     await keep();
 
@@ -91,9 +89,9 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
         meter.finished('measure', basis.part, true);
         return kept.write(basis, measured);
     };
-    const lanes = Math.min(tracker.lanes, PARTS_AT_ONCE);
+    // One at a time, since measuring a part takes over 100 MB.
     const measurements = joinParts(
-        await mapInLanes(parts, lanes, async ({ basis, known }) => ({
+        await mapInLanes(parts, 1, async ({ basis, known }) => ({
             ...basis.part,
             measurements: known ?? (await measure(basis)),
         })),
@@ -103,12 +101,12 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
         measurements.push(damageKind.write(damage));
     }
     const report = buildReport(measurements, setup);
-    const { followed, targetTrackId } = following;
+    const { steps, aspectRatio, targetTrackId } = following;
     return {
         measurements,
         report,
         keyFrameTimes: chooseKeyFrameTimes(report),
-        followed,
+        followed: chooseSightings(steps, setup, aspectRatio),
         targetTrackId,
     };
 };

@@ -35,7 +35,6 @@ export const basisOf = (
             ...following,
             steps: between(following.steps, scanned.startSec, scanned.endSec),
             cuts: following.cuts.filter((tSec) => contains(scanned, tSec)),
-            followed: [],
         },
     };
 };

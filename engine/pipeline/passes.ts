@@ -13,6 +13,9 @@ import type { WorkMeter } from './workload';
 /** On a phone each read leaves the page's process. */
 const READS_AT_ONCE = 4;
 
+/** Beyond ten minutes, settling who is who needs the memory that the models hold. */
+const MOST_CHUNKS_BESIDE_MODELS = 150;
+
 interface Means {
     tracker: PoseTracker;
     track: TrackStore;
@@ -44,12 +47,21 @@ export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMete
     };
 
     return {
-        scan: (requests: ScanRequest[]) =>
-            mapInLanes(requests, tracker.lanes, async (request) => {
+        scan: async (requests: ScanRequest[]) => {
+            const isLong = requests.length > MOST_CHUNKS_BESIDE_MODELS;
+            const scanned = await mapInLanes(requests, tracker.lanes, async (request) => {
                 const { piece, made } = await scanOf(request);
                 meter.scanned(request, piece, made);
-                return summariseScan(piece);
-            }),
+                return { request, summary: made && isLong ? null : summariseScan(piece) };
+            });
+            if (isLong) tracker.release?.();
+            return mapInLanes(
+                scanned,
+                READS_AT_ONCE,
+                async ({ request, summary }) =>
+                    summary ?? summariseScan((await scanOf(request)).piece),
+            );
+        },
         findUnrefined: async (requests: ScanRequest[], following: Following) => {
             if (!edition) return requests;
             const planned = await mapInLanes(requests, READS_AT_ONCE, async (request) =>

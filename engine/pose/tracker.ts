@@ -12,6 +12,8 @@ export interface PoseTracker {
     scan(request: ScanRequest): Promise<ScanChunk>;
     /** The second pass: the two fighters, densely where something happens. */
     refine(plan: RefinePlan): Promise<DetailChunk>;
+    /** Frees its models and decoders, until it is next asked for a chunk. */
+    release?(): void;
     /** The model's share of the first pass's time so far. Most of the rest is decoding. */
     modelShare?(): number;
 }

@@ -7,8 +7,11 @@ const TRACK_FORMAT = 1;
 const shorten = (_key: string, value: unknown) =>
     typeof value === 'number' ? Math.round(value * 1e4) / 1e4 : value;
 
+/** A larger hash table packs a piece no better, and is half a megabyte of garbage each time. */
+const PACKING = { level: 3, mem: 3 } as const;
+
 export const encodePiece = (piece: unknown): Uint8Array => {
-    const packed = deflateSync(strToU8(JSON.stringify(piece, shorten)), { level: 3 });
+    const packed = deflateSync(strToU8(JSON.stringify(piece, shorten)), PACKING);
     const bytes = new Uint8Array(packed.length + 1);
     bytes[0] = TRACK_FORMAT;
     bytes.set(packed, 1);
