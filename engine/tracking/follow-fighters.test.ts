@@ -1,7 +1,10 @@
+import { range } from 'd3-array';
+
 import { KITS, sightingOf, stage } from '~/test/pose/stage';
 
 import { between } from '../spans';
 import { followFighters, planRefinement, summariseScan } from '.';
+import { chooseSightings } from './sightings';
 
 const red = (at = () => ({ x: 0.7 })) => ({ kit: KITS.red, at });
 const blue = (at = () => ({ x: 1.1 })) => ({ kit: KITS.blue, at });
@@ -29,6 +32,11 @@ const follow = (actors, { corrections = [], change = (frame) => frame, ...option
         step[role] ? (figuresOn(step)[step[role].person]?.trackId ?? 'carried') : step.cause;
     return {
         ...following,
+        followed: chooseSightings(
+            following.steps,
+            { ...setup, corrections },
+            following.aspectRatio,
+        ),
         target: distinct(actorAs('target')),
         opponent: distinct(actorAs('opponent')),
         contact: distinct((step) => step.contact),
@@ -121,6 +129,37 @@ describe('who is who', () => {
             referee(KITS.white, () => ({ x: 0.4 })),
         ]);
         expect(opponent()).toEqual([1]);
+    });
+
+    describe('after a trail that passes from one person to another', () => {
+        const fade = (from, to, startSec, endSec) => (t) =>
+            from.map((level, at) => slide(level, to[at], startSec, endSec)(t).x);
+
+        it('does not learn the referee as the opponent', () => {
+            const kitAt = fade(KITS.blue, KITS.white, 20.5, 23);
+            const other = blue(
+                except(100, 110, (t) => ({ x: 1.1, kit: t < 26 ? kitAt(t) : KITS.blue })),
+            );
+            const official = referee(
+                KITS.white,
+                except(20, 26, () => ({ x: 0.35 })),
+            );
+            const { opponent } = follow([red(), other, official], {
+                durationSec: 160,
+                cuts: [20, 26, 60, 100, 110],
+            });
+            expect([opponent(26, 100), opponent(100, 110).includes(2)]).toEqual([[1], false]);
+        });
+
+        it('does not learn the opponent as the target', () => {
+            const swapping = (kit, otherKit, x) => ({
+                kit,
+                at: (t) => ({ x, kit: t < 8 ? fade(kit, otherKit, 4, 6)(t) : kit }),
+            });
+            const actors = [swapping(KITS.red, KITS.blue, 0.7), swapping(KITS.blue, KITS.red, 1.1)];
+            const { target } = follow(actors, { durationSec: 48, cuts: range(8, 48, 8) });
+            expect(target(8)).toEqual([0]);
+        });
     });
 
     it('learns a new light from a track that runs through the change', () => {

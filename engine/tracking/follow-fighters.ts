@@ -16,7 +16,6 @@ import {
 import { markGround } from './ground';
 import { identify } from './identity/identify';
 import { STEP_SEC } from './scan';
-import { chooseSightings } from './sightings';
 import type { ScanSummary, Step } from './summary';
 
 /** With this chance that they are one of the people in view, they are not hidden but in doubt. */
@@ -88,11 +87,5 @@ export const followFighters = (summaries: readonly ScanSummary[], setup: Setup):
         excludeUnreadable(take, aspectRatio);
         return take.map(settle);
     });
-    return {
-        aspectRatio,
-        steps,
-        cuts,
-        targetTrackId: picked?.trackId ?? 0,
-        followed: chooseSightings(steps, setup, aspectRatio),
-    };
+    return { aspectRatio, steps, cuts, targetTrackId: picked?.trackId ?? 0 };
 };

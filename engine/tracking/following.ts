@@ -1,5 +1,3 @@
-import type { Sighting } from '~/contract/setup';
-
 import type { Place } from './body';
 import type { Contact, Gap } from './fight';
 import type { Figure, Step } from './summary';
@@ -35,8 +33,6 @@ export interface Following {
     cuts: number[];
     /** The target's track id in the chunk of the pick. */
     targetTrackId: number;
-    /** The target at about a dozen moments across the fight, for the user to confirm. */
-    followed: Sighting[];
 }
 
 /** Under this chance of being the right person, a fighter is left out. */

@@ -1,4 +1,4 @@
-import { greatest, mean, min, sum } from 'd3-array';
+import { greatest, mean, min, sort, sum } from 'd3-array';
 
 import { clamp } from '../../pose/geometry';
 import { pairFit } from '../likely-fighters';
@@ -15,7 +15,7 @@ import {
 import { isLasting, type Trail } from './trails';
 
 const ROUNDS = 5;
-const MOST_LOOKS = { fighter: 5, others: 8, examples: 300 };
+const MOST_LOOKS = { seed: 2, fighter: 5, others: 8, examples: 300 };
 /** A trail teaches a fighter's look when it is this near it, and this many times farther from any other. */
 const CLEAR_MATCH = { distance: 0.085, lead: 1.4 };
 /** Between these distances of their mean looks, two fighters go from alike to plainly different. */
@@ -47,6 +47,10 @@ const spread = <Item>(items: readonly Item[]): Item[] => {
 };
 
 const looksOf = (trails: readonly Trail[]) => spread(trails.flatMap(({ looks }) => looks));
+
+/** Between people in like kit a trail can change hands, so only what is like its first look is sure. */
+const seedLooks = ({ looks }: Trail) =>
+    sort(looks, (look) => lookDistance(look, looks[0])).slice(0, MOST_LOOKS.seed);
 
 const byStep = (trails: readonly Trail[]): Map<number, Figure> =>
     new Map(
@@ -135,13 +139,16 @@ export const learnCast = (allTrails: readonly Trail[], picked: Trail, refused: T
     for (let round = 0; round < ROUNDS; round++) {
         const notTarget = [...cast.opponent, ...cast.others, ...strangers];
         const targets = oneAtATime([picked, ...matching(allowed, cast.target, notTarget, cast)]);
-        const [target, targetSteps] = [typical(looksOf(targets)), byStep(targets)];
+        const target = round === 0 ? seedLooks(picked) : typical(looksOf(targets));
+        const targetSteps = byStep(targets);
         const rest = trails.filter(({ first, figures }) => targetSteps.get(first) !== figures[0]);
 
         // The first guess may have been the referee: what was learnt stands only if it is confirmed.
         const rival = likeliestOpponent(rest, targetSteps);
-        const known = !rival || opponents.includes(rival) ? cast.opponent : typical(rival.looks);
-        const alike = matching(rest, known, target, cast);
+        const alike =
+            !rival || opponents.includes(rival)
+                ? matching(rest, cast.opponent, [...target, ...cast.others], cast)
+                : matching(rest, typical(rival.looks), target, cast);
         opponents = oneAtATime(rival ? [rival, ...alike] : alike);
         const opponentSteps = byStep(opponents);
 

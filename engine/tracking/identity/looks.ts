@@ -12,6 +12,8 @@ export const STRANGER_DISTANCE = 0.13;
 /** Looks that share few parts are drawn toward that distance, as if by a part of this weight. */
 const DOUBT_WEIGHT = 0.4;
 const SORTING_ROUNDS = 3;
+/** Among many looks, a kind that is rarer than this is more often someone else than a view. */
+const RAREST_KIND = { looks: 2, share: 0.05 };
 
 /** 0 for equal colours, 1 for none in common, and NaN when either look lacks the part. */
 export const partDistance = (a: Look, b: Look, part: number): number => {
@@ -63,8 +65,8 @@ export const typicalLooks = (looks: readonly Look[], most: number): Look[] => {
         const known = typical;
         typical = [...known, greatest(looks, (look) => nearestDistance(look, known)) ?? known[0]];
     }
-    // Among many looks, one that is like no other is more often a mistake than a view.
-    const fewest = looks.length > 2 * most ? 2 : 1;
+    const fewest =
+        looks.length > 2 * most ? Math.max(RAREST_KIND.looks, RAREST_KIND.share * looks.length) : 1;
     for (let round = 0; round < SORTING_ROUNDS; round++) {
         const kinds = typical.map((): Look[] => []);
         for (const look of looks) {
