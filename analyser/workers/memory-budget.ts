@@ -12,5 +12,8 @@ export const workersFor = ({ width, height }: Pick<VideoFacts, 'width' | 'height
     return width * height <= PIXELS.fullHd ? 3 : 2;
 };
 
-/** A worker grows with each task, so it is replaced after this many. Two have more room to grow. */
-export const tasksPerWorker = (workers: number): number => (workers > 2 ? 20 : 100);
+/** A worker grows with each task, so it is replaced after this many: sooner when more are open. */
+export const tasksPerWorker = (open: number): number => {
+    if (open >= MOST_WORKERS) return 8;
+    return open === 3 ? 20 : 100;
+};

@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { createPool } from './pool';
 
 const setUp = (size = 2) => {
@@ -40,13 +42,13 @@ it('opens no more workers than its size, and ends idle ones', async () => {
 });
 
 it.each([
-    [2, 1],
-    [4, 2],
-])('in a pool of %d, does 30 chunks in a row with %d workers in turn', async (size, expected) => {
+    [2, 2],
+    [4, 8],
+])('in a pool of %d, uses %d workers in all for twelve rounds', async (size, expected) => {
     const { lanes, lanesFor } = setUp(size);
-    for (let chunk = 0; chunk < 30; chunk++) await lanesFor(4 * chunk);
+    for (const round of range(12)) await lanesFor(...range(size).map((at) => 100 * at + 4 * round));
     expect(lanes).toHaveLength(expected);
-    expect(lanes.filter(({ close }) => close.mock.calls.length === 0)).toEqual([lanes.at(-1)]);
+    expect(lanes.filter(({ close }) => close.mock.calls.length === 0)).toEqual(lanes.slice(-size));
 });
 
 it('ends the worker of a stopped task at once, and carries on with a new one', async () => {

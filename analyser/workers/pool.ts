@@ -63,7 +63,8 @@ export const createPool = (size: number, openLane: () => Promise<Lane>): Pool =>
                     const outcome = await lane.run(task);
                     const done = (tasksDone.get(lane) ?? 0) + 1;
                     tasksDone.set(lane, done);
-                    if (done < tasksPerWorker(size)) giveBack(lane, span?.endSec ?? 0);
+                    const open = limit.activeCount + idle.size;
+                    if (done < tasksPerWorker(open)) giveBack(lane, span?.endSec ?? 0);
                     else lane.close();
                     return outcome;
                 } catch (error) {
