@@ -24,7 +24,6 @@ export interface Threads {
 const workInPool = (pool: Pool, shared: Omit<Task<TaskName>, 'name' | 'input'>): PoolErrands => ({
     scan: (input) => pool.run({ name: 'scan', input, ...shared }, input),
     refine: (input) => pool.run({ name: 'refine', input, ...shared }, input),
-    measure: (input) => pool.run({ name: 'measure', input, ...shared }),
 });
 
 export const analyseVideo = async (

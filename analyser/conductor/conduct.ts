@@ -20,8 +20,8 @@ export interface Commission {
     edition: string;
 }
 
-type Stage = Workload['stage'];
-export type PoolErrands = { [Name in Stage]: (input: TaskInput<Name>) => Promise<Outcome<Name>> };
+type Pass = 'scan' | 'refine';
+export type PoolErrands = { [Name in Pass]: (input: TaskInput<Name>) => Promise<Outcome<Name>> };
 
 /** What the conductor asks of the page, which passes it on to the workers or to the host. */
 export interface Errands extends PoolErrands, Pick<TrackStore, 'read' | 'write'> {
@@ -32,6 +32,8 @@ export interface Errands extends PoolErrands, Pick<TrackStore, 'read' | 'write'>
 export interface Conducted extends FightAnalysis {
     stageSec: Record<string, number>;
 }
+
+const nowSec = () => performance.now() / 1000;
 
 /** Starts again on the part before any damage, which costs little since its chunks were kept. */
 const analyseUndamaged = (job: FightJob): Promise<FightAnalysis> =>
@@ -45,23 +47,28 @@ const analyseUndamaged = (job: FightJob): Promise<FightAnalysis> =>
 
 export const conduct = async ({ lanes, ...job }: Commission, page: Errands): Promise<Conducted> => {
     const stageSec: Record<string, number> = {};
+    const spend = (stage: string, sec: number) => (stageSec[stage] = (stageSec[stage] ?? 0) + sec);
     const inPool =
-        <Name extends Stage>(name: Name) =>
+        <Name extends Pass>(name: Name) =>
         async (input: TaskInput<Name>): Promise<TaskResult<Name>> => {
             const { result, seconds } = await (page as PoolErrands)[name](input);
-            for (const [stage, spent] of Object.entries(seconds))
-                stageSec[`${name} ${stage}`] = (stageSec[`${name} ${stage}`] ?? 0) + spent;
+            for (const [stage, sec] of Object.entries(seconds)) spend(`${name} ${stage}`, sec);
             return result;
         };
     const modelShare = () => stageSec['scan moveNet'] / stageSec['scan all'];
-    const progressOf = createProgress(lanes, () => performance.now() / 1000);
+    const progressOf = createProgress(lanes, nowSec);
+    let lastWorkSec = nowSec();
+    const onWork = (workload: Workload) => {
+        if (workload.stage === 'measure') spend('measure all', nowSec() - lastWorkSec);
+        lastWorkSec = nowSec();
+        page.progress(progressOf(workload));
+    };
     const { release } = page;
     const analysis = await analyseUndamaged({
         ...job,
         tracker: { lanes, scan: inPool('scan'), refine: inPool('refine'), modelShare, release },
-        measureElsewhere: inPool('measure'),
         track: page,
-        onWork: (workload) => page.progress(progressOf(workload)),
+        onWork,
     });
     return { ...analysis, stageSec };
 };

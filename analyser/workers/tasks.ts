@@ -1,5 +1,4 @@
 import type { Discipline } from '~/contract/disciplines';
-import { measurePart, type PartToMeasure } from '~/engine/pipeline/measure-part';
 import type { FrameSource, PoseModels } from '~/engine/pose/models';
 import { refineChunk } from '~/engine/refine/refine-chunk';
 import { findPeopleToPick, findPickTime, scanChunk, surveyVideo } from '~/engine/tracking';
@@ -35,9 +34,7 @@ const survey = async (
     return { ...(await surveyVideo(video.durationSec, discipline, frames, models)), cutShort };
 };
 
-const measure = async (part: PartToMeasure) => measurePart(part);
-
-const tasks = { scan: scanChunk, refine: refineChunk, measure, pickFrame, survey };
+const tasks = { scan: scanChunk, refine: refineChunk, pickFrame, survey };
 
 export type TaskName = keyof typeof tasks;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];

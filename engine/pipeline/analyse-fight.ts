@@ -15,7 +15,7 @@ import { chooseSightings } from '../tracking/sightings';
 import { mapInLanes } from './in-lanes';
 import { keptFollowing } from './kept-following';
 import { basisOf, keptParts, type PartBasis } from './kept-parts';
-import { measurePart, type MeasuredPart, type PartToMeasure } from './measure-part';
+import { measurePart } from './measure-part';
 import { joinParts, PART_SEC, splitIntoParts } from './parts';
 import { createPasses } from './passes';
 import { createWorkMeter, type Workload } from './workload';
@@ -30,9 +30,7 @@ export interface FightJob {
     onWork?(workload: Workload): void;
     /** Names this build of the engine. With it, a part that nothing changed is not measured again. */
     edition?: string;
-    /** Runs `measurePart` on another thread. */
-    measureElsewhere?(part: PartToMeasure): Promise<MeasuredPart>;
-    /** Gets each part that is measured on this thread, with its margins. */
+    /** Gets each part that is measured, with its margins. */
     onFight?(fight: Fight): void;
     partSec?: number;
 }
@@ -84,8 +82,8 @@ export const analyseFight = async (job: FightJob): Promise<FightAnalysis> => {
     await keep();
 
     const measure = async (basis: PartBasis) => {
-        const input = { ...basis, chunks: await passes.readPacked(basis.requests, following) };
-        const measured = await (job.measureElsewhere?.(input) ?? measurePart(input, job.onFight));
+        const chunks = await passes.readRefined(basis.requests, following);
+        const measured = measurePart({ ...basis, chunks }, job.onFight);
         meter.finished('measure', basis.part, true);
         return kept.write(basis, measured);
     };

@@ -1,13 +1,14 @@
 import type { PoseTracker } from '../pose/tracker';
+import type { DetailChunk, RefinePlan } from '../refine/detail';
 import { between } from '../spans';
-import { decodePiece, encodePiece } from '../track/codec';
+import { decodePiece } from '../track/codec';
 import { checksumOf, fingerprint } from '../track/fingerprint';
-import { forgetPiece, pieceName, readOrMake } from '../track/keep';
+import { forgetPiece, keepPiece, pieceName, readOrMake, readPiece } from '../track/keep';
 import type { TrackStore } from '../track/store';
 import { planRefinement, summariseScan, type Following } from '../tracking';
 import type { ScanRequest } from '../tracking/scan';
 import { mapInLanes } from './in-lanes';
-import type { FulfilledPlan, PackedChunk } from './measure-part';
+import type { RefinedChunk } from './measure-part';
 import type { WorkMeter } from './workload';
 
 /** On a phone each read leaves the page's process. */
@@ -15,6 +16,13 @@ const READS_AT_ONCE = 4;
 
 /** Beyond ten minutes, settling who is who needs the memory that the models hold. */
 const MOST_CHUNKS_BESIDE_MODELS = 150;
+
+/** Kept once its chunk is, so that measuring again reads none of the first pass. */
+interface FulfilledPlan extends RefinePlan {
+    /** Names all that it was made from. */
+    key: string;
+    detail: { name: string; checksum: string };
+}
 
 interface Means {
     tracker: PoseTracker;
@@ -32,18 +40,16 @@ export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMete
         fingerprint([edition, endSec, between(steps, startSec, endSec)]);
 
     const readPlan = async (request: ScanRequest, following: Following) => {
-        const bytes = await track.read(planName(request));
-        const plan = decodePiece<FulfilledPlan>(bytes);
-        return bytes && plan?.key === keyOf(request, following) ? { bytes, ...plan.detail } : null;
+        const plan = await readPiece<FulfilledPlan>(track, planName(request));
+        return plan?.key === keyOf(request, following) ? plan : null;
     };
     const fulfil = async (request: ScanRequest, following: Following) => {
         const plan = planRefinement((await scanOf(request)).piece, following);
         const name = pieceName('detail', plan);
-        const { bytes, made } = await readOrMake(track, name, () => tracker.refine(plan));
+        const { bytes, piece, made } = await readOrMake(track, name, () => tracker.refine(plan));
         const [key, detail] = [keyOf(request, following), { name, checksum: checksumOf(bytes) }];
-        const packed = encodePiece({ ...plan, key, detail } satisfies FulfilledPlan);
-        await track.write(planName(request), packed);
-        return { chunk: { plan: packed, detail: bytes }, made };
+        const fulfilled: FulfilledPlan = { ...plan, key, detail };
+        return { plan: await keepPiece(track, planName(request), fulfilled), detail: piece, made };
     };
 
     return {
@@ -75,15 +81,17 @@ export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMete
                 meter.finished('refine', request, made);
             }),
         /** For requests that have been through both passes. What was damaged since is made again. */
-        readPacked: (requests: ScanRequest[], following: Following) =>
-            mapInLanes(requests, READS_AT_ONCE, async (request): Promise<PackedChunk> => {
+        readRefined: (requests: ScanRequest[], following: Following) =>
+            mapInLanes(requests, READS_AT_ONCE, async (request): Promise<RefinedChunk> => {
                 const plan = await readPlan(request, following);
-                const detail = plan && (await track.read(plan.name));
-                if (plan && detail) {
-                    if (checksumOf(detail) === plan.checksum) return { plan: plan.bytes, detail };
-                    await forgetPiece(track, plan.name);
+                const bytes = plan && (await track.read(plan.detail.name));
+                if (plan && bytes) {
+                    const isWhole = checksumOf(bytes) === plan.detail.checksum;
+                    const detail = isWhole && decodePiece<DetailChunk>(bytes);
+                    if (detail) return { plan, detail };
+                    await forgetPiece(track, plan.detail.name);
                 }
-                return (await fulfil(request, following)).chunk;
+                return fulfil(request, following);
             }),
     };
 };
