@@ -1,4 +1,4 @@
-// These limits hold the analyser under 600 MB, beyond which a phone may end its web view.
+// These limits hold the analyser under 600 MB up to 1080p. A phone ends a web view that grows too large.
 import type { VideoFacts } from '../protocol/analyser';
 
 /** Each worker holds its own models, and a phone has few fast cores. */
