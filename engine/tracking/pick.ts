@@ -22,7 +22,7 @@ const CONFIRMED = 0.8;
 /** How well two must fit to pass for both fighters. Hands are down on a referee too, who stands back. */
 const PAIR_FIT = { handsUp: 0.2, handsDown: 0.65 };
 /** In torso lengths. Any nearer, and each box holds much of the other person. */
-const TOLD_APART = 0.6;
+const TOLD_APART = 0.75;
 
 export interface Viewed {
     picture: Picture;
