@@ -58,6 +58,7 @@ export const createPasses = ({ tracker, track, edition }: Means, meter: WorkMete
             const scanned = await mapInLanes(requests, tracker.lanes, async (request) => {
                 const { piece, made } = await scanOf(request);
                 meter.scanned(request, piece, made);
+                // A long video's new scans are read back later, so that none is held beside the models.
                 return { request, summary: made && isLong ? null : summariseScan(piece) };
             });
             if (isLong) tracker.release?.();

@@ -4,6 +4,8 @@ import { KITS, stage } from '~/test/pose/stage';
 import { createWorkMeter } from './workload';
 
 const REQUESTS = [0, 4, 8].map((startSec) => ({ startSec, endSec: startSec + 4 }));
+/** Two chunks to scan, and a second pass over the 95% of steps on which a pair has the target. */
+const LEAST_LEFT = 8 + 0.95 * 12;
 
 it('expects less of the second pass where decoding takes most of the first', async () => {
     const chunk = await scriptVideo({ durationSec: 12, target: [] }).tracker.scan(REQUESTS[0]);
@@ -14,7 +16,7 @@ it('expects less of the second pass where decoding takes most of the first', asy
         return report.mock.lastCall[0].left;
     });
     expect(mostlyDecoding).toBeLessThan(mostlyModels);
-    expect(mostlyDecoding).toBeGreaterThan(8 + 10);
+    expect(mostlyDecoding).toBeGreaterThan(LEAST_LEFT);
 });
 
 it('has work left until the last part is measured', () => {
@@ -37,5 +39,5 @@ it('expects no second pass over ground work', () => {
         return report.mock.lastCall[0].left;
     });
     expect(grounded).toBeLessThan(8 + 1);
-    expect(standing).toBeGreaterThan(8 + 10);
+    expect(standing).toBeGreaterThan(LEAST_LEFT);
 });
